@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import type { Result } from './result';
+
+export const REGION = 'southamerica-east1';
+
+export type Role = 'customer' | 'agent';
+
+/** Any call can be refused for these. */
+export const COMMON_REASONS = [
+  'invalid_input',
+  'not_signed_in',
+  'rate_limited',
+  'busy',
+] as const;
+export type CommonReason = (typeof COMMON_REASONS)[number];
+
+export interface Contract<
+  Input extends z.ZodTypeAny = z.ZodTypeAny,
+  Output extends z.ZodTypeAny = z.ZodTypeAny,
+  Reason extends string = string,
+> {
+  name: string;
+  access: Role | 'anyone';
+  input: Input;
+  /** The fields beside `ok: true`. */
+  output: Output;
+  reasons: readonly Reason[];
+}
+
+export const defineCall = <
+  Input extends z.ZodTypeAny,
+  Output extends z.ZodTypeAny,
+  const Reason extends string = never,
+>(
+  contract: Contract<Input, Output, Reason>,
+) => contract;
+
+export type InputOf<C extends Contract> = z.input<C['input']>;
+export type OutputOf<C extends Contract> = z.output<C['output']>;
+export type ReasonOf<C extends Contract> = C['reasons'][number] | CommonReason;
+export type ReplyOf<C extends Contract> = Result<OutputOf<C>, ReasonOf<C>>;
+
+/** The id that the app stores before a call that must happen at most once. */
+export const callId = z.string().regex(/^(?!__.*__$)[A-Za-z0-9_-]{16,64}$/);
+
+/** A product's own number: ten digits for a phone, the service number for internet. */
+export const lineNumber = z.string().regex(/^[A-Z0-9-]{1,32}$/);
+
+/** A phone number as somebody typed it. */
+export const typedNumber = z.string().max(64);

@@ -1,0 +1,12 @@
+import { collection } from '../collection';
+import type { TransferRole } from './sharing';
+import { transferSchema } from './transfer';
+
+/** By `{id}.{role}`: both parties may be lines of one customer. */
+export function transfers(uid: string) {
+  const copies = collection(`users/${uid}/transfers`, transferSchema);
+  return {
+    ...copies,
+    copy: (id: string, role: TransferRole) => copies.doc(`${id}.${role}`),
+  };
+}

@@ -1,0 +1,53 @@
+import { partsAt, take, totalMB, type Part } from '../line/allowance';
+import { daysOfDataLeft } from '../line/forecast';
+import type { Product } from '../line/product';
+import { dayOf, daysBetween, HOUR_MS } from '../time';
+import { MB_PER_GB } from '../units';
+import { headroomOf } from './limits';
+import { sharePolicy } from './policy';
+import type { GiftPart } from './transfer';
+
+/**
+ * Data as its receiver gets it. A part that is already a gift has had its one
+ * extension, so passing data back and forth cannot keep it alive.
+ */
+export function asGift(taken: readonly Part[], nowMs: number): Part[] {
+  const soonestMs =
+    Math.ceil((nowMs + sharePolicy.shortestGiftLifeMs) / HOUR_MS) * HOUR_MS;
+  return partsAt(
+    taken.map(({ kind, remainingMB, expiresAtMs }) => ({
+      kind: 'gift',
+      remainingMB,
+      expiresAtMs:
+        kind === 'gift' ? expiresAtMs : Math.max(expiresAtMs, soonestMs),
+    })),
+    nowMs,
+  );
+}
+
+export const describeGift = (gift: readonly Part[]): GiftPart[] =>
+  gift.map(part => ({
+    dataMB: part.remainingMB,
+    expiresAtMs: part.expiresAtMs,
+  }));
+
+/** What giving `gb` would mean for both sides: the facts of the Review screen. */
+export function previewGiving(giver: Product, gb: number, nowMs: number) {
+  const { taken, left } = take(giver.parts, gb * MB_PER_GB);
+  const gift = describeGift(asGift(taken, nowMs));
+  const keptMB = totalMB(left);
+  const daysLeft = daysOfDataLeft(giver, keptMB, nowMs);
+  const daysToRenewal = daysBetween(dayOf(nowMs), giver.cycle.renewsOn);
+  return {
+    gift,
+    keptMB,
+    daysOfDataLeft: daysLeft,
+    daysToRenewal,
+    runsOut: keptMB === 0 || (daysLeft !== null && daysLeft < daysToRenewal),
+    giftExpiresSoon: gift.some(
+      part => part.expiresAtMs - nowMs <= sharePolicy.expiryWarningMs,
+    ),
+    sendsLeftToday: headroomOf(giver).sends,
+  };
+}
+export type GivingPreview = ReturnType<typeof previewGiving>;

@@ -1,0 +1,18 @@
+import type { Line } from '../line/product';
+import { sharePolicy } from './policy';
+
+/**
+ * Counts a number against the day's look-ups, which keeps the customer base
+ * from being harvested. Gives the same line if the number was already counted,
+ * and null past the limit.
+ */
+export function withNumberChecked(line: Line, number: string): Line | null {
+  const { day } = line.sharing.today;
+  const numbers = line.checked.day === day ? line.checked.numbers : [];
+  if (numbers.includes(number)) {
+    return line;
+  }
+  return numbers.length < sharePolicy.numbersCheckedPerDay
+    ? { ...line, checked: { day, numbers: [...numbers, number] } }
+    : null;
+}

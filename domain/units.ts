@@ -1,0 +1,4 @@
+export const MB_PER_GB = 1024;
+export const CENTS_PER_PESO = 100;
+
+export const wholeGB = (mb: number) => Math.floor(mb / MB_PER_GB);
