@@ -1,0 +1,79 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. Functions bypass these rules, and
+// they alone write products, money, data, case status and roles.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    // Anyone can create a Firebase user; only the server sets this claim.
+    function hasRole(role) {
+      return request.auth != null && request.auth.token.get('role', null) == role;
+    }
+
+    function isOwner(uid) {
+      return hasRole('customer') && request.auth.uid == uid;
+    }
+
+    // A token outlives its session by up to an hour.
+    function sessionIsOpen(user) {
+      return request.auth.token.auth_time * 1000 >= user.data.sessionsFromMs;
+    }
+
+    match /{catalogue}/{id} {
+      allow read: if catalogue in ['packages', 'stores', 'devices', 'benefits'];
+    }
+
+    match /simOrders/{id} {
+      allow read: if hasRole('agent');
+    }
+
+    // The agents' queues are collection-group queries.
+    match /{anyUser=**}/cases/{id} {
+      allow read: if hasRole('agent');
+    }
+
+    match /{anyUser=**}/chats/{id} {
+      allow read: if hasRole('agent') && resource.data.handedOff == true;
+    }
+
+    match /users/{uid} {
+      allow get: if isOwner(uid) && (resource == null || sessionIsOpen(resource));
+
+      match /{owned}/{id} {
+        allow read: if isOwner(uid) && owned in [
+          'products', 'usage', 'transfers', 'contacts', 'bills', 'payments',
+          'charges', 'activations', 'redemptions', 'cases', 'chats'
+        ];
+      }
+
+      match /cases/{caseId}/{part}/{id} {
+        allow read: if part in ['messages', 'photos'] && (isOwner(uid) || hasRole('agent'));
+      }
+
+      match /chats/{chatId}/messages/{id} {
+        allow read: if isOwner(uid) || (hasRole('agent')
+          && get(/databases/$(database)/documents/users/$(uid)/chats/$(chatId)).data.handedOff == true);
+      }
+
+      // Deleting sets a flag, so that an older edit cannot bring a contact back.
+      match /contacts/{id} {
+        function isOwnContact(contact) {
+          return isOwner(uid)
+            && contact.keys().hasOnly(['id', 'userId', 'name', 'phone', 'updatedAt', 'deleted', 'syncedAt'])
+            && contact.id == id && id.size() <= 64
+            && contact.userId == uid
+            && contact.name is string && contact.name.size() <= 80
+            && contact.phone is string && contact.phone.size() <= 32
+            && contact.deleted is bool
+            // An edit dated far ahead would beat every later one.
+            && contact.updatedAt is int && contact.updatedAt <= request.time.toMillis() + 300000
+            && contact.syncedAt == request.time
+            && sessionIsOpen(get(/databases/$(database)/documents/users/$(uid)));
+        }
+
+        allow create: if isOwnContact(request.resource.data);
+        allow update: if isOwnContact(request.resource.data)
+          && request.resource.data.updatedAt >= resource.data.updatedAt;
+      }
+    }
+  }
+}

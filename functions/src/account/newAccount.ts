@@ -1,0 +1,26 @@
+import { randomBytes } from 'node:crypto';
+import type { User } from '@domain/account/collections';
+import type { Line } from '@domain/line/product';
+import { initialsOf } from '@domain/text';
+
+const randomId = () => randomBytes(16).toString('hex');
+
+export const newAccount = (
+  holder: Pick<User, 'dni' | 'name' | 'email' | 'mobile'>,
+  nowMs: number,
+): { uid: string; user: User } => ({
+  uid: randomId(),
+  user: {
+    ...holder,
+    alias: `${randomId()}@customers.invalid`,
+    sessionsFromMs: 0,
+    createdAtMs: nowMs,
+  },
+});
+
+/** What each of an account's lines keeps of it. */
+export const ownerOf = (uid: string, user: User): Line['owner'] => ({
+  uid,
+  initials: initialsOf(user.name),
+  sessionsFromMs: user.sessionsFromMs,
+});

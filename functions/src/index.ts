@@ -1,0 +1,10 @@
+export { serverTime } from './account/serverTime';
+export { startSignIn } from './account/startSignIn';
+export { settleCall } from './once/settleCall';
+export { scheduledWork } from './schedule/scheduledWork';
+export * from './billing';
+export * from './plan';
+export * from './prospect';
+export * from './settings';
+export * from './share';
+export * from './support';

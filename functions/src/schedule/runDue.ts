@@ -1,0 +1,35 @@
+import { billingJobs } from '../billing/jobs';
+import { logFailure } from '../core/logFailure';
+import { dropEndedRateWindows } from '../core/rateLimit';
+import { settingsJobs } from '../settings/jobs';
+import { expireRequests } from '../share/closeRequests';
+import { supportJobs } from '../support/jobs';
+
+/** Writes down what is due at `nowMs`, and gives how many things it looked at. Safe to repeat. */
+export type Job = (nowMs: number) => Promise<number>;
+
+const jobs: Record<string, Job> = {
+  expireRequests,
+  ...billingJobs,
+  ...supportJobs,
+  ...settingsJobs,
+  dropEndedRateWindows,
+};
+
+/** Runs every job, also after one fails. */
+export async function runDue(nowMs: number) {
+  const counts: Record<string, number> = {};
+  const failed: string[] = [];
+  for (const [name, job] of Object.entries(jobs)) {
+    try {
+      counts[name] = await job(nowMs);
+    } catch (error) {
+      logFailure(name, error);
+      failed.push(name);
+    }
+  }
+  if (failed.length > 0) {
+    throw new Error(`Scheduled work failed: ${failed.join(', ')}`);
+  }
+  return counts;
+}

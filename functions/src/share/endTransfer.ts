@@ -1,0 +1,74 @@
+import { lines } from '@domain/line/collections';
+import { lineAt } from '@domain/line/lineAt';
+import { refuse, succeed, type Result } from '@domain/result';
+import * as calls from '@domain/share/calls';
+import { pairOf, type Change, type Pair } from '@domain/share/change';
+import { transfers } from '@domain/share/collections';
+import { accept, dismiss } from '@domain/share/request';
+import { undo } from '@domain/share/send';
+import type { TransferRole } from '@domain/share/sharing';
+import { transferAt, type Transfer } from '@domain/share/transfer';
+import { handle, type Context } from '../core/handle';
+import { transact } from '../core/transact';
+import { ownLine } from '../line/lineStore';
+import { commitChange } from './commitChange';
+
+/** A later step of a transfer, which only the party in `role` may take. */
+const endTransfer = <
+  Decision extends Result<{ change: Change | null }, string>,
+>(
+  id: string,
+  role: TransferRole,
+  context: Context,
+  decide: (pair: Pair, transfer: Transfer) => Decision,
+) =>
+  transact(async tx => {
+    const [stored] = await tx.read(
+      transfers(context.caller.uid).copy(id, role),
+    );
+    if (!stored) {
+      return refuse('not_found');
+    }
+    const [storedOwn, storedOther] = await tx.read(
+      lines().doc(stored.line),
+      lines().doc(stored.otherNumber),
+    );
+    const own = ownLine(storedOwn, context);
+    if (!own || !storedOther) {
+      return refuse(own ? 'not_found' : 'not_your_line');
+    }
+    const other = lineAt(storedOther, context.nowMs);
+    const transfer = transferAt(stored, context.nowMs);
+    const decision = decide(pairOf(role, own, other), transfer);
+    if (!decision.ok) {
+      return decision as Extract<Decision, { ok: false }>;
+    }
+    if (decision.change) {
+      commitChange(tx, decision.change);
+    }
+    return succeed({ transfer: decision.change?.[role].transfer ?? transfer });
+  });
+
+export const answerGbRequest = handle(
+  calls.answerGbRequest,
+  ({ id, answer, gb }, context) =>
+    endTransfer(id, 'giver', context, (pair, transfer) =>
+      answer === 'accept'
+        ? accept(pair, transfer, gb, context.nowMs)
+        : dismiss(pair, transfer, 'declined', context.nowMs),
+    ),
+);
+
+export const cancelGbRequest = handle(
+  calls.cancelGbRequest,
+  ({ id }, context) =>
+    endTransfer(id, 'receiver', context, (pair, transfer) =>
+      dismiss(pair, transfer, 'cancelled', context.nowMs),
+    ),
+);
+
+export const undoGbSend = handle(calls.undoGbSend, ({ id }, context) =>
+  endTransfer(id, 'giver', context, (pair, transfer) =>
+    undo(pair, transfer, context.nowMs),
+  ),
+);

@@ -1,0 +1,37 @@
+import { lines } from '@domain/line/collections';
+import { lineAt } from '@domain/line/lineAt';
+import { refuse, succeed } from '@domain/result';
+import { checkLine } from '@domain/share/limits';
+import { withNumberChecked } from '@domain/share/numberChecks';
+import type { Context } from '../core/handle';
+import type { Tx } from '../core/transact';
+import { ownLine } from '../line/lineStore';
+
+/** The caller's line and the one they named. The look-up counts even if the call is then refused. */
+export async function lookUpLines(
+  tx: Tx,
+  ownNumber: string,
+  otherNumber: string,
+  context: Context,
+) {
+  const ownDoc = lines().doc(ownNumber);
+  const [stored, other] = await tx.read(ownDoc, lines().doc(otherNumber));
+  const line = ownLine(stored, context);
+  if (!stored || !line) {
+    return refuse('not_your_line');
+  }
+  const reason = checkLine(line);
+  if (reason) {
+    return refuse(reason);
+  }
+  const own = withNumberChecked(line, otherNumber);
+  if (!own) {
+    return refuse('rate_limited');
+  }
+  if (own !== line) {
+    tx.put(ownDoc, { ...stored, checked: own.checked });
+  }
+  return other
+    ? succeed({ own, other: lineAt(other, context.nowMs) })
+    : refuse('not_a_customer');
+}

@@ -1,0 +1,37 @@
+import { parsePhone } from '@domain/identity/phone';
+import { succeed } from '@domain/result';
+import * as calls from '@domain/share/calls';
+import { previewGiving } from '@domain/share/gift';
+import { moveData } from '@domain/share/moveData';
+import { handle } from '../core/handle';
+import { transact } from '../core/transact';
+import { lookUpLines } from './lookUpLines';
+
+export const previewGbSend = handle(
+  calls.previewGbSend,
+  ({ line, to, gb }, context) =>
+    transact(async tx => {
+      const phone = parsePhone(to);
+      if (!phone.ok) {
+        return phone;
+      }
+      const found = await lookUpLines(tx, line, phone.number, context);
+      if (!found.ok) {
+        return found;
+      }
+      const { own: giver, other: receiver } = found;
+      const rehearsal = moveData(
+        { giver, receiver },
+        { gb, undoId: 'preview' },
+        context.nowMs,
+      );
+      if (!rehearsal.ok) {
+        return rehearsal;
+      }
+      return succeed({
+        to: receiver.number,
+        initials: receiver.owner.initials,
+        ...previewGiving(giver, gb, context.nowMs),
+      });
+    }),
+);

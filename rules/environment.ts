@@ -1,0 +1,48 @@
+import { readFileSync } from 'node:fs';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { setLogLevel } from 'firebase/firestore';
+
+export const SIGNED_IN_AT_MS = 1_000_000;
+
+const as = (role?: string) => ({ role, auth_time: SIGNED_IN_AT_MS / 1000 });
+
+/** Loads the rules into this test file's project, and gives a client for each kind of caller. */
+export function withRules() {
+  let environment;
+  const clients: Record<string, any> = {};
+
+  beforeAll(async () => {
+    setLogLevel('silent');
+    environment = await initializeTestEnvironment({
+      projectId: process.env.GCLOUD_PROJECT,
+      firestore: { rules: readFileSync('firestore.rules', 'utf8') },
+    });
+    const user = (uid, role?) =>
+      environment.authenticatedContext(uid, as(role)).firestore();
+    Object.assign(clients, {
+      'signed out': environment.unauthenticatedContext().firestore(),
+      // The owner's own uid, so that only the missing role can be what denies it.
+      'no role': user('owner'),
+      'another customer': user('another', 'customer'),
+      owner: user('owner', 'customer'),
+      agent: user('agent', 'agent'),
+    });
+  });
+
+  afterAll(() => environment.cleanup());
+
+  return {
+    clients,
+    seed: (path: string, data: object) =>
+      environment.withSecurityRulesDisabled(server =>
+        server.firestore().doc(path).set(data),
+      ),
+  };
+}
+
+export const isAllowed = (attempt: Promise<unknown>) =>
+  attempt.then(
+    () => true,
+    error =>
+      error.code === 'permission-denied' ? false : Promise.reject(error),
+  );

@@ -1,0 +1,12 @@
+import { ownerReads, serverOnly, type AccessTable } from '../access';
+
+export const table: AccessTable = {
+  users: { allowed: { owner: ['get'] }, sample: () => ({ sessionsFromMs: 0 }) },
+  logins: serverOnly,
+  rateWindows: serverOnly,
+  calls: serverOnly,
+  lines: serverOnly,
+  'users/owner/products': ownerReads,
+  'users/owner/usage': ownerReads,
+  'users/owner/transfers': ownerReads,
+};
