@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../theme/palettes';
+import { radius, space } from '../theme/tokens';
+import { useColors } from '../theme/useColors';
+import { Text } from './Text';
+
+export interface BadgeProps {
+  label: string;
+  tone: Tone;
+}
+
+export function Badge({ label, tone }: BadgeProps) {
+  const backgroundColor = useColors()[`${tone}Tint`];
+  return (
+    <View style={[styles.pill, { backgroundColor }]}>
+      <Text variant="tag" color={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    borderRadius: radius.round,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+  },
+});

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { formatPhone } from '@domain/identity/phone';
+import type { Product, ProductType } from '@domain/line/product';
+import { selectProduct } from '../hooks/useAccount';
+import { Chips } from './Chips';
+import type { IconName } from './Icon';
+
+export const PRODUCT_ICONS: Record<ProductType, IconName> = {
+  mobile_postpaid: 'smartphone',
+  mobile_prepaid: 'smartphone',
+  fibre: 'wifi',
+  broadband: 'globe',
+  landline: 'phone',
+};
+
+interface Props {
+  choices: readonly Product[];
+  product: Product | undefined;
+}
+
+/** Takes what `useSelectedProduct` gives. The choice holds across screens. */
+export function ProductSwitcher({ choices, product }: Props) {
+  const { t } = useTranslation();
+
+  function labelOf({ type, number }: Product) {
+    if (type !== 'fibre' && type !== 'broadband') {
+      return formatPhone(number);
+    }
+    const name = t(`productTypes.${type}`);
+    const hasTwin = choices.filter(other => other.type === type).length > 1;
+    return hasTwin ? `${name} ${number}` : name;
+  }
+
+  return (
+    <Chips
+      scroll
+      label={t('products')}
+      value={product?.number}
+      onChange={selectProduct}
+      options={choices.map(choice => ({
+        value: choice.number,
+        label: labelOf(choice),
+        icon: PRODUCT_ICONS[choice.type],
+      }))}
+    />
+  );
+}

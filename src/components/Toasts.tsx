@@ -1,0 +1,63 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { COLUMN_WIDTH, radius, space } from '../theme/tokens';
+import { themedStyles } from '../theme/useColors';
+import { Circle } from './Circle';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Confirms that something was done. */
+export const showDone = (text: string) =>
+  Toast.show({ type: 'success', text1: text, onPress: () => Toast.hide() });
+
+function ToastCard({
+  type,
+  text1,
+  text2,
+  onPress,
+}: ToastConfigParams<unknown>) {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.toast}>
+      <Row role="status" aria-live="polite">
+        {type === 'success' ? (
+          <Circle icon="check" tone="good" size={36} />
+        ) : (
+          <Circle icon="bell" size={36} />
+        )}
+        <Stack fill gap="none">
+          <Text variant="label">{text1}</Text>
+          {!!text2 && (
+            <Text variant="caption" color="quiet">
+              {text2}
+            </Text>
+          )}
+        </Stack>
+      </Row>
+    </Touchable>
+  );
+}
+
+// The library leaves a hidden toast mounted, where a screen reader would find it.
+const render = (toast: ToastConfigParams<unknown>) =>
+  toast.isVisible && <ToastCard {...toast} />;
+const CONFIG = { success: render, info: render };
+
+export function Toasts() {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={CONFIG} topOffset={top + space.sm} />;
+}
+
+const useStyles = themedStyles(colors => ({
+  toast: {
+    width: '92%',
+    maxWidth: COLUMN_WIDTH,
+    padding: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+    boxShadow: '0 6px 16px rgba(0, 0, 0, 0.2)',
+  },
+}));

@@ -1,0 +1,22 @@
+/** Everything that names or colours the carrier. */
+export const brand = {
+  name: 'Mi Línea',
+  /** A Feather icon. */
+  logo: 'radio',
+  /** Also set in AndroidManifest.xml and Info.plist. */
+  linkScheme: 'milinea',
+  colors: {
+    light: { brand: '#1765cc', onBrand: '#ffffff', brandTint: '#e8f0fe' },
+    dark: { brand: '#6cb0ff', onBrand: '#121212', brandTint: '#1a3a5a' },
+    gradient: ['#1765cc', '#0d3f85'],
+    onGradient: '#ffffff',
+  },
+  helpNumbers: { fromMobile: '*611', fromAnywhere: '0800 555 0100' },
+  phoneSetup: {
+    apn: 'internet.milinea.example',
+    apnUser: 'milinea',
+    mcc: '722',
+    mnc: '99',
+    voicemail: '*555',
+  },
+} as const;

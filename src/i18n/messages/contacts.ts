@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const contacts = defineMessages({ es: {}, en: {} });

@@ -1,0 +1,33 @@
+import { defineMessages } from '../defineMessages';
+
+export const home = defineMessages({
+  es: {
+    hello: 'Hola,',
+    account: 'Tu cuenta',
+    renews: 'Se renueva el {{day}}',
+    seeUsage: 'Abre tu plan y tus consumos',
+    meters: { data: 'Datos', minutes: 'Minutos', sms: 'SMS' },
+    outOf: 'de {{total}}',
+    unlimited: 'usados · sin límite',
+    spokenLeft: '{{name}}: te quedan {{amount}} de {{total}}',
+    spokenUsed: '{{name}}: usaste {{amount}}, sin límite',
+    suspended:
+      'Este servicio está suspendido. Para reactivarlo, llamanos al {{help}}.',
+    noProducts: 'No hay productos en tu cuenta',
+    noProductsHint: 'Si falta alguno, llamanos al {{help}}.',
+  },
+  en: {
+    hello: 'Hello,',
+    account: 'Your account',
+    renews: 'Renews on {{day}}',
+    seeUsage: 'Opens your plan and usage',
+    meters: { data: 'Data', minutes: 'Minutes', sms: 'SMS' },
+    outOf: 'of {{total}}',
+    unlimited: 'used · no limit',
+    spokenLeft: '{{name}}: {{amount}} left of {{total}}',
+    spokenUsed: '{{name}}: {{amount}} used, no limit',
+    suspended: 'This service is suspended. To restore it, call {{help}}.',
+    noProducts: 'There are no products on your account',
+    noProductsHint: 'If one is missing, call {{help}}.',
+  },
+});

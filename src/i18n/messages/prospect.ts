@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const prospect = defineMessages({ es: {}, en: {} });

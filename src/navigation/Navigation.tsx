@@ -1,0 +1,59 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { brand } from '../config/brand';
+import { noteScreen } from '../stores/idle';
+import { useColors, useScheme } from '../theme/useColors';
+import { CustomerTabs } from './CustomerTabs';
+import { navigationRef } from './go';
+import { customerLinks, visitorLinks } from './links';
+import { customerRoutes, visitorRoutes } from './routes';
+import { RouteStack } from './RouteStack';
+import { RoutesContext } from './useRoutes';
+import { Watchers } from './Watchers';
+
+const DOCUMENT_TITLE = { formatter: () => brand.name };
+const AT_SIGN_IN = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
+
+function noteOpenScreen() {
+  const open = navigationRef.getCurrentRoute()?.name;
+  noteScreen(customerRoutes.some(r => r.name === open && r.sensitive));
+}
+
+interface Props {
+  signedIn: boolean;
+  sessionExpired: boolean;
+}
+
+/** Mount it afresh for each user, so that no screen's state reaches the next. */
+export function Navigation({ signedIn, sessionExpired }: Props) {
+  const [ready, setReady] = useState(false);
+  const { page } = useColors();
+  const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <RoutesContext value={signedIn ? customerRoutes : visitorRoutes}>
+      <NavigationContainer
+        ref={navigationRef}
+        linking={signedIn ? customerLinks : visitorLinks}
+        initialState={sessionExpired ? AT_SIGN_IN : undefined}
+        theme={{ ...theme, colors: { ...theme.colors, background: page } }}
+        documentTitle={DOCUMENT_TITLE}
+        onStateChange={noteOpenScreen}
+        onReady={() => {
+          noteOpenScreen();
+          setReady(true);
+        }}
+      >
+        {signedIn ? (
+          <CustomerTabs />
+        ) : (
+          <RouteStack routes={visitorRoutes} first="Welcome" />
+        )}
+      </NavigationContainer>
+      {signedIn && ready && <Watchers />}
+    </RoutesContext>
+  );
+}

@@ -1,0 +1,27 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ComponentType } from 'react';
+import type { NamedRoute } from './routes';
+
+const Stack = createStackNavigator();
+
+// Without `flex`, a browser's card grows with its list, which then draws every row.
+const OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+interface Props {
+  routes: readonly NamedRoute[];
+  first: string;
+}
+
+export function RouteStack({ routes, first }: Props) {
+  return (
+    <Stack.Navigator initialRouteName={first} screenOptions={OPTIONS}>
+      {routes.map(({ name, screen }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          getComponent={screen as () => ComponentType}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Feature } from '../../navigation/feature';
+
+export type BillingParams = {};
+
+export const billing: Feature<BillingParams> = { routes: {} };

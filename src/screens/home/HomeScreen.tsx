@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { givenNameOf, initialsOf } from '@domain/text';
+import { Awaiting } from '../../components/Awaiting';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { LastUpdated } from '../../components/LastUpdated';
+import { ProductSwitcher } from '../../components/ProductSwitcher';
+import { RoundButton } from '../../components/RoundButton';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { brand } from '../../config/brand';
+import { useSelectedProduct, useUser } from '../../hooks/useAccount';
+import { open } from '../../navigation/go';
+import { MoneyCard } from '../billing/MoneyCard';
+import { PendingCalls } from './PendingCalls';
+import { PlanCard } from './PlanCard';
+import { Shortcuts } from './Shortcuts';
+
+export function HomeScreen() {
+  const { t } = useTranslation('home');
+  const user = useUser().data;
+  const { live, choices, product } = useSelectedProduct();
+  const help = brand.helpNumbers.fromAnywhere;
+
+  return (
+    <Screen
+      onRefresh={live.retry}
+      action={
+        <RoundButton
+          label={t('account')}
+          initials={user ? initialsOf(user.name) : undefined}
+          onPress={() => open({ screen: 'Settings' })}
+        />
+      }
+    >
+      <LastUpdated live={live} />
+      {user && (
+        <Stack accessible gap="none">
+          <Text color="quiet">{t('hello')}</Text>
+          <Text variant="heading">{givenNameOf(user.name)}</Text>
+        </Stack>
+      )}
+      <PendingCalls />
+      {!live.data && <Awaiting live={live} />}
+      {live.data && !product && (
+        <EmptyState
+          icon="smartphone"
+          title={t('noProducts')}
+          hint={t('noProductsHint', { help })}
+        />
+      )}
+      {product && (
+        <>
+          <ProductSwitcher choices={choices} product={product} />
+          {product.status === 'suspended' && (
+            <Banner tone="caution" text={t('suspended', { help })} />
+          )}
+          <PlanCard product={product} />
+          <Shortcuts product={product} />
+          <MoneyCard product={product} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { metersOf } from '@domain/line/meters';
+import type { Product } from '@domain/line/product';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatDay } from '../../i18n/format';
+import { open } from '../../navigation/go';
+import { space } from '../../theme/tokens';
+import { MeterRing } from './MeterRing';
+
+export function PlanCard({ product }: { product: Product }) {
+  const { t } = useTranslation('home');
+  return (
+    <Touchable
+      accessibilityHint={t('seeUsage')}
+      onPress={() => open({ screen: 'Usage' })}
+    >
+      <Card>
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="title">{product.plan.name}</Text>
+          <Text variant="caption" color="quiet">
+            {t('renews', { day: formatDay(product.cycle.renewsOn) })}
+          </Text>
+        </Row>
+        <Row wrap gap="xs" align="flex-start" style={styles.rings}>
+          {metersOf(product).map(meter => (
+            <MeterRing key={meter.kind} meter={meter} />
+          ))}
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Three rings fit a 320 pt screen only by reaching into the card's padding.
+  rings: { justifyContent: 'space-evenly', marginHorizontal: -space.lg },
+});

@@ -1,0 +1,5 @@
+import type { Feature } from '../../navigation/feature';
+
+export type PlanParams = {};
+
+export const plan: Feature<PlanParams> = { routes: {} };

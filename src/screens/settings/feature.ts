@@ -1,0 +1,5 @@
+import type { Feature } from '../../navigation/feature';
+
+export type SettingsParams = {};
+
+export const settings: Feature<SettingsParams> = { routes: {} };

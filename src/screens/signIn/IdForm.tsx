@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import type { SignInFlow } from './useSignIn';
+
+export interface FormProps {
+  flow: SignInFlow;
+  error: string | null;
+}
+
+export function IdForm({ flow, error }: FormProps) {
+  const { t } = useTranslation('signIn');
+  return (
+    <>
+      <Field
+        label={t('login')}
+        hint={t('loginHint')}
+        error={error}
+        value={flow.login}
+        onChangeText={flow.typeLogin}
+        onSubmitEditing={() => flow.start('code')}
+        inputMode="tel"
+        autoComplete="username"
+        maxLength={64}
+        autoFocus
+      />
+      <Button
+        label={t('byCode')}
+        busy={flow.starting === 'code'}
+        onPress={() => flow.start('code')}
+      />
+      <Button
+        variant="secondary"
+        label={t('byPassword')}
+        busy={flow.starting === 'password'}
+        onPress={() => flow.start('password')}
+      />
+    </>
+  );
+}

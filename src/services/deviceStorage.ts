@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Schema } from '@domain/collection';
+
+/** Raise it, with a migration in `loadDeviceStorage`, when a stored shape changes. */
+const FORMAT = 'v1/';
+
+// Read once at launch, so that a screen's first render already has its data.
+const texts = new Map<string, string>();
+
+export async function loadDeviceStorage() {
+  const keys = await AsyncStorage.getAllKeys();
+  const entries = await AsyncStorage.multiGet(
+    keys.filter(key => key.startsWith(FORMAT)),
+  );
+  texts.clear();
+  for (const [key, text] of entries) {
+    texts.set(key.slice(FORMAT.length), text ?? '');
+  }
+}
+
+/** Undefined when nothing is stored, or what is stored is damaged. */
+export function readStored<T>(key: string, schema: Schema<T>): T | undefined {
+  try {
+    return schema.parse(JSON.parse(texts.get(key) ?? ''));
+  } catch {
+    return undefined;
+  }
+}
+
+/** False if the device could not store it, as when it is full. */
+export function writeStored(key: string, value: unknown): Promise<boolean> {
+  const text = JSON.stringify(value);
+  texts.set(key, text);
+  return AsyncStorage.setItem(FORMAT + key, text).then(
+    () => true,
+    () => false,
+  );
+}
+
+export async function removeStored(doomed: (key: string) => boolean) {
+  const keys = [...texts.keys()].filter(doomed);
+  keys.forEach(key => texts.delete(key));
+  await Promise.all(keys.map(key => AsyncStorage.removeItem(FORMAT + key)));
+}

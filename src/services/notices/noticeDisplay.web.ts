@@ -1,0 +1,1 @@
+export { toastDisplay as noticeDisplay } from './toastDisplay';

@@ -1,0 +1,54 @@
+import { SECOND_MS } from '@domain/time';
+import { onForeground, watchConnection } from '../services/deviceEvents';
+import { loadDeviceStorage } from '../services/deviceStorage';
+import {
+  signOutOfFirebase,
+  watchFirebaseUser,
+} from '../services/firebase/signIn';
+import { syncClock } from './clock';
+import { useOnline } from './connection';
+import { expireIfIdle, IDLE_STEP_MS } from './idle';
+import { expireSession, useSession } from './session';
+import { reloadStores, switchStoredUser } from './storedState';
+
+const OFFLINE_PROBE_MS = 15 * SECOND_MS;
+
+/** All that the first screen waits for. None of it needs the network. */
+export async function restoreFromDevice() {
+  await loadDeviceStorage();
+  reloadStores();
+  const { uid } = useSession.getState();
+  await switchStoredUser(uid);
+  if (uid) {
+    expireIfIdle();
+  } else {
+    signOutOfFirebase();
+  }
+}
+
+/** Keeps the session, the connection state and the clock true while the app runs. */
+export function watchDevice() {
+  const timers = [
+    setInterval(expireIfIdle, IDLE_STEP_MS),
+    // NetInfo can be wrong, as on a line that reaches only the carrier's hosts.
+    setInterval(() => useOnline.getState() || syncClock(), OFFLINE_PROBE_MS),
+  ];
+  const stops = [
+    watchConnection(connected => {
+      useOnline.setState(connected);
+      if (useSession.getState().uid) {
+        syncClock();
+      }
+    }),
+    onForeground(expireIfIdle),
+    watchFirebaseUser(uid => {
+      if (uid !== useSession.getState().uid) {
+        expireSession();
+      }
+    }),
+  ];
+  return () => {
+    timers.forEach(timer => clearInterval(timer));
+    stops.forEach(stop => stop());
+  };
+}

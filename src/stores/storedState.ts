@@ -1,0 +1,62 @@
+import { create } from 'zustand';
+import type { Schema } from '@domain/collection';
+import {
+  readStored,
+  removeStored,
+  writeStored,
+} from '../services/deviceStorage';
+
+/**
+ * - `device` outlives every session.
+ * - `copy` is one user's, and is wiped whenever their session ends.
+ * - `outbox` is one user's unsent work. It waits for them if the session
+ *   expires, and is wiped when they sign out.
+ */
+type Scope = 'device' | 'copy' | 'outbox';
+
+let owner: string | null = null;
+const reloads: (() => void)[] = [];
+
+export const reloadStores = () => reloads.forEach(reload => reload());
+
+export const storageKey = (scope: Scope, name: string) =>
+  scope === 'device' ? `device/${name}` : `${scope}/${owner}/${name}`;
+
+/** A zustand store that is kept on the device. Change it with `save`. */
+export function createStored<T extends object>(
+  scope: Scope,
+  name: string,
+  schema: Schema<T>,
+  initial: NoInfer<T>,
+) {
+  const read = () => readStored(storageKey(scope, name), schema) ?? initial;
+  const useStore = create<T>(read);
+  reloads.push(() => useStore.setState(read(), true));
+
+  /** Resolves once the change is on disk, with false if it could not be stored. */
+  async function save(change: Partial<T> | ((state: T) => Partial<T>)) {
+    if (scope !== 'device' && !owner) {
+      return false;
+    }
+    useStore.setState(change);
+    return writeStored(storageKey(scope, name), useStore.getState());
+  }
+  return Object.assign(useStore, { save });
+}
+
+/** Points every store at one user's data, and wipes everybody else's copy. */
+export function switchStoredUser(
+  uid: string | null,
+  { dropOutbox = false } = {},
+) {
+  const leftOutbox = storageKey('outbox', '');
+  owner = uid;
+  const ownCopy = storageKey('copy', '');
+  const removal = removeStored(key =>
+    key.startsWith('copy/')
+      ? !key.startsWith(ownCopy)
+      : dropOutbox && key.startsWith(leftOutbox),
+  );
+  reloadStores();
+  return removal;
+}
