@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+import { browserOptions } from './scripts/lib/browser';
+import { adoptRunningBackend } from './test/runningBackend';
+
+adoptRunningBackend();
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: '.run/e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  // The emulator takes seconds to start each function.
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: {
+    baseURL: process.env.WEB_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: browserOptions(),
+  },
+  webServer: {
+    command: 'tsx scripts/serveTestWeb.ts',
+    url: process.env.WEB_URL,
+    timeout: 180_000,
+  },
+});

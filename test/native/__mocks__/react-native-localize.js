@@ -1,0 +1,1 @@
+exports.findBestLanguageTag = () => ({ languageTag: 'en', isRTL: false });
