@@ -1,0 +1,52 @@
+import { withParts } from '../line/lineAt';
+import { isPrepaid, type Product } from '../line/product';
+import { refuse, succeed } from '../result';
+import { DAY_MS } from '../time';
+import type { Package } from './collections';
+
+export const isOfferedTo = ({ type }: Pick<Product, 'type'>, pack: Package) =>
+  pack.lineTypes.some(offered => offered === type);
+
+/** Why the line cannot have the package, however it is paid for. */
+export function checkPackage(line: Product, pack: Package) {
+  if (!isOfferedTo(line, pack)) {
+    return 'package_unavailable';
+  }
+  return line.status === 'suspended' ? 'line_suspended' : null;
+}
+
+export const packageEndMs = (pack: Package, startMs: number) =>
+  startMs + pack.validityDays * DAY_MS;
+
+/** The line with the package's data, which keeps its own expiry across renewals. */
+export const withPackage = <L extends Product>(
+  line: L,
+  pack: Package,
+  nowMs: number,
+) =>
+  withParts(
+    line,
+    [
+      {
+        kind: 'package',
+        remainingMB: pack.dataMB,
+        expiresAtMs: packageEndMs(pack, nowMs),
+      },
+    ],
+    nowMs,
+  );
+
+/** A prepaid line after paying for the package from its balance. */
+export function chargeBalance<L extends Product>(line: L, pack: Package) {
+  const reason = checkPackage(line, pack);
+  if (reason) {
+    return refuse(reason);
+  }
+  if (!isPrepaid(line)) {
+    return refuse('payment_required');
+  }
+  const balanceCents = line.balanceCents - pack.priceCents;
+  return balanceCents < 0
+    ? refuse('not_enough_balance')
+    : succeed({ line: { ...line, balanceCents } });
+}
