@@ -1,0 +1,5 @@
+import { serverOnly, type AccessTable } from '../access';
+
+export const table: AccessTable = {
+  agents: serverOnly,
+};
