@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { callId, defineCall, lineNumber } from '../contract';
+import { billId } from './bill';
+import { cardSchema } from './card';
+import { paymentSchema } from './payment';
+
+const packageId = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/);
+
+export const pay = defineCall({
+  name: 'pay',
+  access: 'customer',
+  input: z.object({
+    id: callId,
+    target: z.discriminatedUnion('kind', [
+      z.object({ kind: z.literal('bill'), billId }),
+      z.object({ kind: z.literal('topup'), line: lineNumber }),
+      z.object({ kind: z.literal('package'), line: lineNumber, packageId }),
+    ]),
+    amountCents: z.number().int(),
+    method: z.discriminatedUnion('kind', [
+      cardSchema.extend({ kind: z.literal('card') }),
+      z.object({ kind: z.literal('wallet') }),
+      z.object({ kind: z.literal('next_bill') }),
+    ]),
+  }),
+  output: z.object({ payment: paymentSchema }),
+  reasons: [
+    'amount_mismatch',
+    'amount_out_of_range',
+    'invalid_card',
+    'already_paid',
+    'payment_in_progress',
+    'next_bill_unavailable',
+    'package_unavailable',
+    'line_suspended',
+    'payments_unavailable',
+    'not_found',
+    'id_conflict',
+  ],
+});
+export type Order = z.infer<typeof pay.input>;
+
+/** Asks the gateway what became of a pending payment. It never charges again. */
+export const checkPayment = defineCall({
+  name: 'checkPayment',
+  access: 'customer',
+  input: z.object({ id: callId }),
+  output: z.object({ payment: paymentSchema }),
+  reasons: ['not_found'],
+});
+
+export const billPdfLink = defineCall({
+  name: 'billPdfLink',
+  access: 'customer',
+  input: z.object({ billId }),
+  output: z.object({
+    /** Under the address at which the caller reaches the functions. */
+    path: z.string(),
+    expiresAtMs: z.number(),
+  }),
+  reasons: ['not_found'],
+});

@@ -1,0 +1,105 @@
+import { z } from 'zod';
+import { PRODUCT_TYPES } from '../line/product';
+import { packages } from '../plan/collections';
+import { billingPolicy } from './policy';
+
+export const chargeStateSchema = z.enum([
+  'pending',
+  'authorised',
+  'captured',
+  'voided',
+  'declined',
+  'insufficient_funds',
+]);
+/** Where a charge stands at the gateway. */
+export type ChargeState = z.infer<typeof chargeStateSchema>;
+
+/** What was bought, with all that its receipt and its delivery need. */
+const purchaseSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('bill'),
+    line: z.string(),
+    productType: z.enum(PRODUCT_TYPES),
+    billId: z.string(),
+  }),
+  z.object({ kind: z.literal('topup'), line: z.string() }),
+  z.object({
+    kind: z.literal('package'),
+    line: z.string(),
+    pack: packages().schema,
+  }),
+]);
+export type Purchase = z.infer<typeof purchaseSchema>;
+
+export const paymentSchema = z.object({
+  id: z.string(),
+  target: purchaseSchema,
+  amountCents: z.number().int(),
+  method: z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('card'), brand: z.string(), last4: z.string() }),
+    z.object({ kind: z.literal('wallet') }),
+    z.object({ kind: z.literal('next_bill') }),
+  ]),
+  status: z.enum(['created', 'authorised', 'succeeded', 'failed']),
+  /** Why it failed. */
+  cause: z
+    .enum(['declined', 'insufficient_funds', 'timed_out', 'undeliverable'])
+    .nullable(),
+  /** The gateway has yet to answer, or to void a failed payment's charge. */
+  awaitsGateway: z.boolean(),
+  createdAtMs: z.number(),
+  changedAtMs: z.number(),
+});
+export type Payment = z.infer<typeof paymentSchema>;
+export type MethodKind = Payment['method']['kind'];
+
+export const PENDING_STATUSES: Payment['status'][] = ['created', 'authorised'];
+
+export const isPending = ({ status }: Payment) =>
+  PENDING_STATUSES.includes(status);
+
+/** A payment that we gave up on. Whatever the gateway holds for it must be voided. */
+export const abandoned = (
+  payment: Payment,
+  cause: 'timed_out' | 'undeliverable',
+): Payment => ({ ...payment, status: 'failed', cause, awaitsGateway: true });
+
+/**
+ * A payment after the gateway's answer (null if it gave none): the same object
+ * if nothing changes. Racing callers bring stale answers, so it only moves forward.
+ */
+export function paymentAfter(
+  payment: Payment,
+  answer: ChargeState | null,
+  nowMs: number,
+): Payment {
+  const { status, awaitsGateway, createdAtMs } = payment;
+  const settled = { ...payment, awaitsGateway: false };
+  const ended = status === 'succeeded' || status === 'failed';
+  switch (answer) {
+    case 'declined':
+    case 'insufficient_funds':
+    case 'voided':
+      if (ended) {
+        return awaitsGateway ? settled : payment;
+      }
+      return {
+        ...settled,
+        status: 'failed',
+        cause: answer === 'voided' ? 'timed_out' : answer,
+      };
+    case 'authorised':
+    case 'captured':
+      if (status === 'created') {
+        return { ...payment, status: 'authorised' };
+      }
+      return !ended && answer === 'captured'
+        ? { ...settled, status: 'succeeded' }
+        : payment;
+    case 'pending':
+    case null:
+      return !ended && nowMs >= createdAtMs + billingPolicy.deadlineMs[status]
+        ? abandoned(payment, 'timed_out')
+        : payment;
+  }
+}

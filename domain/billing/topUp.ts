@@ -1,0 +1,51 @@
+import type { Product } from '../line/product';
+import { refuse } from '../result';
+import { isPastDue, totalCents, type Bill, type TopUpCharge } from './bill';
+import { parsePesos } from './money';
+import { billingPolicy } from './policy';
+
+export const isTopUpAmount = (cents: number) =>
+  cents >= billingPolicy.topUp.minCents &&
+  cents <= billingPolicy.topUp.maxCents;
+
+export function parseTopUp(input: string) {
+  const amount = parsePesos(input);
+  return amount.ok && !isTopUpAmount(amount.cents)
+    ? refuse('amount_out_of_range')
+    : amount;
+}
+
+/** The smallest top-up after which the balance covers a price; 0 if it already does. */
+export function topUpToAfford(
+  priceCents: number,
+  { balanceCents }: Pick<Product, 'balanceCents'>,
+) {
+  const { minCents, maxCents } = billingPolicy.topUp;
+  const shortCents = priceCents - balanceCents;
+  return shortCents > 0
+    ? Math.min(maxCents, Math.max(minCents, shortCents))
+    : 0;
+}
+
+export const offersNextBill = ({ type }: Pick<Product, 'type'>) =>
+  type === 'mobile_postpaid';
+
+/** What a customer owes, across all their products. */
+interface Debts {
+  openBills: readonly Bill[];
+  waiting: readonly TopUpCharge[];
+}
+
+/** Why a customer cannot put this top-up on the next bill of a line that offers it. */
+export function nextBillObstacle(
+  { openBills, waiting }: Debts,
+  amountCents: number,
+  nowMs: number,
+) {
+  if (openBills.some(bill => isPastDue(bill, nowMs))) {
+    return 'overdue';
+  }
+  return totalCents(waiting) + amountCents > billingPolicy.nextBillLimitCents
+    ? 'limit'
+    : null;
+}

@@ -1,0 +1,10 @@
+import { ownerReads, serverOnly, type AccessTable } from '../access';
+
+export const table: AccessTable = {
+  'users/owner/bills': ownerReads,
+  'users/owner/payments': ownerReads,
+  'users/owner/charges': ownerReads,
+  billOwners: serverOnly,
+  sandboxCharges: serverOnly,
+  signingKeys: serverOnly,
+};
