@@ -1,0 +1,3 @@
+import type { AddCommands } from '../AddCommands';
+
+export const addCustomerCommands: AddCommands = () => {};

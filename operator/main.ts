@@ -1,0 +1,33 @@
+import { Command } from 'commander';
+import { addAgentCommands } from './agents/commands';
+import { addBillingCommands } from './billing/commands';
+import { addCatalogueCommands } from './catalogue/commands';
+import { connect } from './connect';
+import { addCustomerCommands } from './customers/commands';
+import { OperatorError } from './OperatorError';
+import { addProspectCommands } from './prospect/commands';
+import { addSettingsCommands } from './settings/commands';
+
+const program = new Command('npm run operator --')
+  .description("Loads and reads a carrier's data. See docs/operator.md.")
+  .option('--project <id>', 'a Firebase project, in place of the demo')
+  .configureHelp({ showGlobalOptions: true })
+  .hook('preAction', root => connect(root.opts().project));
+
+const commands = {
+  program,
+  imports: program.command('import').description('load a file'),
+  exports: program.command('export').description('print a CSV file'),
+};
+
+addCustomerCommands(commands);
+addBillingCommands(commands);
+addCatalogueCommands(commands);
+addAgentCommands(commands);
+addProspectCommands(commands);
+addSettingsCommands(commands);
+
+program.parseAsync().catch(error => {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exitCode = 1;
+});
