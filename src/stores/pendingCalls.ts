@@ -1,4 +1,4 @@
-import { nanoid } from 'nanoid';
+import { customAlphabet } from 'nanoid';
 import { z } from 'zod';
 import type { Contract, InputOf, ReplyOf } from '@domain/contract';
 import { settleCall } from '@domain/once/calls';
@@ -9,6 +9,9 @@ import { useSession } from './session';
 import { createStored } from './storedState';
 
 const LONGEST_WAIT_MS = 8 * SECOND_MS;
+
+// Customers read an id's start aloud as a reference, so it has no look-alike letters.
+const newId = customAlphabet('0123456789ABCDEFGHJKMNPQRSTVWXYZ', 24);
 
 const pendingCallSchema = z.object({
   id: z.string(),
@@ -76,7 +79,7 @@ export async function callOnce<C extends Contract>(
   contract: C,
   input: OnceInput<C>,
 ): Promise<OnceReply<C>> {
-  const id = nanoid();
+  const id = newId();
   const pending: PendingCall = { id, name: contract.name, state: 'sending' };
   const session = watchSession();
   try {
