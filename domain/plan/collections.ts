@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { collection } from '../collection';
 
+export const catalogueId = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/);
+
 const packageSchema = z.object({
   id: z.string(),
   name: z.string(),

@@ -36,6 +36,10 @@ export const withPackage = <L extends Product>(
     nowMs,
   );
 
+/** Negative when the balance is short. */
+export const balanceAfterCents = (line: Product, pack: Package) =>
+  line.balanceCents - pack.priceCents;
+
 /** A prepaid line after paying for the package from its balance. */
 export function chargeBalance<L extends Product>(line: L, pack: Package) {
   const reason = checkPackage(line, pack);
@@ -45,7 +49,7 @@ export function chargeBalance<L extends Product>(line: L, pack: Package) {
   if (!isPrepaid(line)) {
     return refuse('payment_required');
   }
-  const balanceCents = line.balanceCents - pack.priceCents;
+  const balanceCents = balanceAfterCents(line, pack);
   return balanceCents < 0
     ? refuse('not_enough_balance')
     : succeed({ line: { ...line, balanceCents } });

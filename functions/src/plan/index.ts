@@ -1,1 +1,2 @@
-export {};
+export { activatePackage, activateTrial } from './activate';
+export { redeemBenefit } from './redeemBenefit';

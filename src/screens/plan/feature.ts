@@ -1,5 +1,60 @@
+import { isMobile } from '@domain/line/product';
+import { i18n } from '../../i18n/i18n';
 import type { Feature } from '../../navigation/feature';
+import { BenefitsScreen } from './BenefitsScreen';
+import { PackagesScreen } from './PackagesScreen';
+import { TrialScreen } from './TrialScreen';
+import { UsageScreen } from './UsageScreen';
 
-export type PlanParams = {};
+export type PlanParams = {
+  Usage: undefined;
+  /** With a `packageId`, a prepaid line is asked to confirm that package. */
+  Packages: { packageId?: string } | undefined;
+  Trial: undefined;
+  Benefits: undefined;
+};
 
-export const plan: Feature<PlanParams> = { routes: {} };
+export const plan: Feature<PlanParams> = {
+  routes: {
+    Usage: {
+      path: 'usage',
+      screen: () => UsageScreen,
+      tile: {
+        icon: 'bar-chart-2',
+        label: () => i18n.t('usage.title', { ns: 'plan' }),
+        places: { menu: 1 },
+      },
+    },
+    Packages: {
+      path: 'packages',
+      screen: () => PackagesScreen,
+      sensitive: true,
+      tile: {
+        icon: 'package',
+        label: () => i18n.t('packages.title', { ns: 'plan' }),
+        places: { home: 3, menu: 3 },
+        needsConnection: true,
+        suits: isMobile,
+      },
+    },
+    Trial: {
+      path: 'trial',
+      screen: () => TrialScreen,
+      tile: {
+        icon: 'zap',
+        label: () => i18n.t('trial.title', { ns: 'plan' }),
+        places: { menu: 4 },
+        suits: isMobile,
+      },
+    },
+    Benefits: {
+      path: 'benefits',
+      screen: () => BenefitsScreen,
+      tile: {
+        icon: 'award',
+        label: () => i18n.t('benefits.title', { ns: 'plan' }),
+        places: { menu: 5 },
+      },
+    },
+  },
+};

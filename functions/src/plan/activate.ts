@@ -1,0 +1,102 @@
+import type { Doc } from '@domain/collection';
+import { lines } from '@domain/line/collections';
+import { trialPolicy } from '@domain/line/cycle';
+import type { Line } from '@domain/line/product';
+import * as calls from '@domain/plan/calls';
+import {
+  activations,
+  packages,
+  type Activation,
+} from '@domain/plan/collections';
+import { chargeBalance } from '@domain/plan/packages';
+import { startTrial, trialEndMs } from '@domain/plan/trial';
+import { refuse, succeed, type Result } from '@domain/result';
+import { handle, type Context } from '../core/handle';
+import { transact, type Tx } from '../core/transact';
+import { ownLine, putLine } from '../line/lineStore';
+import { once } from '../once/once';
+import { deliverPackage } from './deliverPackage';
+
+interface Request {
+  id: string;
+  line: string;
+  terms: unknown[];
+  /** What `grant` reads, so that it joins the one batched read. */
+  needs?: Doc<unknown>[];
+}
+
+/** Runs `grant` on the caller's own line, at most once under the id. */
+const activate = <Reply extends Result<{ activation: Activation }, string>>(
+  { id, line: number, terms, needs = [] }: Request,
+  context: Context,
+  grant: (tx: Tx, line: Line) => Promise<Reply>,
+) =>
+  transact(async tx => {
+    const call = once<Activation>(id, 'activation', [number, terms], context);
+    const [earlier, stored] = await tx.read(
+      call.doc,
+      lines().doc(number),
+      ...needs,
+    );
+    if (earlier) {
+      const activation = await call.replay(tx, earlier);
+      return activation ? succeed({ activation }) : refuse('id_conflict');
+    }
+    const line = ownLine(stored, context);
+    if (!line) {
+      return refuse('not_your_line');
+    }
+    const reply = await grant(tx, line);
+    if (reply.ok) {
+      call.record(tx, activations(line.owner.uid).doc(id));
+    }
+    return reply;
+  });
+
+export const activatePackage = handle(
+  calls.activatePackage,
+  ({ packageId, priceCents, ...input }, context) => {
+    const packageDoc = packages().doc(packageId);
+    const terms = ['package', packageId, priceCents];
+    const request = { ...input, terms, needs: [packageDoc] };
+    return activate(request, context, async (tx, line) => {
+      const [pack] = await tx.read(packageDoc);
+      if (!pack) {
+        return refuse('package_unavailable');
+      }
+      if (pack.priceCents !== priceCents) {
+        return refuse('price_changed');
+      }
+      const charged = chargeBalance(line, pack);
+      if (!charged.ok) {
+        return charged;
+      }
+      const activation = deliverPackage(
+        tx,
+        { id: input.id, line: charged.line, pack, paidWith: 'balance' },
+        context.nowMs,
+      );
+      return succeed({ activation });
+    });
+  },
+);
+
+export const activateTrial = handle(calls.activateTrial, (input, context) =>
+  activate({ ...input, terms: ['trial'] }, context, async (tx, line) => {
+    const started = startTrial(line, context.nowMs);
+    if (!started.ok) {
+      return started;
+    }
+    const activation: Activation = {
+      ...input,
+      kind: 'trial',
+      createdAtMs: context.nowMs,
+      endsAtMs: trialEndMs(line),
+      dataMB: trialPolicy.dataMB,
+      priceCents: 0,
+    };
+    putLine(tx, started.line);
+    tx.put(activations(line.owner.uid).doc(input.id), activation);
+    return succeed({ activation });
+  }),
+);

@@ -1,0 +1,40 @@
+import { customAlphabet } from 'nanoid';
+import { users } from '@domain/account/collections';
+import { hasExpired } from '@domain/plan/benefits';
+import * as calls from '@domain/plan/calls';
+import { benefits, redemptions } from '@domain/plan/collections';
+import { refuse, succeed } from '@domain/result';
+import { handle, sessionIsOpen } from '../core/handle';
+import { transact } from '../core/transact';
+
+// Codes are read aloud at a till, so the alphabet has no look-alikes.
+const codeGroup = customAlphabet('23456789CDFGHJKMNPQRTWXZ', 5);
+
+export const redeemBenefit = handle(
+  calls.redeemBenefit,
+  ({ benefitId }, { caller, nowMs }) =>
+    transact(async tx => {
+      const doc = redemptions(caller.uid).doc(benefitId);
+      const [user, benefit, earlier] = await tx.read(
+        users().doc(caller.uid),
+        benefits().doc(benefitId),
+        doc,
+      );
+      if (!user || !sessionIsOpen(user, caller)) {
+        return refuse('not_signed_in');
+      }
+      if (!benefit) {
+        return refuse('benefit_unavailable');
+      }
+      if (hasExpired(benefit, nowMs)) {
+        return refuse('benefit_expired');
+      }
+      if (earlier) {
+        return succeed({ redemption: earlier });
+      }
+      const code = benefit.code ?? `${codeGroup()}-${codeGroup()}`;
+      const redemption = { benefitId, code, createdAtMs: nowMs };
+      tx.put(doc, redemption);
+      return succeed({ redemption });
+    }),
+);
