@@ -1,0 +1,19 @@
+import { serverTimestamp } from 'firebase/firestore';
+import type { AccessTable } from '../access';
+
+export const sampleContact = (id: string) => ({
+  id,
+  userId: 'owner',
+  name: 'Mamá',
+  phone: '3515550103',
+  updatedAt: Date.now(),
+  deleted: false,
+  syncedAt: serverTimestamp(),
+});
+
+export const table: AccessTable = {
+  'users/owner/contacts': {
+    allowed: { owner: ['get', 'list', 'create', 'update'] },
+    sample: sampleContact,
+  },
+};

@@ -1,0 +1,88 @@
+import { useFormik } from 'formik';
+import { nanoid } from 'nanoid';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  parseContactName,
+  parseContactPhone,
+  type Person,
+} from '@domain/contacts/contact';
+import { contactsPolicy } from '@domain/contacts/policy';
+import { formatPhone } from '@domain/identity/phone';
+import { showDone } from '../../components/Toasts';
+import { useAction } from '../../hooks/useAction';
+import { useContacts } from '../../hooks/useContacts';
+import { useLeave } from '../../navigation/useLeave';
+import { deleteContact, saveContact } from '../../stores/contacts/contactBook';
+
+export function useContactForm(person: Person, savedId?: string) {
+  const { t } = useTranslation('contacts');
+  const { contacts } = useContacts();
+  const { back } = useLeave();
+  const [id] = useState(() => savedId ?? nanoid());
+  const [finished, setFinished] = useState(false);
+  const writing = useAction((write: () => ReturnType<typeof saveContact>) =>
+    write(),
+  );
+
+  // Leaves a render later, when the discard guard has stood down.
+  useEffect(() => {
+    if (finished) {
+      back();
+    }
+  }, [finished, back]);
+
+  async function commit(
+    write: () => ReturnType<typeof saveContact>,
+    done: string,
+  ) {
+    if (!finished && (await writing.run(write))?.ok) {
+      showDone(done);
+      setFinished(true);
+    }
+  }
+
+  const form = useFormik<Person>({
+    initialValues: { name: person.name, phone: formatPhone(person.phone) },
+    validate(values) {
+      const name = parseContactName(values.name);
+      const phone = parseContactPhone(values.phone);
+      const most = contactsPolicy.nameLength;
+      return {
+        ...(!name.ok && { name: t(`reasons.${name.reason}`, { most }) }),
+        ...(!phone.ok && { phone: t(`reasons.${phone.reason}`) }),
+      };
+    },
+    async onSubmit(values) {
+      const name = parseContactName(values.name);
+      const phone = parseContactPhone(values.phone);
+      if (!name.ok || !phone.ok) {
+        return;
+      }
+      const edited = { name: name.name, phone: phone.phone };
+      // Saving an untouched form must not undo another device's edit.
+      if (
+        savedId &&
+        edited.name === person.name &&
+        edited.phone === person.phone
+      ) {
+        setFinished(true);
+      } else {
+        await commit(() => saveContact(id, edited), t('form.saved'));
+      }
+    },
+  });
+
+  const typed = parseContactPhone(form.values.phone);
+  return {
+    form,
+    hasUnsavedText: form.dirty && !finished,
+    busy: writing.busy,
+    reason: writing.reason,
+    /** Another contact with the number that is typed. */
+    twin: typed.ok
+      ? contacts.find(other => other.phone === typed.phone && other.id !== id)
+      : undefined,
+    remove: () => commit(() => deleteContact(id), t('form.deleted')),
+  };
+}

@@ -1,0 +1,5 @@
+module.exports = {
+  checkPermission: jest.fn(async () => 'authorized'),
+  requestPermission: jest.fn(async () => 'authorized'),
+  getAllWithoutPhotos: jest.fn(async () => []),
+};
