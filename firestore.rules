@@ -13,6 +13,12 @@ service cloud.firestore {
       return hasRole('customer') && request.auth.uid == uid;
     }
 
+    // Revoking removes this document, which ends access before the token does.
+    function isAgent() {
+      return hasRole('agent')
+        && exists(/databases/$(database)/documents/agents/$(request.auth.uid));
+    }
+
     // A token outlives its session by up to an hour.
     function sessionIsOpen(user) {
       return request.auth.token.auth_time * 1000 >= user.data.sessionsFromMs;
@@ -22,17 +28,21 @@ service cloud.firestore {
       allow read: if catalogue in ['packages', 'stores', 'devices', 'benefits'];
     }
 
+    match /agents/{uid} {
+      allow get: if hasRole('agent') && request.auth.uid == uid;
+    }
+
     match /simOrders/{id} {
-      allow read: if hasRole('agent');
+      allow read: if isAgent();
     }
 
     // The agents' queues are collection-group queries.
     match /{anyUser=**}/cases/{id} {
-      allow read: if hasRole('agent');
+      allow read: if isAgent();
     }
 
     match /{anyUser=**}/chats/{id} {
-      allow read: if hasRole('agent') && resource.data.handedOff == true;
+      allow read: if isAgent() && resource.data.handedOff == true;
     }
 
     match /users/{uid} {
@@ -46,11 +56,11 @@ service cloud.firestore {
       }
 
       match /cases/{caseId}/{part}/{id} {
-        allow read: if part in ['messages', 'photos'] && (isOwner(uid) || hasRole('agent'));
+        allow read: if part in ['messages', 'photos'] && (isOwner(uid) || isAgent());
       }
 
       match /chats/{chatId}/messages/{id} {
-        allow read: if isOwner(uid) || (hasRole('agent')
+        allow read: if isOwner(uid) || (isAgent()
           && get(/databases/$(database)/documents/users/$(uid)/chats/$(chatId)).data.handedOff == true);
       }
 

@@ -10,6 +10,10 @@ const as = (role?: string) => ({ role, auth_time: SIGNED_IN_AT_MS / 1000 });
 export function withRules() {
   let environment;
   const clients: Record<string, any> = {};
+  const seed = (path: string, data: object) =>
+    environment.withSecurityRulesDisabled(server =>
+      server.firestore().doc(path).set(data),
+    );
 
   beforeAll(async () => {
     setLogLevel('silent');
@@ -27,17 +31,12 @@ export function withRules() {
       owner: user('owner', 'customer'),
       agent: user('agent', 'agent'),
     });
+    await seed('agents/agent', {});
   });
 
   afterAll(() => environment.cleanup());
 
-  return {
-    clients,
-    seed: (path: string, data: object) =>
-      environment.withSecurityRulesDisabled(server =>
-        server.firestore().doc(path).set(data),
-      ),
-  };
+  return { clients, seed };
 }
 
 export const isAllowed = (attempt: Promise<unknown>) =>

@@ -11,7 +11,7 @@ export interface ChoiceProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value | null | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** Pills to choose one from. They wrap, or with `scroll` run to the screen's edges. */

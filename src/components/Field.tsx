@@ -45,7 +45,10 @@ export function Field({
           aria-invalid={!!error}
           placeholderTextColor={colors.quiet}
           {...input}
-          style={[styles.input, input.multiline && styles.tall]}
+          style={[
+            styles.input,
+            input.multiline && (hideLabel ? styles.growing : styles.tall),
+          ]}
           onChangeText={text => {
             noteActivity();
             input.onChangeText?.(text);
@@ -97,5 +100,6 @@ const useStyles = themedStyles(colors => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  growing: { maxHeight: 120 },
   tall: { minHeight: 120, textAlignVertical: 'top' },
 }));

@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Schema } from '@domain/collection';
 
-/** Raise it, with a migration in `loadDeviceStorage`, when a stored shape changes. */
-const FORMAT = 'v1/';
+/**
+ * The console can share the app's origin. Raise the version, with a migration
+ * in `loadDeviceStorage`, when a stored shape changes.
+ */
+const FORMAT = `${process.env.APP_NAME ?? 'app'}/v1/`;
 
 // Read once at launch, so that a screen's first render already has its data.
 const texts = new Map<string, string>();

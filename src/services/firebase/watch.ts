@@ -1,5 +1,6 @@
 import {
   collection,
+  collectionGroup,
   doc,
   endAt,
   limit,
@@ -20,6 +21,8 @@ export interface ListQuery<Field extends string = string> {
   orderBy?: [Field, 'asc' | 'desc'];
   /** Without one, the whole list is read. */
   pageSize?: number;
+  /** Reads the collections of this name under every customer: an agents' queue. */
+  group?: boolean;
 }
 
 export interface Observer {
@@ -101,7 +104,7 @@ export function watchList(
   }
 
   const whole = query(
-    collection(firestore, path),
+    (clauses.group ? collectionGroup : collection)(firestore, path),
     ...(clauses.where ?? []).map(clause => where(...clause)),
     ...(clauses.orderBy ? [orderBy(...clauses.orderBy)] : []),
   );
