@@ -11,6 +11,8 @@ const userSchema = z.object({
   alias: z.string(),
   /** Sessions that began earlier are over, whatever their token says. */
   sessionsFromMs: z.number(),
+  /** When the holder last had the account deleted. What is older belongs to that past. */
+  erasedAtMs: z.number().optional(),
   createdAtMs: z.number(),
 });
 export type User = z.infer<typeof userSchema>;

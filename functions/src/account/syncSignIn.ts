@@ -22,12 +22,25 @@ async function releasePhone(phoneNumber: string, rightfulUid: string) {
   }
 }
 
+/** The Auth user, unless it dates from before the account's deletion: that one is removed. */
+export async function currentSignIn(uid: string, erasedAtMs = 0) {
+  const found = await auth().getUser(uid).catch(ignoring('user-not-found'));
+  if (found && Date.parse(found.metadata.creationTime) < erasedAtMs) {
+    await auth().deleteUser(uid).catch(ignoring('user-not-found'));
+    return null;
+  }
+  return found;
+}
+
 /**
  * Makes the Firebase Auth user match the account, creating it if need be. It
  * runs at each sign-in, so imports need no Auth call for a new customer.
  */
-export async function syncSignIn(uid: string, { mobile, alias }: User) {
-  const existing = await auth().getUser(uid).catch(ignoring('user-not-found'));
+export async function syncSignIn(
+  uid: string,
+  { mobile, alias, erasedAtMs }: User,
+) {
+  const existing = await currentSignIn(uid, erasedAtMs);
   if (!existing) {
     await auth()
       .createUser({ uid, email: alias })
