@@ -33,7 +33,16 @@ module.exports = {
     { files: ['test/**'], env: { jest: true } },
     { files: ['e2e/**'], rules: { 'jest/valid-expect': 'off' } },
     layer(['domain/**'], [...SERVER, 'react*', '**/src/**', 'node:*']),
-    layer(['functions/**'], ['react*', '**/src/**', '**/operator/**']),
+    layer(
+      ['functions/**'],
+      [
+        'react*',
+        '**/src/**',
+        '!**/src/config',
+        '!**/src/config/brand',
+        '**/operator/**',
+      ],
+    ),
     layer(['src/**', 'console/**'], SERVER),
     layer(
       ['src/services/**'],

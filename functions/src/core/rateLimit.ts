@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { rateWindows } from '@domain/account/collections';
 import { firestore } from './admin';
 import { forEachDoc } from './forEachDoc';
-import { transact } from './transact';
+import { transact, type Tx } from './transact';
 
 export interface RateLimit {
   /** What is counted, such as `sign-in ${address}`. Stored only as a hash. */
@@ -11,26 +11,29 @@ export interface RateLimit {
   windowMs: number;
 }
 
+export const rateWindowDoc = ({ key }: RateLimit) =>
+  rateWindows().doc(createHash('sha256').update(key).digest('hex'));
+
 /** Counts one use against every limit, or against none if any is used up. */
-export const withinLimits = (limits: RateLimit[], nowMs: number) =>
-  transact(async tx => {
-    const docOf = ({ key }: RateLimit) =>
-      rateWindows().doc(createHash('sha256').update(key).digest('hex'));
-    const stored = await tx.read(...limits.map(docOf));
-    const windows = limits.map((limit, index) => {
-      const window = stored[index];
-      return window && window.endsAtMs > nowMs
-        ? { limit, ...window }
-        : { limit, count: 0, endsAtMs: nowMs + limit.windowMs };
-    });
-    if (windows.some(({ limit, count }) => count >= limit.most)) {
-      return false;
-    }
-    for (const { limit, count, endsAtMs } of windows) {
-      tx.put(docOf(limit), { count: count + 1, endsAtMs });
-    }
-    return true;
+export async function countUse(tx: Tx, limits: RateLimit[], nowMs: number) {
+  const stored = await tx.read(...limits.map(rateWindowDoc));
+  const windows = limits.map((limit, index) => {
+    const window = stored[index];
+    return window && window.endsAtMs > nowMs
+      ? { limit, ...window }
+      : { limit, count: 0, endsAtMs: nowMs + limit.windowMs };
   });
+  if (windows.some(({ limit, count }) => count >= limit.most)) {
+    return false;
+  }
+  for (const { limit, count, endsAtMs } of windows) {
+    tx.put(rateWindowDoc(limit), { count: count + 1, endsAtMs });
+  }
+  return true;
+}
+
+export const withinLimits = (limits: RateLimit[], nowMs: number) =>
+  transact(tx => countUse(tx, limits, nowMs));
 
 export const dropEndedRateWindows = (nowMs: number) =>
   forEachDoc(
