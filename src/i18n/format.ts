@@ -76,3 +76,6 @@ export function formatMoment(atMs: number) {
 /** The last minute in which something can be used: "17 ene, 23:59" for midnight on the 18th. */
 export const formatLastMoment = (expiresAtMs: number) =>
   formatMoment(expiresAtMs - 1);
+
+/** The start of an id: enough, with the line, for the carrier to find it. */
+export const formatReference = (id: string) => id.slice(0, 8).toUpperCase();

@@ -12,6 +12,7 @@ import { navigationRef } from './go';
 import { customerLinks, visitorLinks } from './links';
 import { customerRoutes, visitorRoutes } from './routes';
 import { RouteStack } from './RouteStack';
+import { TABS } from './tabs';
 import { RoutesContext } from './useRoutes';
 import { Watchers } from './Watchers';
 
@@ -26,19 +27,24 @@ function noteOpenScreen() {
 interface Props {
   signedIn: boolean;
   sessionExpired: boolean;
+  /** Ignores the link or address that opened the app, as after it led to a crash. */
+  atStart?: boolean;
 }
 
 /** Mount it afresh for each user, so that no screen's state reaches the next. */
-export function Navigation({ signedIn, sessionExpired }: Props) {
+export function Navigation({ signedIn, sessionExpired, atStart }: Props) {
   const [ready, setReady] = useState(false);
   const { page } = useColors();
   const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const start = atStart
+    ? { routes: [{ name: signedIn ? TABS[0].name : 'Welcome' }] }
+    : undefined;
   return (
     <RoutesContext value={signedIn ? customerRoutes : visitorRoutes}>
       <NavigationContainer
         ref={navigationRef}
         linking={signedIn ? customerLinks : visitorLinks}
-        initialState={sessionExpired ? AT_SIGN_IN : undefined}
+        initialState={sessionExpired ? AT_SIGN_IN : start}
         theme={{ ...theme, colors: { ...theme.colors, background: page } }}
         documentTitle={DOCUMENT_TITLE}
         onStateChange={noteOpenScreen}

@@ -2,6 +2,7 @@
 export * from './billing';
 export * from './common';
 export * from './contacts';
+export * from './crash';
 export * from './home';
 export * from './places';
 export * from './plan';
