@@ -3,13 +3,18 @@ import { collection } from '../collection';
 
 export const catalogueId = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/);
 
+export const PACKAGE_LINE_TYPES = [
+  'mobile_prepaid',
+  'mobile_postpaid',
+] as const;
+
 const packageSchema = z.object({
   id: z.string(),
   name: z.string(),
   dataMB: z.number().int(),
   validityDays: z.number().int(),
   priceCents: z.number().int(),
-  lineTypes: z.array(z.enum(['mobile_prepaid', 'mobile_postpaid'])),
+  lineTypes: z.array(z.enum(PACKAGE_LINE_TYPES)),
 });
 export type Package = z.infer<typeof packageSchema>;
 
