@@ -70,6 +70,13 @@ export const lineSchema = productSchema.merge(sharingSecretsSchema).extend({
     initials: z.string(),
     sessionsFromMs: z.number(),
   }),
+  /** Set when the number came from another customer: the day, and what they had used on it. */
+  handover: z
+    .object({
+      day: z.string(),
+      used: z.object({ dataMB: count, minutes: count, sms: count }),
+    })
+    .optional(),
   /** When scheduled work next has something to write down. */
   dueAtMs: z.number(),
 });
