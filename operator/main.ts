@@ -6,6 +6,7 @@ import { connect } from './connect';
 import { addCustomerCommands } from './customers/commands';
 import { OperatorError } from './OperatorError';
 import { addProspectCommands } from './prospect/commands';
+import { addScheduleCommands } from './schedule/commands';
 import { addSettingsCommands } from './settings/commands';
 
 const program = new Command('npm run operator --')
@@ -26,6 +27,7 @@ addCatalogueCommands(commands);
 addAgentCommands(commands);
 addProspectCommands(commands);
 addSettingsCommands(commands);
+addScheduleCommands(commands);
 
 program.parseAsync().catch(error => {
   console.error(error instanceof OperatorError ? error.message : error);

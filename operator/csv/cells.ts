@@ -19,15 +19,22 @@ export type Reading<T> = Result<{ value: T }, string>;
 /** Reads one column. `read` gets trimmed text that is not empty. */
 export interface Cell<T> {
   read(text: string, dialect: Dialect): Reading<T>;
+  mayBeEmpty?: boolean;
   isOptional?: boolean;
 }
 
 const valueOr = <T>(value: T | null | undefined, cause: string): Reading<T> =>
   value === null || value === undefined ? refuse(cause) : succeed({ value });
 
+/** An empty cell gives null. */
+export const orEmpty = <T>(cell: Cell<T>): Cell<T | null> => ({
+  ...cell,
+  mayBeEmpty: true,
+});
+
 /** The column may be missing and its cells empty; both give null. */
 export const optional = <T>(cell: Cell<T>): Cell<T | null> => ({
-  ...cell,
+  ...orEmpty(cell),
   isOptional: true,
 });
 
@@ -141,12 +148,14 @@ const PHONE_CAUSES = {
   invalid_number: 'is not an Argentine phone number',
 };
 
-export const phoneCell = identifierCell(text => {
+export function readPhone(text: string): Reading<string> {
   const phone = parsePhone(text);
   return phone.ok
     ? succeed({ value: phone.number })
     : refuse(PHONE_CAUSES[phone.reason]);
-});
+}
+
+export const phoneCell = identifierCell(readPhone);
 
 /** A product's number: a phone's, or an internet service's. */
 export const numberCell = identifierCell(text => {

@@ -1,7 +1,8 @@
 import { CsvError, parse } from 'csv-parse/sync';
+import { refuse, succeed } from '@domain/result';
 import { tidy } from '@domain/text';
 import { printNote } from '../output';
-import { keyOf, type Cell, type Dialect } from './cells';
+import { keyOf, type Cell, type Dialect, type Reading } from './cells';
 import { findHeader } from './findHeader';
 import { refuseProblems, type Problem } from './problems';
 
@@ -39,6 +40,21 @@ function placeColumns(header: string[], row: number, columns: Columns) {
   return placed;
 }
 
+function readCell(
+  cell: Cell<unknown>,
+  text: string | undefined,
+  dialect: Dialect,
+): Reading<unknown> {
+  if (text === undefined && !cell.isOptional) {
+    return refuse('is missing: the row has too few cells');
+  }
+  if (!text || !tidy(text)) {
+    return cell.mayBeEmpty ? succeed({ value: null }) : refuse('is empty');
+  }
+  const reading = cell.read(text, dialect);
+  return reading.ok ? reading : refuse(`${quoted(text)} ${reading.reason}`);
+}
+
 function rowReader(
   header: string[],
   placed: ReturnType<typeof placeColumns>,
@@ -53,15 +69,11 @@ function rowReader(
       return values;
     }
     for (const { column, cell, index } of placed) {
-      const text = cells[index]?.trim() ?? '';
-      const reading = tidy(text) ? cell.read(text, dialect) : null;
-      values[column] = reading?.ok ? reading.value : null;
-      if (reading ? !reading.ok : !cell.isOptional) {
-        const cause =
-          reading?.ok === false
-            ? `${quoted(text)} ${reading.reason}`
-            : 'is empty';
-        problems.push({ row, column, cause });
+      const reading = readCell(cell, cells[index]?.trim(), dialect);
+      if (reading.ok) {
+        values[column] = reading.value;
+      } else {
+        problems.push({ row, column, cause: reading.reason });
       }
     }
     return values;
