@@ -53,3 +53,6 @@ export function ivaIncludedCents({ amountCents }: Pick<Bill, 'amountCents'>) {
   const { ivaPercent } = billingPolicy;
   return Math.round((amountCents * ivaPercent) / (100 + ivaPercent));
 }
+
+export const pdfNameOf = ({ id }: Pick<Bill, 'id'>) =>
+  `factura-${id.replace(/\W/g, '-')}.pdf`;

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { callId, defineCall, lineNumber } from '../contract';
+import { catalogueId } from '../plan/collections';
 import { billId } from './bill';
 import { cardSchema } from './card';
 import { paymentSchema } from './payment';
-
-const packageId = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/);
 
 export const pay = defineCall({
   name: 'pay',
@@ -14,7 +13,11 @@ export const pay = defineCall({
     target: z.discriminatedUnion('kind', [
       z.object({ kind: z.literal('bill'), billId }),
       z.object({ kind: z.literal('topup'), line: lineNumber }),
-      z.object({ kind: z.literal('package'), line: lineNumber, packageId }),
+      z.object({
+        kind: z.literal('package'),
+        line: lineNumber,
+        packageId: catalogueId,
+      }),
     ]),
     amountCents: z.number().int(),
     method: z.discriminatedUnion('kind', [

@@ -26,6 +26,8 @@ const purchaseSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('package'),
     line: z.string(),
+    packageId: z.string(),
+    /** As it was sold: the catalogue can change while a payment is pending. */
     pack: packages().schema,
   }),
 ]);

@@ -5,6 +5,7 @@ import { parsePesos } from './money';
 import { billingPolicy } from './policy';
 
 export const isTopUpAmount = (cents: number) =>
+  Number.isInteger(cents) &&
   cents >= billingPolicy.topUp.minCents &&
   cents <= billingPolicy.topUp.maxCents;
 
@@ -27,9 +28,6 @@ export function topUpToAfford(
     : 0;
 }
 
-export const offersNextBill = ({ type }: Pick<Product, 'type'>) =>
-  type === 'mobile_postpaid';
-
 /** What a customer owes, across all their products. */
 interface Debts {
   openBills: readonly Bill[];
@@ -41,7 +39,7 @@ export function nextBillObstacle(
   { openBills, waiting }: Debts,
   amountCents: number,
   nowMs: number,
-) {
+): 'overdue' | 'limit' | null {
   if (openBills.some(bill => isPastDue(bill, nowMs))) {
     return 'overdue';
   }

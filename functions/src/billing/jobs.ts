@@ -1,1 +1,4 @@
-export const billingJobs = {};
+import { rollOverCycles } from './rollOverCycles';
+import { settlePayments } from './settlePayments';
+
+export const billingJobs = { settlePayments, rollOverCycles };

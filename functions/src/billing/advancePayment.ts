@@ -1,0 +1,66 @@
+import { payments } from '@domain/billing/collections';
+import {
+  paymentAfter,
+  type ChargeState,
+  type Payment,
+} from '@domain/billing/payment';
+import { logFailure } from '../core/logFailure';
+import { transact } from '../core/transact';
+import { currentGateway } from './gateway/currentGateway';
+import type { FundingSource } from './gateway/PaymentGateway';
+import { putPayment } from './putPayment';
+
+const recordAnswer = (
+  uid: string,
+  known: Payment,
+  answer: ChargeState | null,
+  nowMs: number,
+) =>
+  transact(async tx => {
+    const doc = payments(uid).doc(known.id);
+    const [before = known] = await tx.read(doc);
+    const after = paymentAfter(before, answer, nowMs);
+    if (after.status !== before.status) {
+      return putPayment(tx, uid, after, nowMs);
+    }
+    if (after !== before) {
+      tx.put(doc, after);
+    }
+    return after;
+  });
+
+/**
+ * Takes a payment as far as the gateway's answers allow. Each answer is
+ * committed before the next step, so anybody can resume after a crash, and any
+ * number can at once. Only the call that created the payment has a `source`.
+ */
+export async function advancePayment(
+  uid: string,
+  from: Payment,
+  nowMs: number,
+  source?: FundingSource,
+) {
+  const gateway = currentGateway();
+  const { id, amountCents } = from;
+  let payment = from;
+
+  async function record(asked: Promise<ChargeState | null> | undefined) {
+    const answer = await asked?.catch(error => logFailure('gateway', error));
+    payment = await recordAnswer(uid, payment, answer ?? null, nowMs);
+  }
+
+  if (payment.status === 'created') {
+    await record(
+      source
+        ? gateway?.authorise(id, amountCents, source)
+        : gateway?.lookUp(id),
+    );
+  }
+  if (payment.status === 'authorised') {
+    await record(gateway?.capture(id));
+  }
+  if (payment.status === 'failed' && payment.awaitsGateway) {
+    await record(gateway?.void(id));
+  }
+  return payment;
+}

@@ -1,0 +1,61 @@
+import type { Bill } from '@domain/billing/bill';
+import { bills, sandboxCharges } from '@domain/billing/collections';
+import { addDays, dayOf } from '@domain/time';
+import { firestore } from '../functions/src/core/admin';
+import { newId, readDoc, type Customer } from './customers';
+
+export const CARDS = {
+  succeeds: '4242 4242 4242 4242',
+  debit: '4000 0566 5566 5556',
+  declined: '4000 0000 0000 0002',
+  noFunds: '4000 0000 0000 9995',
+  lateSuccess: '4000 0000 0000 0119',
+  lateFailure: '4000 0000 0000 0341',
+};
+
+export const card = (number = CARDS.succeeds) => ({
+  kind: 'card' as const,
+  number,
+  expiry: '12/99',
+  cvv: '737',
+  holder: 'Lucía Fernández',
+});
+
+/** An unpaid bill of ARS 18,450 for the customer's first product, due in five days. */
+export async function seedBill(customer: Customer, fields: Partial<Bill> = {}) {
+  const { dueOn = addDays(dayOf(customer.at().nowMs), 5) } = fields;
+  const { amountCents = 1_845_000 } = fields;
+  const bill: Bill = {
+    id: `B-${newId().slice(0, 13)}`,
+    number: customer.number,
+    productType: 'mobile_postpaid',
+    source: 'import',
+    periodStart: addDays(dueOn, -45),
+    periodEnd: addDays(dueOn, -16),
+    dueOn,
+    planName: null,
+    serviceCents: amountCents,
+    topUps: [],
+    amountCents,
+    status: 'unpaid',
+    paymentId: null,
+    ...fields,
+  };
+  await firestore().doc(bills(customer.uid).doc(bill.id).path).set(bill);
+  return bill;
+}
+
+export const billOrder = (bill: Bill, method: object = card()) => ({
+  id: newId(),
+  target: { kind: 'bill', billId: bill.id },
+  amountCents: bill.amountCents,
+  method,
+});
+
+export const topUpOrder = (
+  line: string,
+  amountCents: number,
+  method: object = card(),
+) => ({ id: newId(), target: { kind: 'topup', line }, amountCents, method });
+
+export const readCharge = (id: string) => readDoc(sandboxCharges().doc(id));
