@@ -1,6 +1,307 @@
 import { defineMessages } from '../defineMessages';
+import { common } from './common';
 
 export const billing = defineMessages({
-  es: { balance: 'Saldo' },
-  en: { balance: 'Balance' },
+  es: {
+    balance: 'Saldo',
+    service: 'Servicio',
+    pay: 'Pagar',
+    payBill: 'Pagar factura',
+    dueOn: 'Vence el {{day}}',
+    wasDueOn: 'Venció el {{day}}',
+    nothingDue: 'Estás al día: no hay nada por pagar',
+    totalOf: 'Total de {{bills}} facturas impagas',
+    bills: {
+      title: 'Facturas',
+      empty: 'Todavía no tenés facturas',
+      emptyHint:
+        'Aparecen acá al cerrar cada ciclo. Las líneas prepagas no tienen factura.',
+      statuses: {
+        unpaid: 'Impaga',
+        pending: 'Pendiente',
+        paid: 'Pagada',
+        overdue: 'Vencida',
+      },
+    },
+    bill: {
+      title: 'Factura',
+      period: 'Período',
+      dueDate: 'Vencimiento',
+      number: 'N.º de factura',
+      items: 'Detalle',
+      topUpOn: 'Recarga del {{day}}',
+      total: 'Total',
+      iva: 'IVA incluido ({{percent}}\u00a0%)',
+      seePayment: 'Ver el comprobante',
+    },
+    pdf: {
+      download: 'Descargar PDF',
+      saved: 'Guardamos la factura en Descargas.',
+      unreadable: 'No pudimos mostrarla. Guardala y abrila con otra app.',
+    },
+    topUp: {
+      title: 'Recarga',
+      action: 'Recargar',
+      thisLine: 'Recargar esta línea',
+      howMuch: '¿Cuánto querés cargar?',
+      amount: 'Monto en pesos',
+      range: 'Cualquier monto entre {{min}} y {{max}}.',
+      balanceAfter: 'Después de la recarga',
+      forPackage: 'Cargá {{amount}} o más para activar {{name}}.',
+      noLine: 'Las recargas son para las líneas móviles de tu cuenta',
+      faults: {
+        invalid_input: 'Elegí un monto o escribilo, como 1.500 o 1.500,50.',
+        amount_out_of_range: 'La recarga tiene que ser de {{min}} a {{max}}.',
+      },
+    },
+    payment: {
+      title: 'Pago',
+      method: 'Medio de pago',
+      pay: 'Pagar {{amount}}',
+      charge: 'Cargar {{amount}} a mi factura',
+      methods: {
+        card: 'Tarjeta',
+        wallet: 'Billetera',
+        next_bill: 'Próxima factura',
+      },
+      about: {
+        wallet:
+          'El pago queda pendiente hasta que tu billetera virtual lo confirme.',
+        next_bill:
+          'El saldo se acredita ahora y lo pagás con tu próxima factura.',
+      },
+      obstacles: {
+        overdue:
+          'Cuando pagues tu factura vencida vas a poder cargar recargas a la próxima.',
+        limit: 'Podés cargar hasta {{limit}} en recargas a tu próxima factura.',
+      },
+    },
+    card: {
+      number: 'Número de tarjeta',
+      any: 'De crédito o de débito',
+      test: 'Tarjeta de prueba: {{number}}',
+      expiry: 'Vencimiento',
+      expiryPattern: 'MM/AA',
+      cvv: 'Código de seguridad',
+      digits: '{{digits}} dígitos',
+      holder: 'Nombre en la tarjeta',
+      ending: '{{brand}} terminada en {{last4}}',
+      faults: {
+        number: 'Ese número no es de una tarjeta. Revisá los dígitos.',
+        expiry: 'Escribí mes y año: MM/AA.',
+        expired: 'La tarjeta está vencida.',
+        cvv: 'Revisá el código de la tarjeta.',
+        holder: 'Escribí el nombre como figura en la tarjeta.',
+      },
+    },
+    receipt: {
+      title: 'Comprobante',
+      headings: {
+        pending: 'Pago pendiente',
+        succeeded: 'Pago aprobado',
+        failed: 'El pago no se hizo',
+      },
+      pendingHint:
+        'Estamos esperando la confirmación del pago. No hace falta que pagues de nuevo.',
+      delivered: {
+        bill: 'Tu factura quedó pagada.',
+        topup: 'El saldo ya está en tu línea.',
+        package: 'El pack ya está activo.',
+      },
+      for: 'Concepto',
+      date: 'Fecha',
+      reference: 'Operación',
+      tryAgain: 'Probar de nuevo',
+      backToPackage: 'Volver al pack',
+    },
+    history: {
+      title: 'Historial de pagos',
+      empty: 'Todavía no hiciste pagos',
+      emptyHint: 'Acá vas a encontrar el comprobante de cada uno.',
+      statuses: {
+        pending: 'Pendiente',
+        succeeded: 'Aprobado',
+        failed: 'No se hizo',
+      },
+    },
+    causes: {
+      declined:
+        'El pago fue rechazado y no se cobró nada. Probá con otro medio.',
+      insufficient_funds:
+        'No hay fondos suficientes y no se cobró nada. Probá con otro medio.',
+      timed_out:
+        'La confirmación no llegó a tiempo y anulamos el pago. Podés probar de nuevo.',
+      undeliverable:
+        'La línea ya no está en tu cuenta, así que te devolvemos el dinero.',
+    },
+    reasons: {
+      ...common.es.reasons,
+      amount_mismatch: 'El importe cambió. Revisalo y confirmá de nuevo.',
+      amount_out_of_range: 'Volvé y elegí un monto de {{min}} a {{max}}.',
+      invalid_card: 'Los datos de la tarjeta no son válidos. Revisalos.',
+      already_paid: 'Esta factura ya está pagada. No hace falta nada más.',
+      payment_in_progress:
+        'Esta factura ya tiene un pago pendiente. Esperá a que se confirme.',
+      next_bill_unavailable:
+        'No podemos cargarlo a tu próxima factura. Elegí otro medio de pago.',
+      package_unavailable: 'Ese pack no es para esta línea. Elegí otro.',
+      payments_unavailable:
+        'Por ahora no podemos cobrar con tarjeta ni billetera. Escribinos desde Ayuda.',
+      not_owed: 'No tenés nada por pagar de esa factura',
+      nothing_owed: 'No tenés facturas por pagar',
+      not_saved:
+        'No pudimos guardarla. Revisá el espacio y el permiso de almacenamiento.',
+    },
+  },
+  en: {
+    balance: 'Balance',
+    service: 'Service',
+    pay: 'Pay',
+    payBill: 'Pay bill',
+    dueOn: 'Due {{day}}',
+    wasDueOn: 'Was due {{day}}',
+    nothingDue: "You're up to date: nothing to pay",
+    totalOf: 'Total of {{bills}} unpaid bills',
+    bills: {
+      title: 'Bills',
+      empty: 'No bills yet',
+      emptyHint:
+        'They appear here as each cycle closes. Prepaid lines have no bills.',
+      statuses: {
+        unpaid: 'Unpaid',
+        pending: 'Pending',
+        paid: 'Paid',
+        overdue: 'Overdue',
+      },
+    },
+    bill: {
+      title: 'Bill',
+      period: 'Period',
+      dueDate: 'Due date',
+      number: 'Bill number',
+      items: 'Items',
+      topUpOn: 'Top-up on {{day}}',
+      total: 'Total',
+      iva: 'IVA included ({{percent}}%)',
+      seePayment: 'View the receipt',
+    },
+    pdf: {
+      download: 'Download PDF',
+      saved: 'The bill is saved in Downloads.',
+      unreadable: "We couldn't show it. Save it and open it in another app.",
+    },
+    topUp: {
+      title: 'Top-up',
+      action: 'Top up',
+      thisLine: 'Top up this line',
+      howMuch: 'How much do you want to add?',
+      amount: 'Amount in pesos',
+      range: 'Any amount from {{min}} to {{max}}.',
+      balanceAfter: 'After the top-up',
+      forPackage: 'Add {{amount}} or more to activate {{name}}.',
+      noLine: 'Top-ups are for the mobile lines on your account',
+      faults: {
+        invalid_input: 'Pick an amount or type one, like 1,500 or 1,500.50.',
+        amount_out_of_range: 'A top-up must be between {{min}} and {{max}}.',
+      },
+    },
+    payment: {
+      title: 'Payment',
+      method: 'Payment method',
+      pay: 'Pay {{amount}}',
+      charge: 'Charge {{amount}} to my bill',
+      methods: {
+        card: 'Card',
+        wallet: 'Wallet',
+        next_bill: 'Charge to next bill',
+      },
+      about: {
+        wallet:
+          'The payment stays pending until your digital wallet confirms it.',
+        next_bill: 'You get the balance now, and pay for it in your next bill.',
+      },
+      obstacles: {
+        overdue:
+          'Once your overdue bill is paid, you can put top-ups on your bill again.',
+        limit: 'Up to {{limit}} of top-ups can wait for your next bill.',
+      },
+    },
+    card: {
+      number: 'Card number',
+      any: 'Credit or debit',
+      test: 'Test card: {{number}}',
+      expiry: 'Expiry',
+      expiryPattern: 'MM/YY',
+      cvv: 'Security code',
+      digits: '{{digits}} digits',
+      holder: 'Name on the card',
+      ending: '{{brand}} ending in {{last4}}',
+      faults: {
+        number: "That isn't a card's number. Check the digits.",
+        expiry: 'Type month and year: MM/YY.',
+        expired: 'This card has expired.',
+        cvv: "Check the card's code.",
+        holder: 'Type the name as it is on the card.',
+      },
+    },
+    receipt: {
+      title: 'Receipt',
+      headings: {
+        pending: 'Payment pending',
+        succeeded: 'Payment succeeded',
+        failed: 'Payment failed',
+      },
+      pendingHint:
+        "We're waiting for the payment to be confirmed. No need to pay again.",
+      delivered: {
+        bill: 'Your bill is paid.',
+        topup: 'The balance is on your line.',
+        package: 'The package is active.',
+      },
+      for: 'For',
+      date: 'Date',
+      reference: 'Reference',
+      tryAgain: 'Try again',
+      backToPackage: 'Back to the package',
+    },
+    history: {
+      title: 'Payment history',
+      empty: 'No payments yet',
+      emptyHint: "You'll find the receipt of each one here.",
+      statuses: {
+        pending: 'Pending',
+        succeeded: 'Succeeded',
+        failed: 'Failed',
+      },
+    },
+    causes: {
+      declined:
+        'The payment was declined and nothing was charged. Try another way to pay.',
+      insufficient_funds:
+        "There aren't enough funds and nothing was charged. Try another way to pay.",
+      timed_out:
+        "The confirmation didn't arrive in time, so we cancelled the payment. You can try again.",
+      undeliverable:
+        "The line is no longer on your account, so we're returning the money.",
+    },
+    reasons: {
+      ...common.en.reasons,
+      amount_mismatch: 'The amount has changed. Check it and confirm again.',
+      amount_out_of_range:
+        'Go back and pick an amount from {{min}} to {{max}}.',
+      invalid_card: "The card's details aren't valid. Check them.",
+      already_paid: 'This bill is already paid. There is nothing more to do.',
+      payment_in_progress:
+        'This bill already has a pending payment. Wait for it to be confirmed.',
+      next_bill_unavailable:
+        "We can't put this on your next bill. Choose another way to pay.",
+      package_unavailable: "That package isn't for this line. Choose another.",
+      payments_unavailable:
+        "We can't take cards or wallets for now. Write to us from Help.",
+      not_owed: 'You owe nothing on that bill',
+      nothing_owed: 'You have no bills to pay',
+      not_saved:
+        "We couldn't save it. Check free space and storage permission.",
+    },
+  },
 });

@@ -1,17 +1,38 @@
 import { useTranslation } from 'react-i18next';
-import { isMobile, type Product } from '@domain/line/product';
+import { isPrepaid, type Product } from '@domain/line/product';
+import { Awaiting } from '../../components/Awaiting';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Fact } from '../../components/Fact';
-import { formatMoney } from '../../i18n/format';
+import { go } from '../../navigation/go';
+import { useOnline } from '../../stores/connection';
+import { AmountDue } from './AmountDue';
+import { AmountRow } from './AmountRow';
+import { useOpenBills } from './useBills';
 
-/** Home's card for a product's balance. */
+/** Home's card for what a product owes, and for its balance. */
 export function MoneyCard({ product }: { product: Product }) {
   const { t } = useTranslation('billing');
+  const online = useOnline();
+  const live = useOpenBills();
+  const openBills = live.data?.filter(bill => bill.number === product.number);
+  const prepaid = isPrepaid(product);
   return (
-    isMobile(product) && (
-      <Card>
-        <Fact label={t('balance')} value={formatMoney(product.balanceCents)} />
-      </Card>
-    )
+    <Card>
+      {!openBills && !prepaid && <Awaiting live={live} />}
+      {openBills && (!prepaid || openBills.length > 0) && (
+        <AmountDue openBills={openBills} />
+      )}
+      {(prepaid || product.balanceCents > 0) && (
+        <AmountRow caption={t('balance')} amountCents={product.balanceCents}>
+          <Button
+            variant={prepaid ? 'primary' : 'secondary'}
+            label={t('topUp.action')}
+            spokenLabel={t('topUp.thisLine')}
+            disabled={!online}
+            onPress={() => go('TopUp')}
+          />
+        </AmountRow>
+      )}
+    </Card>
   );
 }

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { isPastDue, totalCents, type Bill } from '@domain/billing/bill';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Fact } from '../../components/Fact';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
+import { formatDay, formatMoney } from '../../i18n/format';
+import { go } from '../../navigation/go';
+import { useOnline } from '../../stores/connection';
+import { AmountRow } from './AmountRow';
+import { billBadge } from './labels';
+
+/** The bill to pay next, and the total when there are more. */
+export function AmountDue({ openBills }: { openBills: Bill[] }) {
+  const { t } = useTranslation('billing');
+  const online = useOnline();
+  const nowMs = useNow();
+  const unpaid = openBills.filter(({ status }) => status === 'unpaid');
+  const bill = unpaid[0] ?? openBills[0];
+  if (!bill) {
+    return (
+      <Row gap="sm">
+        <Icon name="check-circle" color="good" />
+        <Text variant="label">{t('nothingDue')}</Text>
+      </Row>
+    );
+  }
+
+  const late = isPastDue(bill, nowMs);
+  return (
+    <>
+      <AmountRow
+        caption={t(late ? 'wasDueOn' : 'dueOn', { day: formatDay(bill.dueOn) })}
+        urgent={late}
+        amountCents={bill.amountCents}
+      >
+        {bill.status === 'unpaid' ? (
+          <Button
+            label={t('pay')}
+            disabled={!online}
+            onPress={() => go('Payment', { billId: bill.id })}
+          />
+        ) : (
+          <Badge {...billBadge(bill, nowMs)} />
+        )}
+      </AmountRow>
+      {unpaid.length > 1 && (
+        <Fact
+          label={t('totalOf', { bills: unpaid.length })}
+          value={formatMoney(totalCents(unpaid))}
+        />
+      )}
+    </>
+  );
+}

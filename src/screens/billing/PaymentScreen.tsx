@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { Awaiting } from '../../components/Awaiting';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { useLeave } from '../../navigation/useLeave';
+import type { BillingParams } from './feature';
+import { topUpRange } from './labels';
+import { PaymentForm } from './PaymentForm';
+import { useQuote } from './useQuote';
+
+function Checkout(params: NonNullable<BillingParams['Payment']>) {
+  const { t } = useTranslation('billing');
+  const leave = useLeave();
+  const { awaited, quote } = useQuote(params);
+  if (!awaited && quote.ok) {
+    return <PaymentForm quote={quote} forPackageId={params.forPackageId} />;
+  }
+  return (
+    <Screen title={t('payment.title')}>
+      {awaited && <Awaiting live={awaited} />}
+      {!awaited && !quote.ok && (
+        <EmptyState
+          icon="info"
+          title={t(`reasons.${quote.reason}`, topUpRange())}
+        >
+          <Button
+            variant="secondary"
+            label={t('history.title')}
+            onPress={() => leave.replace('Payments')}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+/** A link can change the params of an open screen, which must then start afresh. */
+export const PaymentScreen = ({ route }: ScreenProps<'Payment'>) => (
+  <Checkout {...route.params} key={JSON.stringify(route.params)} />
+);

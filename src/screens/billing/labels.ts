@@ -1,0 +1,83 @@
+import { billStatusAt, type Bill, type BillStatus } from '@domain/billing/bill';
+import {
+  isPending,
+  type Payment,
+  type Purchase,
+} from '@domain/billing/payment';
+import { billingPolicy } from '@domain/billing/policy';
+import { formatPhone } from '@domain/identity/phone';
+import { isMobile, type ProductType } from '@domain/line/product';
+import type { IconName } from '../../components/Icon';
+import { formatDay, formatMoney } from '../../i18n/format';
+import { i18n } from '../../i18n/i18n';
+import type { Tone } from '../../theme/palettes';
+
+const BILL_TONES: Record<BillStatus, Tone> = {
+  unpaid: 'brand',
+  pending: 'caution',
+  paid: 'good',
+  overdue: 'bad',
+};
+
+export function billBadge(bill: Bill, nowMs: number) {
+  const status = billStatusAt(bill, nowMs);
+  return {
+    label: i18n.t(`billing:bills.statuses.${status}`),
+    tone: BILL_TONES[status],
+  };
+}
+
+export const periodLabel = ({ periodStart, periodEnd }: Bill) =>
+  `${formatDay(periodStart)} – ${formatDay(periodEnd)}`;
+
+export const serviceLabel = (type: ProductType, number: string) =>
+  isMobile({ type })
+    ? formatPhone(number)
+    : `${i18n.t(`productTypes.${type}`)} ${formatPhone(number)}`;
+
+export function describePurchase(target: Purchase): {
+  icon: IconName;
+  title: string;
+  service: string;
+} {
+  const service = formatPhone(target.line);
+  switch (target.kind) {
+    case 'bill':
+      return {
+        icon: 'file-text',
+        title: i18n.t('billing:bill.title'),
+        service: serviceLabel(target.productType, target.line),
+      };
+    case 'topup':
+      return {
+        icon: 'plus-circle',
+        title: i18n.t('billing:topUp.title'),
+        service,
+      };
+    case 'package':
+      return { icon: 'package', title: target.pack.name, service };
+  }
+}
+
+export const methodLabel = (method: Payment['method']) =>
+  method.kind === 'card'
+    ? i18n.t('billing:card.ending', method)
+    : i18n.t(`billing:payment.methods.${method.kind}`);
+
+const OUTCOMES = {
+  pending: { name: 'pending', icon: 'clock', tone: 'caution' },
+  succeeded: { name: 'succeeded', icon: 'check', tone: 'good' },
+  failed: { name: 'failed', icon: 'x', tone: 'bad' },
+} as const;
+
+export function outcomeOf(payment: Payment) {
+  if (isPending(payment)) {
+    return OUTCOMES.pending;
+  }
+  return payment.status === 'failed' ? OUTCOMES.failed : OUTCOMES.succeeded;
+}
+
+export const topUpRange = () => ({
+  min: formatMoney(billingPolicy.topUp.minCents),
+  max: formatMoney(billingPolicy.topUp.maxCents),
+});
