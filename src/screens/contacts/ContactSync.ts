@@ -13,7 +13,7 @@ export function ContactSync() {
   const uid = useUid();
   const user = useUser().data;
   const ready = useOnline() && !!user;
-  const erasedAtMs = user?.sessionsFromMs ?? 0;
+  const erasedAtMs = user?.erasedAtMs ?? 0;
   const attempt = useContactSync(sync => sync.attempt);
 
   useEffect(

@@ -1,5 +1,32 @@
+import { i18n } from '../../i18n/i18n';
 import type { Feature } from '../../navigation/feature';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { MenuScreen } from './MenuScreen';
+import { SettingsScreen } from './SettingsScreen';
 
-export type SettingsParams = {};
+export type SettingsParams = {
+  Menu: undefined;
+  Settings: undefined;
+  DeleteAccount: undefined;
+};
 
-export const settings: Feature<SettingsParams> = { routes: {} };
+export const settings: Feature<SettingsParams> = {
+  routes: {
+    Menu: { path: '', screen: () => MenuScreen },
+    Settings: {
+      path: 'settings',
+      screen: () => SettingsScreen,
+      sensitive: true,
+      tile: {
+        icon: 'settings',
+        label: () => i18n.t('title', { ns: 'settings' }),
+        places: { menu: 12 },
+      },
+    },
+    DeleteAccount: {
+      path: 'delete-account',
+      screen: () => DeleteAccountScreen,
+      sensitive: true,
+    },
+  },
+};

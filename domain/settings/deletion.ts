@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import type { Line } from '../line/product';
+import { withSharing } from '../share/change';
+import { newSharing } from '../share/sharing';
+import { MINUTE_MS, SECOND_MS } from '../time';
+
+/** A function's time limit: by then the call has finished or died. */
+const TAKE_OVER_AFTER_MS = MINUTE_MS;
+
+export const deletionSchema = z.object({
+  id: z.string(),
+  uid: z.string(),
+  dni: z.string(),
+  numbers: z.array(z.string()),
+  requestedAtMs: z.number(),
+  /** Sessions and data from before it go; whatever is later is the customer's fresh start. */
+  cutoffMs: z.number(),
+  /** When scheduled work takes over. Null once finished. */
+  dueAtMs: z.number().nullable(),
+  finishedAtMs: z.number().nullable(),
+});
+export type Deletion = z.infer<typeof deletionSchema>;
+
+export function newDeletion(
+  account: Pick<Deletion, 'uid' | 'dni' | 'numbers'>,
+  nowMs: number,
+): Deletion {
+  // A token tells the time of its sign-in only to the second.
+  const cutoffMs = (Math.floor(nowMs / SECOND_MS) + 1) * SECOND_MS;
+  return {
+    ...account,
+    id: `${account.uid}-${cutoffMs}`,
+    requestedAtMs: nowMs,
+    cutoffMs,
+    dueAtMs: nowMs + TAKE_OVER_AFTER_MS,
+    finishedAtMs: null,
+  };
+}
+
+/** The line with its sessions ended and its owner's settings forgotten. The carrier's daily counts stay. */
+export function lineAfter({ cutoffMs }: Deletion, line: Line): Line {
+  const { settings } = newSharing(line.sharing.today.day).sharing;
+  return {
+    ...withSharing(line, { settings }),
+    owner: { ...line.owner, sessionsFromMs: cutoffMs },
+  };
+}
