@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import type PdfKit from 'pdfkit';
 import type { User } from '@domain/account/collections';
 import { ivaIncludedCents, type Bill } from '@domain/billing/bill';
 import { billingPolicy } from '@domain/billing/policy';
@@ -8,7 +9,7 @@ import { dayOf, startOfDayMs, wallClock, type Day } from '@domain/time';
 import { CENTS_PER_PESO } from '@domain/units';
 import { brand } from '../../../../src/config/brand';
 
-type Pdf = PDFKit.PDFDocument;
+type Pdf = typeof PdfKit;
 
 const MARGIN = 56;
 const INK = { text: '#333333', quiet: '#666666', line: '#e1e5e9' };
