@@ -4,17 +4,30 @@ import { RoundButton } from '../src/components/RoundButton';
 import { Screen } from '../src/components/Screen';
 import { Tabs } from '../src/components/Tabs';
 import { signOut } from '../src/stores/session';
+import { CasePane } from './cases/CasePane';
+import { CasesQueue } from './cases/CasesQueue';
+import { ChatPane } from './chats/ChatPane';
+import { ChatsQueue } from './chats/ChatsQueue';
 import type { ConsoleParams } from './links';
 import { OrdersQueue } from './orders/OrdersQueue';
+import { SplitView } from './SplitView';
+import { useGrant } from './useGrant';
 
 const QUEUES = ['cases', 'chats', 'orders'] as const;
 
+const THREAD_VIEWS = {
+  cases: { Queue: CasesQueue, Pane: CasePane },
+  chats: { Queue: ChatsQueue, Pane: ChatPane },
+};
+
 export function DeskScreen({
-  route: { params },
+  route: { params = {} },
   navigation,
 }: StackScreenProps<ConsoleParams, 'Desk'>) {
   const { t } = useTranslation('agentConsole');
-  const queue = QUEUES.find(name => name === params?.queue) ?? 'cases';
+  const { uid, id } = params;
+  const queue = QUEUES.find(name => name === params.queue) ?? 'cases';
+  useGrant();
   return (
     <Screen
       scroll={false}
@@ -28,7 +41,15 @@ export function DeskScreen({
         onChange={chosen => navigation.replaceParams({ queue: chosen })}
         options={QUEUES.map(value => ({ value, label: t(`queues.${value}`) }))}
       />
-      {queue === 'orders' && <OrdersQueue />}
+      {queue === 'orders' ? (
+        <OrdersQueue />
+      ) : (
+        <SplitView
+          {...THREAD_VIEWS[queue]}
+          open={uid && id ? { uid, id } : null}
+          onOpen={thread => navigation.replaceParams({ queue, ...thread })}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,40 @@
+import { auth } from '../../functions/src/core/admin';
+import {
+  grantAgent,
+  revokeAgent,
+} from '../../functions/src/support/agentAccounts';
 import type { AddCommands } from '../AddCommands';
+import { OperatorError } from '../OperatorError';
+import { printNote, printResult } from '../output';
 
-export const addAgentCommands: AddCommands = () => {};
+const REFUSALS = {
+  invalid_email: 'is not an email address.',
+  email_taken:
+    'belongs to a Firebase user that this command did not create, so it was not promoted. Delete that user in Firebase Authentication, or use another address.',
+  not_an_agent: 'is not an agent. Give the address that was granted.',
+};
+
+export const addAgentCommands: AddCommands = ({ program }) => {
+  program
+    .command('grant-agent <email>')
+    .description('create an agent and print their set-password link')
+    .action(async (email: string) => {
+      const agent = await grantAgent(email);
+      if (!agent.ok) {
+        throw new OperatorError(`${email} ${REFUSALS[agent.reason]}`);
+      }
+      printNote(`${agent.email} is an agent. This link sets their password:`);
+      printResult(await auth().generatePasswordResetLink(agent.email));
+    });
+
+  program
+    .command('revoke-agent <email>')
+    .description("end an agent's access at once")
+    .action(async (email: string) => {
+      const revoked = await revokeAgent(email);
+      if (!revoked.ok) {
+        throw new OperatorError(`${email} ${REFUSALS[revoked.reason]}`);
+      }
+      printResult(`${email} is no longer an agent.`);
+    });
+};

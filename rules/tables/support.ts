@@ -1,5 +1,19 @@
-import { serverOnly, type AccessTable } from '../access';
+import {
+  ownerReads,
+  READ,
+  serverOnly,
+  type Access,
+  type AccessTable,
+} from '../access';
+
+const ownerAndAgentsRead: Access = { allowed: { owner: READ, agent: READ } };
 
 export const table: AccessTable = {
   agents: serverOnly,
+  'users/owner/cases': ownerAndAgentsRead,
+  'users/owner/cases/owner/messages': ownerAndAgentsRead,
+  'users/owner/cases/owner/photos': ownerAndAgentsRead,
+  // Until it is handed off: see support.test.ts.
+  'users/owner/chats': { ...ownerReads, sample: () => ({ handedOff: false }) },
+  'users/owner/chats/owner/messages': ownerReads,
 };

@@ -1,1 +1,4 @@
-export {};
+export { askAssistant } from '../assistant/askAssistant';
+export { answerChat, endChat, leaveChat } from '../assistant/handedOffChat';
+export { openCase } from './openCase';
+export { answerCase, replyToCase, setCaseStatus } from './workOnCase';

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import type { Thread } from '@domain/support/thread';
+import { Banner } from '../src/components/Banner';
+import { Row, Stack } from '../src/components/Stack';
+import { Text } from '../src/components/Text';
+import { productName } from '../src/screens/support/caseLooks';
+import { explain, type SupportReason } from '../src/screens/support/explain';
+import { space } from '../src/theme/tokens';
+import { themedStyles } from '../src/theme/useColors';
+
+interface Props {
+  thread: Thread;
+  /** What changes the thread's status, and why its last use was refused. */
+  control: ReactNode;
+  refusal: SupportReason | null;
+  children: ReactNode;
+  footer: ReactNode;
+}
+
+/** The frame of an open case or chat: who the customer is, the messages, the reply. */
+export function ThreadPane({ thread, refusal, ...props }: Props) {
+  const styles = useStyles();
+  return (
+    <>
+      <Stack style={styles.head}>
+        <Row wrap justify="space-between">
+          <Stack gap="none" style={styles.part}>
+            <Text variant="title" role="heading">
+              {thread.customerName}
+            </Text>
+            <Text variant="small" color="quiet" selectable>
+              {productName(thread.product)} · {thread.planName}
+            </Text>
+          </Stack>
+          <Stack style={styles.part}>{props.control}</Stack>
+        </Row>
+        {refusal && <Banner tone="bad" text={explain(refusal)} />}
+      </Stack>
+      {props.children}
+      <Stack gap="sm" style={styles.foot}>
+        {props.footer}
+      </Stack>
+    </>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  head: {
+    paddingHorizontal: space.xl,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  part: { maxWidth: '100%' },
+  foot: { paddingHorizontal: space.xl, paddingVertical: space.md },
+}));

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { answerChat, endChat } from '@domain/assistant/calls';
+import { chatMessages, chats } from '@domain/assistant/collections';
+import { Banner } from '../../src/components/Banner';
+import { Button } from '../../src/components/Button';
+import { useCall } from '../../src/hooks/useAction';
+import { ChatBubble } from '../../src/screens/assistant/ChatBubble';
+import { Composer } from '../../src/screens/support/Composer';
+import { MessageList } from '../../src/screens/support/MessageList';
+import { MissingThread } from '../../src/screens/support/MissingThread';
+import { useDraft } from '../../src/screens/support/useDraft';
+import { useThread } from '../../src/screens/support/useThread';
+import { call } from '../../src/stores/connection';
+import type { ThreadKey } from '../SplitView';
+import { ThreadPane } from '../ThreadPane';
+
+export function ChatPane({ uid, id: chatId }: ThreadKey) {
+  const { t } = useTranslation('agentConsole');
+  const live = useThread(chats, uid, chatId);
+  const ending = useCall(endChat);
+  const draft = useDraft(`${uid}/chats/${chatId}`, sent =>
+    call(answerChat, { ...sent, uid, chatId }),
+  );
+  if (!live.data) {
+    return <MissingThread live={live} />;
+  }
+  const ended = live.data.status === 'ended';
+  return (
+    <ThreadPane
+      thread={live.data}
+      refusal={ending.reason}
+      control={
+        !ended && (
+          <Button
+            variant="secondary"
+            label={t('endChat')}
+            busy={ending.busy}
+            onPress={() => ending.run({ uid, chatId })}
+          />
+        )
+      }
+      footer={
+        ended ? (
+          <Banner tone="quiet" text={t('chatEnded')} />
+        ) : (
+          <Composer draft={draft} />
+        )
+      }
+    >
+      <MessageList
+        messages={chatMessages(uid, chatId)}
+        renderMessage={message => (
+          <ChatBubble message={message} reader="agent" />
+        )}
+      />
+    </ThreadPane>
+  );
+}

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { callId, defineCall, lineNumber } from '../contract';
+import { PHOTO_REASONS } from './photo';
+import { AGENT_STATUSES, CASE_CATEGORIES, caseSchema } from './supportCase';
+import { MESSAGE_REASONS } from './thread';
+
+/** The sender chooses the id, so that sending again after a lost reply adds nothing. */
+export const draftSchema = z.object({ id: callId, text: z.string() });
+export type Draft = z.infer<typeof draftSchema>;
+
+export const customerUid = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
+
+export const openCase = defineCall({
+  name: 'openCase',
+  access: 'customer',
+  input: z.object({
+    id: callId,
+    line: lineNumber,
+    category: z.enum(CASE_CATEGORIES),
+    description: z.string(),
+    photoBase64: z.string().nullish(),
+  }),
+  output: z.object({ supportCase: caseSchema }),
+  reasons: [
+    ...MESSAGE_REASONS,
+    ...PHOTO_REASONS,
+    'not_your_line',
+    'id_conflict',
+  ],
+});
+
+export const replyToCase = defineCall({
+  name: 'replyToCase',
+  access: 'customer',
+  input: draftSchema.extend({ caseId: callId }),
+  output: z.object({}),
+  reasons: [...MESSAGE_REASONS, 'not_found', 'case_closed', 'id_conflict'],
+});
+
+export const answerCase = defineCall({
+  ...replyToCase,
+  name: 'answerCase',
+  access: 'agent',
+  input: replyToCase.input.extend({ uid: customerUid }),
+});
+
+export const setCaseStatus = defineCall({
+  name: 'setCaseStatus',
+  access: 'agent',
+  input: z.object({
+    uid: customerUid,
+    caseId: callId,
+    status: z.enum(AGENT_STATUSES),
+  }),
+  output: z.object({}),
+  reasons: ['not_found', 'case_closed'],
+});

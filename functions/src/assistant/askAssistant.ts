@@ -1,0 +1,86 @@
+import type { Answer } from '@domain/assistant/answer';
+import * as calls from '@domain/assistant/calls';
+import {
+  answerIdOf,
+  appendAnswer,
+  newChat,
+  writeInChat,
+} from '@domain/assistant/chat';
+import { chatMessages, chats } from '@domain/assistant/collections';
+import { intentOf } from '@domain/assistant/intentOf';
+import { products } from '@domain/line/collections';
+import { lineAt } from '@domain/line/lineAt';
+import { refuse, succeed } from '@domain/result';
+import { about, checkMessage, type Written } from '@domain/support/thread';
+import { handle } from '../core/handle';
+import { transact } from '../core/transact';
+import { isRepeat } from '../support/postMessage';
+import { readAsCustomer } from '../support/readAsCustomer';
+import { withinSupportLimit } from '../support/withinSupportLimit';
+import { answerTo } from './answerTo';
+
+export const askAssistant = handle(
+  calls.askAssistant,
+  async ({ id, chatId, line, text, handOff }, context) => {
+    const { caller, nowMs } = context;
+    const { uid } = caller;
+    const checked = checkMessage(text);
+    if (!checked.ok) {
+      return checked;
+    }
+    const limit = handOff ? 'handOffs' : 'messages';
+    if (!(await withinSupportLimit(limit, context))) {
+      return refuse('rate_limited');
+    }
+    const question: Written = { id, sender: 'user', text: checked.text };
+    const chatDoc = chats(uid).doc(chatId);
+    const questionDoc = chatMessages(uid, chatId).doc(id);
+    const answerDoc = chatMessages(uid, chatId).doc(answerIdOf(id));
+
+    return transact(async tx => {
+      const found = await readAsCustomer(
+        tx,
+        context,
+        products(uid).doc(line),
+        chatDoc,
+        questionDoc,
+        answerDoc,
+      );
+      if (!found.ok) {
+        return found;
+      }
+      const [storedProduct, storedChat, asked, answered] = found.docs;
+      if (asked) {
+        const answer = answered?.sender === 'bot' ? answered.answer : null;
+        return isRepeat(asked, question)
+          ? succeed({ answer })
+          : refuse('id_conflict');
+      }
+      if (!storedProduct) {
+        return refuse('not_your_line');
+      }
+      const product = lineAt(storedProduct, nowMs);
+      const customerName = found.user.name;
+      const chat =
+        storedChat ??
+        newChat({ id: chatId, uid, customerName, product }, nowMs);
+      const posted = writeInChat(chat, question, nowMs);
+      if (!posted.ok) {
+        return posted;
+      }
+      tx.put(questionDoc, posted.message);
+      if (chat.handedOff) {
+        tx.put(chatDoc, posted.thread);
+        return succeed({ answer: null });
+      }
+      const answer: Answer = handOff
+        ? { kind: 'handedOff' }
+        : await answerTo(intentOf(question.text), product, context);
+      const current = { ...posted.thread, ...about(product) };
+      const { thread, message } = appendAnswer(current, id, answer, nowMs);
+      tx.put(chatDoc, thread);
+      tx.put(answerDoc, message);
+      return succeed({ answer });
+    });
+  },
+);

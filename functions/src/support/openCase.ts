@@ -1,0 +1,72 @@
+import { randomInt } from 'node:crypto';
+import { products } from '@domain/line/collections';
+import { lineAt } from '@domain/line/lineAt';
+import { refuse, succeed } from '@domain/result';
+import * as calls from '@domain/support/calls';
+import { casePhotos, cases } from '@domain/support/collections';
+import { checkPhoto } from '@domain/support/photo';
+import { caseAt, type SupportCase } from '@domain/support/supportCase';
+import { checkMessage, newThread, previewOf } from '@domain/support/thread';
+import { handle } from '../core/handle';
+import { transact } from '../core/transact';
+import { once } from '../once/once';
+import { readAsCustomer } from './readAsCustomer';
+import { withinSupportLimit } from './withinSupportLimit';
+
+const newReference = () => String(randomInt(1e8, 1e9));
+
+export const openCase = handle(calls.openCase, async (input, context) => {
+  const { id, line, category, photoBase64 } = input;
+  const { caller, nowMs } = context;
+  const description = checkMessage(input.description);
+  if (!description.ok) {
+    return description;
+  }
+  const photo = photoBase64 ? checkPhoto(photoBase64) : null;
+  if (photo && !photo.ok) {
+    return photo;
+  }
+  if (!(await withinSupportLimit('newCases', context))) {
+    return refuse('rate_limited');
+  }
+  // The call's record outlives the account, so the description stays out of its terms.
+  const terms = [calls.openCase.name, line, category];
+  const call = once<SupportCase>(id, 'supportCase', terms, context);
+
+  return transact(async tx => {
+    const { uid } = caller;
+    const productDoc = products(uid).doc(line);
+    const found = await readAsCustomer(tx, context, call.doc, productDoc);
+    if (!found.ok) {
+      return found;
+    }
+    const [record, product] = found.docs;
+    if (record) {
+      const earlier = await call.replay(tx, record);
+      return earlier?.description === description.text
+        ? succeed({ supportCase: caseAt(earlier, nowMs) })
+        : refuse('id_conflict');
+    }
+    if (!product) {
+      return refuse('not_your_line');
+    }
+    const customerName = found.user.name;
+    const opening = { id, uid, customerName, product: lineAt(product, nowMs) };
+    const supportCase: SupportCase = {
+      ...newThread(opening, nowMs),
+      reference: newReference(),
+      category,
+      description: description.text,
+      preview: previewOf(description.text),
+      hasPhoto: photo !== null,
+      status: 'open',
+      closesAtMs: null,
+    };
+    tx.put(cases(uid).doc(id), supportCase);
+    if (photo) {
+      tx.put(casePhotos(uid, id).doc(id), { uri: photo.uri });
+    }
+    call.record(tx, cases(uid).doc(id));
+    return succeed({ supportCase });
+  });
+});

@@ -1,0 +1,187 @@
+import { defineMessages } from '../defineMessages';
+import { home } from './home';
+
+export const assistant = defineMessages({
+  es: {
+    title: 'Asistente',
+    welcome: '¿En qué te ayudo?',
+    welcomeHint:
+      'Preguntame por tus consumos, tu saldo o tu factura. Si no sé algo, te paso con un agente.',
+    recent: 'Otras conversaciones',
+    handOff: 'Pasarme con un agente',
+    waiting: 'Esperando a un agente',
+    withAgent: 'Estás hablando con un agente',
+    leave: 'Salir',
+    leaveSpoken: 'Salir del chat con el agente',
+    ended:
+      'La conversación con el agente terminó. Si escribís de nuevo, te responde el asistente.',
+    quick: {
+      usage: 'Mis consumos',
+      forecast: '¿Cuándo me quedo sin datos?',
+      balance: 'Mi saldo',
+      bill: 'Mi factura',
+      share: '¿Cómo comparto GB?',
+      agent: 'Hablar con un agente',
+    },
+    microphone: {
+      start: 'Dictar',
+      stop: 'Dejar de dictar',
+      listening: 'Te escucho…',
+      unavailable:
+        'No podemos usar el micrófono. Escribí tu consulta, o dale permiso en los ajustes.',
+      not_heard: 'No te escuché. Probá de nuevo o escribí tu consulta.',
+    },
+    meters: home.es.meters,
+    span: {
+      hours: 'menos de un día',
+      oneDay: 'cerca de 1 día',
+      days: 'unos {{days}} días',
+    },
+    answers: {
+      meter: '{{name}}: usaste {{used}} y te quedan {{left}}.',
+      unlimited: '{{name}}: usaste {{used}}, sin límite.',
+      renews: 'Tu plan se renueva el {{day}}.',
+      noData: 'Ya no te quedan datos.',
+      noEstimate:
+        'Todavía no hay una estimación: no usaste datos en los últimos {{window}} días. Te quedan {{left}}.',
+      lasts:
+        'Te quedan {{left}}. Al ritmo de la última semana te duran {{span}}.',
+      runsOut: 'Se acabarían antes de que tu plan se renueve, el {{day}}.',
+      enough: 'Te alcanzan hasta que tu plan se renueve, el {{day}}.',
+      balance: 'Tu saldo es de {{amount}}.',
+      bill: {
+        due: 'Tenés una factura de {{amount}} que vence el {{day}}.',
+        overdue: 'Tenés una factura de {{amount}} que venció el {{day}}.',
+      },
+      bills: {
+        due: 'Tenés {{bills}} facturas por {{amount}} en total. La primera vence el {{day}}.',
+        overdue:
+          'Tenés {{bills}} facturas por {{amount}} en total. La primera venció el {{day}}.',
+      },
+      nothingDue: 'No tenés facturas por pagar.',
+      paymentPending:
+        'Estamos confirmando tu pago. No tenés otras facturas por pagar.',
+      share:
+        'En Compartir GB elegí Enviar o Pedir, el número de otro cliente y cuántos GB. Es gratis.',
+      topUp:
+        'En Recargar elegí la línea, el monto y cómo pagar. El saldo se acredita al confirmarse el pago.',
+      packages:
+        'En Packs elegí uno y tocá Activar. Sus datos se suman a los tuyos hasta que vence.',
+      needsMobile:
+        'Eso es para líneas móviles, y no hay ninguna en tu cuenta. Puedo ayudarte con tus consumos, tu factura o un reclamo.',
+      phoneSetup:
+        'Tenemos guías paso a paso de internet (APN), buzón de voz y eSIM para cada marca.',
+      newCase:
+        'Eso lo resuelve nuestro equipo de soporte. Abrí un caso y te responde un agente.',
+      greeting:
+        '¡Hola! Puedo contarte tus consumos, hasta cuándo te duran los datos, tu saldo o tu factura, y cómo compartir GB, recargar o comprar un pack.',
+      thanks: 'Acá estoy si necesitás algo más.',
+      unknown:
+        'No entendí tu consulta. Probá con otras palabras, o te paso con un agente.',
+      agent: 'Puedo pasarte con un agente, que va a ver esta conversación.',
+      handedOff:
+        'Listo, un agente te va a responder acá. Mientras tanto, contanos qué necesitás.',
+    },
+    open: {
+      Usage: 'Ver mis consumos',
+      TopUp: 'Recargar',
+      Bills: 'Ver mis facturas',
+      BillDetail: 'Ver la factura',
+      Share: 'Compartir GB',
+      Packages: 'Ver packs',
+      PhoneSetup: 'Ver las guías',
+      NewCase: 'Abrir un caso',
+    },
+  },
+  en: {
+    title: 'Assistant',
+    welcome: 'How can I help?',
+    welcomeHint:
+      "Ask about your usage, your balance or your bill. If I don't know, I'll get you an agent.",
+    recent: 'Other chats',
+    handOff: 'Get me an agent',
+    waiting: 'Waiting for an agent',
+    withAgent: "You're chatting with an agent",
+    leave: 'Leave',
+    leaveSpoken: 'Leave the chat with the agent',
+    ended:
+      'The chat with the agent has ended. If you write again, the assistant answers.',
+    quick: {
+      usage: 'My usage',
+      forecast: 'When will my data run out?',
+      balance: 'My balance',
+      bill: 'My bill',
+      share: 'How do I share GB?',
+      agent: 'Talk to an agent',
+    },
+    microphone: {
+      start: 'Dictate',
+      stop: 'Stop dictating',
+      listening: 'Listening…',
+      unavailable:
+        "We can't use the microphone. Type your question, or allow it in your settings.",
+      not_heard: "I didn't hear you. Try again, or type your question.",
+    },
+    meters: home.en.meters,
+    span: {
+      hours: 'less than a day',
+      oneDay: 'about 1 day',
+      days: 'about {{days}} days',
+    },
+    answers: {
+      meter: '{{name}}: {{used}} used, {{left}} left.',
+      unlimited: '{{name}}: {{used}} used, with no limit.',
+      renews: 'Your plan renews on {{day}}.',
+      noData: 'You have no data left.',
+      noEstimate:
+        "There's no estimate yet: you used no data in the last {{window}} days. You have {{left}} left.",
+      lasts:
+        "You have {{left}} left. At the past week's pace it will last {{span}}.",
+      runsOut: 'It would run out before your plan renews on {{day}}.',
+      enough: "That's enough until your plan renews on {{day}}.",
+      balance: 'Your balance is {{amount}}.',
+      bill: {
+        due: 'You have a bill of {{amount}}, due on {{day}}.',
+        overdue: 'You have a bill of {{amount}}, which was due on {{day}}.',
+      },
+      bills: {
+        due: 'You have {{bills}} bills, {{amount}} in all. The first is due on {{day}}.',
+        overdue:
+          'You have {{bills}} bills, {{amount}} in all. The first was due on {{day}}.',
+      },
+      nothingDue: 'You have no bills to pay.',
+      paymentPending:
+        "We're confirming your payment. You have no other bills to pay.",
+      share:
+        "In Share GB choose Send or Request, another customer's number and how many GB. It's free.",
+      topUp:
+        'In Top up choose the line, the amount and how to pay. The balance arrives once the payment is confirmed.',
+      packages:
+        'In Packages choose one and tap Activate. Its data adds to yours until it expires.',
+      needsMobile:
+        "That's for mobile lines, and your account has none. I can help with your usage, your bill or a fault.",
+      phoneSetup:
+        'We have step-by-step guides to internet (APN), voicemail and eSIM for each brand.',
+      newCase:
+        "That's one for our support team. Open a case and an agent will reply.",
+      greeting:
+        'Hello! I can tell you your usage, how long your data will last, your balance or your bill, and how to share GB, top up or buy a package.',
+      thanks: "I'm here if you need anything else.",
+      unknown:
+        "I didn't understand that. Try other words, or I can get you an agent.",
+      agent: 'I can get you an agent, who will see this chat.',
+      handedOff:
+        'Done: an agent will reply here. Meanwhile, tell us what you need.',
+    },
+    open: {
+      Usage: 'See my usage',
+      TopUp: 'Top up',
+      Bills: 'See my bills',
+      BillDetail: 'See the bill',
+      Share: 'Share GB',
+      Packages: 'See packages',
+      PhoneSetup: 'See the guides',
+      NewCase: 'Open a case',
+    },
+  },
+});

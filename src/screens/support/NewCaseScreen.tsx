@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { CASE_CATEGORIES } from '@domain/support/supportCase';
+import { Banner } from '../../components/Banner';
+import { bindField } from '../../components/bindField';
+import { Button } from '../../components/Button';
+import { Chips } from '../../components/Chips';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { Field } from '../../components/Field';
+import { NeedsConnection } from '../../components/NeedsConnection';
+import { ProductSwitcher } from '../../components/ProductSwitcher';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useSelectedProduct } from '../../hooks/useAccount';
+import { useOnline } from '../../stores/connection';
+import { CATEGORY_ICONS } from './caseLooks';
+import { explain } from './explain';
+import { PhotoField } from './PhotoField';
+import { useNewCase } from './useNewCase';
+import { WithoutProduct } from './WithoutProduct';
+
+export function NewCaseScreen() {
+  const { t } = useTranslation(['support', 'common']);
+  const online = useOnline();
+  const { live, choices, product } = useSelectedProduct();
+  const { form, photo, opening } = useNewCase(product);
+  const categoryError = bindField(form, 'category').error;
+
+  if (!product) {
+    return <WithoutProduct title={t('newCase')} live={live} />;
+  }
+  return (
+    <Screen
+      title={t('newCase')}
+      footer={
+        <>
+          <NeedsConnection />
+          {opening.unsure && (
+            <Banner tone="caution" text={t('common:pending.unsure')} />
+          )}
+          {opening.reason && (
+            <Banner tone="bad" text={explain(opening.reason)} />
+          )}
+          <Button
+            label={t('form.submit')}
+            busy={opening.busy}
+            disabled={!online || photo.picking.busy}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <Stack gap="sm">
+        <Text variant="label">{t('form.product')}</Text>
+        <ProductSwitcher choices={choices} product={product} />
+      </Stack>
+      <Stack gap="sm">
+        <Text variant="label">{t('form.category')}</Text>
+        <Chips
+          label={t('form.category')}
+          value={form.values.category}
+          onChange={category => form.setFieldValue('category', category)}
+          options={CASE_CATEGORIES.map(value => ({
+            value,
+            label: t(`categories.${value}`),
+            icon: CATEGORY_ICONS[value],
+          }))}
+        />
+        {!!categoryError && (
+          <Text variant="small" color="bad" role="alert">
+            {categoryError}
+          </Text>
+        )}
+      </Stack>
+      <Field
+        multiline
+        label={t('form.description')}
+        placeholder={t('form.placeholder')}
+        {...bindField(form, 'description')}
+      />
+      <PhotoField photo={photo} />
+      <DiscardGuard when={!!form.values.description || !!photo.chosen} />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { Image } from 'react-native';
+import { radius } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useColors';
+
+/** Holds its place while `uri` loads, so that a thread does not jump. */
+export function Photo({ uri, large }: { uri?: string; large?: boolean }) {
+  const { t } = useTranslation('support');
+  const styles = useStyles();
+  return (
+    <Image
+      accessible
+      role="img"
+      aria-label={t('photo.attached')}
+      source={uri ? { uri } : undefined}
+      resizeMode="contain"
+      style={[styles.photo, large ? styles.large : styles.small]}
+    />
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  photo: {
+    width: '100%',
+    borderRadius: radius.control,
+    backgroundColor: colors.quietTint,
+  },
+  small: { height: 160 },
+  large: { aspectRatio: 3 / 4 },
+}));

@@ -1,0 +1,6 @@
+exports.default = {
+  isAvailable: jest.fn(async () => true),
+  start: jest.fn(async () => {}),
+  stop: jest.fn(async () => {}),
+  destroy: jest.fn(async () => {}),
+};

@@ -1,0 +1,2 @@
+exports.launchCamera = jest.fn(async () => ({ didCancel: true }));
+exports.launchImageLibrary = jest.fn(async () => ({ didCancel: true }));
