@@ -15,15 +15,22 @@ export function headroomOf(line: Product) {
   const heldGB = wholeGB(totalMB(line.parts));
   const aboveReserveGB = heldGB - (settings.reserveGB ?? 0);
   const belowCapGB =
-    (settings.cycleCapGB ?? Infinity) - wholeGB(line.cycle.sentMB);
+    settings.cycleCapGB === null
+      ? null
+      : Math.max(0, settings.cycleCapGB - wholeGB(line.cycle.sentMB));
   return {
     heldGB,
-    shareableGB: Math.max(0, Math.min(aboveReserveGB, belowCapGB)),
+    belowCapGB,
+    shareableGB: Math.max(0, Math.min(aboveReserveGB, belowCapGB ?? heldGB)),
     sends: sharePolicy.sendsPerDay - today.sends,
     requests: sharePolicy.requestsPerDay - today.requests,
     openRequests:
       sharePolicy.openOutgoingRequests -
       openRequestsAs(line, 'receiver').length,
+    incomingRequests:
+      sharePolicy.openIncomingRequests - openRequestsAs(line, 'giver').length,
+    gifts:
+      sharePolicy.heldGifts - line.parts.filter(p => p.kind === 'gift').length,
   };
 }
 
@@ -73,6 +80,5 @@ export function checkInbox(asked: Product, askerNumber: string) {
   if (!takesRequests || blocked.includes(askerNumber)) {
     return 'requests_not_accepted';
   }
-  const waiting = openRequestsAs(asked, 'giver').length;
-  return waiting < sharePolicy.openIncomingRequests ? null : 'recipient_full';
+  return headroomOf(asked).incomingRequests > 0 ? null : 'recipient_full';
 }

@@ -6,7 +6,7 @@ import { dayOf } from '../time';
 import { MB_PER_GB } from '../units';
 import { withSharing, type Pair } from './change';
 import { asGift, describeGift } from './gift';
-import { checkGiving, checkLine } from './limits';
+import { checkGiving, checkLine, headroomOf } from './limits';
 import { sharePolicy } from './policy';
 
 /** Adds to a total of the current cycle, unless the data moved in an earlier one. */
@@ -44,8 +44,7 @@ export function moveData(
     undo ? { ...part, undo } : part,
   );
   const filled = withParts(receiver, gift, nowMs);
-  const heldGifts = filled.parts.filter(part => part.kind === 'gift').length;
-  if (heldGifts > sharePolicy.heldGifts) {
+  if (headroomOf(filled).gifts < 0) {
     return refuse('recipient_full');
   }
 

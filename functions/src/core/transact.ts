@@ -32,6 +32,7 @@ type Values<Docs> = {
 export class Tx {
   private readonly seen = new Map<string, DocumentSnapshot>();
   private readonly writes = new Map<string, object | null>();
+  private readEarlier: DocumentSnapshot[] = [];
 
   /** One round trip for whatever has not been read yet. Sees this attempt's own writes. */
   async read<const Docs extends readonly Doc<unknown>[]>(...docs: Docs) {
@@ -40,6 +41,7 @@ export class Tx {
       path => !this.seen.has(path) && !this.writes.has(path),
     );
     if (unseen.length > 0) {
+      this.readEarlier = [...this.seen.values()];
       for (const snapshot of await db.getAll(...unseen.map(p => db.doc(p)))) {
         this.seen.set(snapshot.ref.path, snapshot);
       }
@@ -58,6 +60,19 @@ export class Tx {
 
   remove(doc: Doc<unknown>) {
     this.writes.set(doc.path, null);
+  }
+
+  /** True if a commit fell between this attempt's reads, so that they may show no single moment. */
+  async sawTornState(): Promise<boolean> {
+    const earlier = this.readEarlier;
+    if (earlier.length === 0) {
+      return false;
+    }
+    const now = await firestore().getAll(...earlier.map(({ ref }) => ref));
+    return now.some(
+      ({ updateTime }, index) =>
+        updateTime?.valueOf() !== earlier[index]?.updateTime?.valueOf(),
+    );
   }
 
   /** False if another commit came first. */
@@ -112,7 +127,9 @@ export async function transact<R>(work: (tx: Tx) => Promise<R>): Promise<R> {
   for (let attempt = 0; attempt < MOST_ATTEMPTS; attempt++) {
     const tx = new Tx();
     const result = await work(tx);
-    if (await tx.commit()) {
+    // A refusal writes little or nothing, so no precondition would catch a wrong one.
+    const refused = (result as { ok?: boolean } | undefined)?.ok === false;
+    if (!(refused && (await tx.sawTornState())) && (await tx.commit())) {
       return result;
     }
     const backoffMs = FIRST_BACKOFF_MS * 2 ** attempt;
