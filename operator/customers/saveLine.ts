@@ -3,6 +3,7 @@ import { lines, products } from '@domain/line/collections';
 import { lineAt } from '@domain/line/lineAt';
 import type { Line } from '@domain/line/product';
 import { dayOf } from '@domain/time';
+import { billClosedCycles } from '../../functions/src/billing/rollOverCycles';
 import type { Tx } from '../../functions/src/core/transact';
 import { putLine } from '../../functions/src/line/lineStore';
 import { cancelOpenRequests } from '../../functions/src/share/closeRequests';
@@ -12,6 +13,7 @@ import { handoverOn, monthDocOf } from './usageHistory';
 
 /** Takes a line from its owner, who keeps its bills and history. */
 async function takeFromOwner(tx: Tx, line: Line, nowMs: number) {
+  await billClosedCycles(tx, lineAt(line, nowMs));
   await cancelOpenRequests(tx, line.number, nowMs);
   tx.remove(products(line.owner.uid).doc(line.number));
   const today = dayOf(nowMs);
