@@ -1,1 +1,1 @@
-export {};
+export { requestAccountDeletion } from './requestAccountDeletion';

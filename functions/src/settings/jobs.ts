@@ -1,1 +1,14 @@
-export const settingsJobs = {};
+import { deletions } from '@domain/settings/collections';
+import { deletionSchema } from '@domain/settings/deletion';
+import { firestore } from '../core/admin';
+import { forEachDoc } from '../core/forEachDoc';
+import { finishDeletion } from './finishDeletion';
+
+/** Finishes the deletions whose call died half-way. */
+const finishDeletions = (nowMs: number) =>
+  forEachDoc(
+    firestore().collection(deletions().path).where('dueAtMs', '<=', nowMs),
+    doc => finishDeletion(deletionSchema.parse(doc.data()), nowMs),
+  );
+
+export const settingsJobs = { finishDeletions };

@@ -1,0 +1,55 @@
+import { users } from '@domain/account/collections';
+import { lines, products } from '@domain/line/collections';
+import { deletions } from '@domain/settings/collections';
+import {
+  lineAfter,
+  newDeletion,
+  type Deletion,
+} from '@domain/settings/deletion';
+import { firestore } from '../core/admin';
+import { sessionIsOpen, type Context } from '../core/handle';
+import { transact, type Tx } from '../core/transact';
+import { putLine } from '../line/lineStore';
+import { cancelOpenRequests } from '../share/closeRequests';
+
+async function readOwnNumbers(tx: Tx, uid: string) {
+  const { docs } = await firestore()
+    .collection(products(uid).path)
+    .select()
+    .get();
+  const stored = await tx.read(...docs.map(({ id }) => lines().doc(id)));
+  return stored.flatMap(line => (line?.owner.uid === uid ? line.number : []));
+}
+
+async function closeLine(tx: Tx, number: string, deletion: Deletion) {
+  await cancelOpenRequests(tx, number, deletion.requestedAtMs);
+  const [line] = await tx.read(lines().doc(number));
+  if (line) {
+    putLine(tx, lineAfter(deletion, line));
+  }
+}
+
+/**
+ * In one commit: records the request, ends every session, cancels open GB
+ * requests and resets the lines' settings. Null if the caller's session is over.
+ */
+export const closeAccount = ({ caller, nowMs }: Context) =>
+  transact(async tx => {
+    const { uid } = caller;
+    const [user] = await tx.read(users().doc(uid));
+    if (!user || !sessionIsOpen(user, caller)) {
+      return null;
+    }
+    const numbers = await readOwnNumbers(tx, uid);
+    const deletion = newDeletion({ uid, dni: user.dni, numbers }, nowMs);
+    for (const number of numbers) {
+      await closeLine(tx, number, deletion);
+    }
+    tx.put(deletions().doc(deletion.id), deletion);
+    tx.put(users().doc(uid), {
+      ...user,
+      sessionsFromMs: deletion.cutoffMs,
+      erasedAtMs: deletion.cutoffMs,
+    });
+    return deletion;
+  });

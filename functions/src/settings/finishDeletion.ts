@@ -1,0 +1,69 @@
+import {
+  Timestamp,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
+import { chatMessages, chats } from '@domain/assistant/collections';
+import { contacts } from '@domain/contacts/collections';
+import { deletions } from '@domain/settings/collections';
+import type { Deletion } from '@domain/settings/deletion';
+import { currentSignIn } from '../account/syncSignIn';
+import { firestore } from '../core/admin';
+import { forEachDoc } from '../core/forEachDoc';
+import { transact } from '../core/transact';
+
+const PAGE_SIZE = 500;
+
+/** Fails if any was written since it was read, as by a customer who has signed in again. */
+function eraseUnchanged(docs: QueryDocumentSnapshot[]) {
+  const batch = firestore().batch();
+  for (const { ref, updateTime } of docs) {
+    batch.delete(ref, { lastUpdateTime: updateTime });
+  }
+  return batch.commit();
+}
+
+async function eraseMatches(query: Query) {
+  const { docs } = await query.select().limit(PAGE_SIZE).get();
+  if (docs.length > 0) {
+    await eraseUnchanged(docs);
+  }
+  if (docs.length === PAGE_SIZE) {
+    await eraseMatches(query);
+  }
+}
+
+const eraseContacts = ({ uid, cutoffMs }: Deletion) =>
+  eraseMatches(
+    firestore()
+      .collection(contacts(uid).path)
+      .where('syncedAt', '<', Timestamp.fromMillis(cutoffMs)),
+  );
+
+/** A chat that the customer has since written in keeps its later messages. */
+const eraseChats = ({ uid, cutoffMs }: Deletion) =>
+  forEachDoc(
+    firestore().collection(chats(uid).path).where('createdAtMs', '<', cutoffMs),
+    async chat => {
+      const messages = firestore().collection(chatMessages(uid, chat.id).path);
+      await eraseMatches(messages.where('atMs', '<', cutoffMs));
+      const later = (await messages.select('sender').get()).docs;
+      if (!later.some(message => message.get('sender') === 'user')) {
+        await eraseUnchanged([...later, chat]);
+      }
+    },
+  );
+
+/** Removes the sign-in, contacts and chats from before the cutoff. Safe to repeat. */
+export async function finishDeletion(deletion: Deletion, nowMs: number) {
+  await currentSignIn(deletion.uid, deletion.cutoffMs);
+  await eraseContacts(deletion);
+  await eraseChats(deletion);
+  await transact(async tx =>
+    tx.put(deletions().doc(deletion.id), {
+      ...deletion,
+      dueAtMs: null,
+      finishedAtMs: nowMs,
+    }),
+  );
+}
