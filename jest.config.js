@@ -50,7 +50,7 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
       transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native|@react-navigation|@shopify|@notifee|@sentry/react-native|standard-navigation))',
+        'node_modules/(?!(@?react-native|@react-navigation|@shopify|@notifee|@sentry|standard-navigation))',
       ],
     },
   ],

@@ -11,8 +11,9 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { brand } from '../../config/brand';
 import { useSelectedProduct, useUser } from '../../hooks/useAccount';
-import { open } from '../../navigation/go';
+import { go } from '../../navigation/go';
 import { MoneyCard } from '../billing/MoneyCard';
+import { ShareNews } from '../share/news/ShareNews';
 import { PendingCalls } from './PendingCalls';
 import { PlanCard } from './PlanCard';
 import { Shortcuts } from './Shortcuts';
@@ -30,7 +31,7 @@ export function HomeScreen() {
         <RoundButton
           label={t('account')}
           initials={user ? initialsOf(user.name) : undefined}
-          onPress={() => open({ screen: 'Settings' })}
+          onPress={() => go('Settings')}
         />
       }
     >
@@ -42,6 +43,7 @@ export function HomeScreen() {
         </Stack>
       )}
       <PendingCalls />
+      <ShareNews />
       {!live.data && <Awaiting live={live} />}
       {live.data && !product && (
         <EmptyState

@@ -7,7 +7,7 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDay } from '../../i18n/format';
-import { open } from '../../navigation/go';
+import { go } from '../../navigation/go';
 import { space } from '../../theme/tokens';
 import { MeterRing } from './MeterRing';
 
@@ -16,7 +16,7 @@ export function PlanCard({ product }: { product: Product }) {
   return (
     <Touchable
       accessibilityHint={t('seeUsage')}
-      onPress={() => open({ screen: 'Usage' })}
+      onPress={() => go('Usage')}
     >
       <Card>
         <Row wrap gap="xs" justify="space-between">

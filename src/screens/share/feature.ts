@@ -1,5 +1,53 @@
+import { isMobile } from '@domain/line/product';
+import { requestGb, sendGb } from '@domain/share/calls';
+import type { TransferRole } from '@domain/share/sharing';
+import type { Transfer } from '@domain/share/transfer';
+import { i18n } from '../../i18n/i18n';
 import type { Feature } from '../../navigation/feature';
+import { ShareScreen } from './compose/ShareScreen';
+import { HistoryScreen } from './history/HistoryScreen';
+import { LimitsScreen } from './limits/LimitsScreen';
+import { ShareWatcher } from './news/ShareWatcher';
+import { ReviewScreen } from './review/ReviewScreen';
+import { TransferScreen } from './transfer/TransferScreen';
 
-export type ShareParams = {};
+export type ShareParams = {
+  Share:
+    | { mode?: Transfer['kind']; to?: string; name?: string; gb?: string }
+    | undefined;
+  ShareReview: undefined;
+  Transfer: { id: string; role?: TransferRole };
+  ShareHistory: undefined;
+  ShareLimits: undefined;
+};
 
-export const share: Feature<ShareParams> = { routes: {} };
+export const share: Feature<ShareParams> = {
+  routes: {
+    Share: {
+      path: '',
+      screen: () => ShareScreen,
+      tile: {
+        icon: 'repeat',
+        label: () => i18n.t('share:title'),
+        places: { home: 4 },
+        needsConnection: true,
+        suits: isMobile,
+      },
+    },
+    ShareReview: {
+      path: 'review',
+      screen: () => ReviewScreen,
+      sensitive: true,
+    },
+    Transfer: {
+      path: 'transfer/:id',
+      screen: () => TransferScreen,
+      // A request is reviewed and accepted here.
+      sensitive: true,
+      resultOf: [sendGb.name, requestGb.name],
+    },
+    ShareHistory: { path: 'transfers', screen: () => HistoryScreen },
+    ShareLimits: { path: 'limits', screen: () => LimitsScreen },
+  },
+  watcher: () => ShareWatcher,
+};

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { ownerBeganIt } from '@domain/share/story';
+import type { Transfer } from '@domain/share/transfer';
+import { brand } from '../../../config/brand';
+import { selectProduct } from '../../../hooks/useAccount';
+import { go } from '../../../navigation/go';
+import { shareMessage } from '../../../services/shareSheet';
+import { formatGB } from '../formatShare';
+
+export function useNextSteps(transfer: Transfer) {
+  const { t } = useTranslation('share');
+  const { kind, role, line, otherNumber: to, amountGB } = transfer;
+  const mode = ownerBeganIt(transfer) ? kind : 'send';
+  const sendsBack = role === 'receiver' && mode === 'send';
+  return {
+    againLabel: t(`again.${sendsBack ? 'back' : mode}`),
+    again() {
+      selectProduct(line);
+      go('Share', { mode, to, gb: String(amountGB) });
+    },
+    letThemKnow() {
+      const amount = formatGB(amountGB);
+      const text = t('request.message', { amount, brand: brand.name });
+      shareMessage({ text, to });
+    },
+  };
+}

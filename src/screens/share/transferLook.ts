@@ -1,0 +1,30 @@
+import { dataMoved } from '@domain/share/story';
+import type { Transfer } from '@domain/share/transfer';
+import type { IconName } from '../../components/Icon';
+import { i18n } from '../../i18n/i18n';
+import type { Tone } from '../../theme/palettes';
+
+const TONES: Record<Transfer['status'], Tone> = {
+  done: 'good',
+  accepted: 'good',
+  pending: 'caution',
+  declined: 'bad',
+  undone: 'quiet',
+  cancelled: 'quiet',
+  expired: 'quiet',
+};
+
+export const badgeOf = ({ status, role }: Transfer) => ({
+  tone: TONES[status],
+  label: i18n.t(`share:status.${status === 'done' ? role : status}`),
+});
+
+export function iconOf(transfer: Transfer): IconName {
+  if (dataMoved(transfer)) {
+    return transfer.role === 'giver' ? 'arrow-up-right' : 'arrow-down-left';
+  }
+  if (transfer.status === 'undone') {
+    return 'rotate-ccw';
+  }
+  return transfer.status === 'pending' ? 'clock' : 'slash';
+}
