@@ -59,7 +59,12 @@ export const textCell: Cell<string> = {
     }
     return text.length > MOST_CHARACTERS
       ? refuse(`is longer than ${MOST_CHARACTERS} characters`)
-      : succeed({ value: text.normalize().replace(/[\s\p{Cc}]+/gu, ' ') });
+      : succeed({
+          value: text
+            .normalize()
+            .replace(/[\s\p{Cc}]+/gu, ' ')
+            .trim(),
+        });
   },
 };
 
@@ -85,11 +90,23 @@ export const choiceCell = <const Choice extends string>(
 
 const YEAR_FIRST = /^(?<y>\d{4})[-/.](?<m>\d\d?)[-/.](?<d>\d\d?)$/;
 const DAY_FIRST = /^(?<d>\d\d?)[-/.](?<m>\d\d?)[-/.](?<y>\d\d|\d{4})$/;
-const MIDNIGHT = /[T ]0?0:00(:00(\.0+)?)?$/;
+const MIDNIGHT = /[t ]0?0:00(:00(\.0+)?)?$/;
+
+const MONTHS =
+  'ene|jan feb mar abr|apr may jun jul ago|aug sep|set oct nov dic|dec'.split(
+    ' ',
+  );
+
+/** "18-mar-25" and "18 de marzo de 2025" become "18/3/…". */
+const withMonthNumber = (date: string) =>
+  date.replace(
+    /(?: de)?[-/ ]([a-z]{3})[a-z]*\.?[-/ ](?:de )?/,
+    (_, name) => `/${MONTHS.findIndex(month => month.includes(name)) + 1}/`,
+  );
 
 export const dayCell: Cell<Day> = {
   read(text) {
-    const date = tidy(text).replace(MIDNIGHT, '');
+    const date = withMonthNumber(fold(text)).replace(MIDNIGHT, '');
     const match = YEAR_FIRST.exec(date) ?? DAY_FIRST.exec(date);
     const { y = '', m = '', d = '' } = match?.groups ?? {};
     const day = `${y.padStart(4, '20')}-${m.padStart(2, '0')}-${d.padStart(2, '0')}`;

@@ -111,6 +111,9 @@ test.each([
   ['numberCell', 'fib-0042', 'FIB-0042'],
   ['numberCell', '000123', '123'],
   ['countCell', '1.048.576', 1_048_576],
+  ['dayCell', '5-Ago-26', '2026-08-05'],
+  ['dayCell', '18 de marzo de 2025', '2025-03-18'],
+  ['textCell', 'Ana\0', 'Ana'],
   ['dayCell', '29/2/2024', '2024-02-29'],
 ])('%s reads %j', (cell, text, value) => {
   expect(asArgument(CELLS[cell])(text)).toBe(value);
