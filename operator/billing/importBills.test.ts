@@ -1,0 +1,160 @@
+import { readFileSync } from 'node:fs';
+import { bills, charges, LEDGER_ID } from '@domain/billing/collections';
+import { pay } from '../../functions/src/billing/pay';
+import { rollOverCycles } from '../../functions/src/billing/rollOverCycles';
+import { billOrder, card, topUpOrder } from '../../test/bills';
+import { editLine, readAll, readDoc, seedCustomer } from '../../test/customers';
+import { importProducts } from '../customers/importProducts';
+import { printNote } from '../output';
+import { importBills } from './importBills';
+
+jest.mock('../output', () => ({
+  printNote: jest.fn(),
+  trackProgress: () => () => {},
+}));
+
+const NOW_MS = Date.parse('2030-01-10T12:00:00-03:00');
+const RENEWAL_MS = Date.parse('2030-02-05T00:00:00-03:00');
+
+const file = (...rows) =>
+  ['id,number,period_start,period_end,amount,due_date,status', ...rows].join(
+    '\n',
+  );
+
+/** Cycles start on the 5th; the carrier bills by calendar month. */
+async function newCustomer() {
+  const customer = await seedCustomer({
+    nowMs: NOW_MS,
+    products: [{ anchorDay: 5 }, { type: 'mobile_prepaid' }],
+  });
+  const { uid, number } = customer;
+  return {
+    ...customer,
+    january: (amount = '20000', status = '') =>
+      `J-${number},${number},2030-01-01,2030-01-31,${amount},2030-02-25,${status}`,
+    bills: () => readAll(bills(uid)),
+  };
+}
+
+test('the sample file loads over the sample products, once', async () => {
+  const sample = name => readFileSync(`operator/samples/${name}.csv`, 'utf8');
+  await importProducts(sample('products'), NOW_MS);
+  expect(await importBills(sample('bills'))).toMatchObject({ added: 5 });
+  expect(await importBills(sample('bills'))).toMatchObject({ unchanged: 5 });
+});
+
+test("a spreadsheet's file reads like a clean one", async () => {
+  const ana = await newCustomer();
+  await importBills(file(ana.january('18450.50')));
+  const saved = [
+    'Facturas de enero;;;;;',
+    'ID;Number;Period Start;Period End;Amount;Due Date',
+    `J-${ana.number};+54 9 ${ana.number};1/1/2030;31/1/2030;$ 18.450,50;25/02/30`,
+  ].join('\r\n');
+
+  expect(await importBills(saved)).toMatchObject({ unchanged: 1 });
+  expect(await ana.bills()).toMatchObject([{ amountCents: 1_845_050 }]);
+});
+
+test.each([
+  ['after', (load, roll) => roll().then(load)],
+  ['before', (load, roll) => load().then(roll)],
+  ['during', (load, roll) => Promise.all([load(), roll(), load()])],
+])(
+  "imported %s rollover, it is the period's one bill and carries its top-ups",
+  async (_, inOrder) => {
+    const ana = await newCustomer();
+    const topUp = topUpOrder(ana.number, 50_000, { kind: 'next_bill' });
+    await pay.invoke(topUp, ana.at());
+    await inOrder(
+      () => importBills(file(ana.january())),
+      () => rollOverCycles(RENEWAL_MS),
+    );
+
+    expect(await ana.bills()).toMatchObject([
+      {
+        id: `J-${ana.number}`,
+        amountCents: 2_050_000,
+        topUps: [{ paymentId: topUp.id }],
+      },
+    ]);
+    const ledger = await readDoc(charges(ana.uid).doc(LEDGER_ID));
+    expect(ledger.waiting).toEqual([]);
+  },
+);
+
+test('an unpaid bill can be corrected or marked paid, and then stays paid', async () => {
+  const ana = await newCustomer();
+  await importBills(file(ana.january()));
+  for (const row of [ana.january('21000'), ana.january('21000', 'PAID')]) {
+    expect(await importBills(file(row))).toMatchObject({ updated: 1 });
+  }
+  await importBills(file(ana.january('21000')));
+  await importBills(file(ana.january('99000')));
+
+  expect(await ana.bills()).toMatchObject([
+    { amountCents: 2_100_000, status: 'paid' },
+  ]);
+});
+
+test.each([
+  ['paid', card()],
+  ['pending', { kind: 'wallet' }],
+])("a cycle's bill that is %s is never replaced", async (status, method) => {
+  const ana = await newCustomer();
+  await rollOverCycles(RENEWAL_MS);
+  const [bill] = await ana.bills();
+  await pay.invoke(billOrder(bill, method), ana.at(RENEWAL_MS));
+
+  expect(await importBills(file(ana.january()))).toMatchObject({ skipped: 1 });
+  expect(await ana.bills()).toMatchObject([{ id: bill.id, status }]);
+  expect(printNote).toHaveBeenLastCalledWith(
+    `row 2: not imported, because the period's bill ${bill.id} is ${status}`,
+  );
+});
+
+test("a number's new holder gets none of the old one's bills", async () => {
+  const ana = await newCustomer();
+  await importBills(file(ana.january()));
+  await editLine(ana.number, line => ({
+    ...line,
+    owner: { ...line.owner, uid: 'new-holder' },
+    handover: { day: '2030-02-01', used: { dataMB: 0, minutes: 0, sms: 0 } },
+  }));
+
+  await importBills(file(ana.january('20000', 'paid')));
+  await expect(importBills(file(`X${ana.january()}`))).rejects.toThrow(
+    'when the number went to its present holder',
+  );
+  expect(await ana.bills()).toMatchObject([{ status: 'paid' }]);
+  expect(await readAll(bills('new-holder'))).toEqual([]);
+});
+
+test('a file with bad rows names each one and writes nothing', async () => {
+  const ana = await newCustomer();
+  const other = await newCustomer();
+  await importBills(file(other.january()));
+  const [postpaid, prepaid] = ana.numbers;
+
+  const { message } = await importBills(
+    file(
+      ana.january(),
+      `A,${postpaid},2030-01-02,2030-02-01,1,2030-02-25,`,
+      'B,1100000000,2030-03-01,2030-03-31,1,2030-04-25,',
+      `C,${prepaid},2030-03-01,2030-03-31,1,2030-04-25,`,
+      `D,${postpaid},2030-03-31,2030-03-01,1,2030-04-25,`,
+      `E,${postpaid},2030-03-01,2030-03-31,1,2029-04-25,`,
+      `J-${other.number},${postpaid},2030-05-01,2030-05-31,1,2030-06-25,`,
+    ),
+  ).catch(error => error);
+
+  expect(message.match(/^row \d+, column \w+/gm)).toEqual([
+    'row 3, column period_start',
+    'row 4, column number',
+    'row 5, column number',
+    'row 6, column period_end',
+    'row 7, column due_date',
+    'row 8, column id',
+  ]);
+  expect(await ana.bills()).toEqual([]);
+});

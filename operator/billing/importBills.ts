@@ -1,0 +1,77 @@
+import pMap from 'p-map';
+import { withImportedBill, type ImportOutcome } from '@domain/billing/billBook';
+import { openBillBook } from '../../functions/src/billing/openBillBook';
+import { Tx } from '../../functions/src/core/transact';
+import { commitInBatches } from '../batches';
+import { refuseProblems } from '../csv/problems';
+import { groupBy } from '../groupBy';
+import { printNote, trackProgress } from '../output';
+import { tally } from '../tally';
+import { readBills, type BillRow } from './readBills';
+
+const CHECKS_AT_ONCE = 50;
+const WRITES_PER_BILL = 4;
+
+/** One customer's rows. Their products share a ledger, so they take turns. */
+async function putBills(tx: Tx, customerRows: BillRow[]) {
+  const results: (ImportOutcome & { row: number })[] = [];
+  for (const [number, rows] of groupBy(customerRows, r => r.bill.number)) {
+    const opened = await openBillBook(
+      tx,
+      { uid: rows[0].uid, number },
+      rows.map(({ bill }) => bill),
+    );
+    let { book } = opened;
+    for (const { row, bill } of rows) {
+      const { book: next, ...result } = withImportedBill(book, bill);
+      book = next;
+      results.push({ row, ...result });
+    }
+    opened.save(book);
+  }
+  return results;
+}
+
+/** Goes through the whole import without committing it. */
+async function findClashes(customers: BillRow[][]) {
+  const advance = trackProgress("customers' bills checked", customers.length);
+  const results = await pMap(
+    customers,
+    rows => putBills(new Tx(), rows).finally(() => advance(1)),
+    { concurrency: CHECKS_AT_ONCE },
+  );
+  return results.flat().flatMap(result =>
+    result.outcome === 'clash'
+      ? {
+          row: result.row,
+          column: 'period_start',
+          cause: `is in the period of bill ${result.other.id}, and a product has one bill a period`,
+        }
+      : [],
+  );
+}
+
+export async function importBills(text: string) {
+  const { billRows, problems } = await readBills(text);
+  const customers = [...groupBy(billRows, ({ uid }) => uid).values()];
+  refuseProblems([...problems, ...(await findClashes(customers))]);
+
+  const results = await commitInBatches(customers, {
+    things: "customers' bills",
+    writesOf: rows => rows.length * WRITES_PER_BILL,
+    work: async (tx, batch) =>
+      (await Promise.all(batch.map(rows => putBills(tx, rows)))).flat(),
+  });
+  for (const result of results) {
+    if ('other' in result) {
+      const { id, status } = result.other;
+      printNote(
+        `row ${result.row}: not imported, because the period's bill ${id} is ${status}`,
+      );
+    }
+  }
+  return tally(
+    ['added', 'updated', 'unchanged', 'skipped'],
+    results.map(result => ('other' in result ? 'skipped' : result.outcome)),
+  );
+}
