@@ -16,7 +16,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { bundleFunctions } from './bundleFunctions';
 import { DEMO_PROJECT, emulatorEnv } from './emulatorEnv';
 import { HOST, type Ports } from './ports';
-import { beforeExit, findOnPath, SetupError } from './programs';
+import { beforeExit, fail, findOnPath, SetupError } from './programs';
 
 // As a devDependency it would shadow an installed one, and download the emulator again.
 const PINNED_CLI = ['npx', '--yes', 'firebase-tools@14.27.0'];
@@ -29,6 +29,8 @@ interface Options {
   keepData?: boolean;
   functionsEntry?: string;
 }
+
+export const savedDataIn = (folder: string) => `${folder}/data`;
 
 function firebaseConfig(ports: Ports) {
   const at = (name: keyof Ports) => ({ host: HOST, port: ports[name] });
@@ -81,7 +83,9 @@ export async function startEmulators(options: Options) {
     ...['emulators:start', '--only', 'auth,firestore,functions'],
     ...['--project', DEMO_PROJECT],
     ...(keepData ? ['--export-on-exit', 'data'] : []),
-    ...(keepData && existsSync(`${folder}/data`) ? ['--import', 'data'] : []),
+    ...(keepData && existsSync(savedDataIn(folder))
+      ? ['--import', 'data']
+      : []),
   ];
   const output = openSync(log, 'w');
   // In a group of its own it gets one interrupt, from us: a second would skip the export.
@@ -91,13 +95,18 @@ export async function startEmulators(options: Options) {
     stdio: ['ignore', output, output],
     env: { ...process.env, ...env, TMPDIR, FUNCTIONS_DISCOVERY_TIMEOUT: '90' },
   });
+  // The pipe closes however this script ends, so even a killed one stops the emulators.
+  const stopper = spawn('sh', ['-c', `read _; kill -s INT -- -${child.pid}`], {
+    detached: true,
+    stdio: ['pipe', 'ignore', 'ignore'],
+  });
   let running = true;
+  let wanted = true;
   const exited = once(child, 'exit').then(() => (running = false));
   beforeExit(async () => {
-    if (running && child.pid) {
-      process.kill(-child.pid, 'SIGINT');
-      await exited;
-    }
+    wanted = false;
+    stopper.stdin.end();
+    await exited;
     rmSync(TMPDIR, { recursive: true, force: true });
   });
 
@@ -107,6 +116,10 @@ export async function startEmulators(options: Options) {
       break;
     }
     if (printed.includes('All emulators ready')) {
+      exited.then(
+        () =>
+          wanted && fail(new SetupError(`The emulators stopped: see ${log}.`)),
+      );
       return env;
     }
     await sleep(200);

@@ -29,25 +29,30 @@ export const beforeExit = (cleanup: () => unknown) => cleanups.unshift(cleanup);
 export const untilInterrupted = () =>
   new Promise<never>(() => setInterval(() => {}, 2 ** 30));
 
-export function script(main: () => Promise<unknown>) {
-  let exiting = false;
-  async function exit(code: number) {
-    if (!exiting) {
-      exiting = true;
-      for (const cleanup of cleanups) {
-        await cleanup();
-      }
-      process.exit(code);
+let exiting = false;
+
+async function exit(code: number) {
+  if (!exiting) {
+    exiting = true;
+    // A step that was under way may add a cleanup meanwhile.
+    while (cleanups.length > 0) {
+      await cleanups.shift()?.();
     }
+    process.exit(code);
   }
+}
+
+/** Ends the script. What fails because it is already ending is not shown. */
+export function fail(error: unknown) {
+  if (!exiting) {
+    console.error(error instanceof SetupError ? error.message : error);
+  }
+  exit(1);
+}
+
+export function script(main: () => Promise<unknown>) {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => exit(130));
   }
-  main().then(
-    () => exit(0),
-    error => {
-      console.error(error instanceof SetupError ? error.message : error);
-      exit(1);
-    },
-  );
+  main().then(() => exit(0), fail);
 }
