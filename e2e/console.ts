@@ -12,3 +12,22 @@ export async function signInToConsole(page: Page, agent: { email: string }) {
   await button(page, 'Sign in').click();
   await expect(tab(page, 'Cases')).toBeVisible();
 }
+
+/** Other tests' threads share the queue, and a list draws only the rows near the screen. */
+export async function openInQueue(page: Page, preview: string) {
+  const row = page.getByRole('button', { name: preview });
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await row.click({ timeout: 2000 }).catch(async error => {
+      await page.mouse.wheel(0, 600);
+      throw error;
+    });
+  }).toPass();
+}
+
+/** Writes in the open case or chat, in the app or in the console. */
+export async function send(page: Page, message: string) {
+  await field(page, 'Message').fill(message);
+  await button(page, 'Send').click();
+  await expect(field(page, 'Message')).toHaveValue('');
+}

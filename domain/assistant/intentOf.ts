@@ -1,11 +1,10 @@
 import { fold } from '../text';
-import { CUES, DETERMINERS, FILLERS, PREPOSITIONS, TOPICS } from './vocabulary';
+import { BEFORE_NOUN, CUES, FILLERS, TOPICS } from './vocabulary';
 
 const WORDS = {
   ...TOPICS,
   ...CUES,
-  preposition: PREPOSITIONS,
-  determiner: DETERMINERS,
+  beforeNoun: BEFORE_NOUN,
   filler: FILLERS,
 };
 type Meaning = keyof typeof WORDS;
@@ -17,7 +16,9 @@ const RULES = [
   ['phoneSetup', 'setup'],
   ['newCase', 'fault'],
   ['newCase', 'not', 'works'],
+  ['unknown', 'otherSense'],
   ['unknown', 'share', 'balance'],
+  ['unknown', 'share', 'money'],
   ['unknown', 'give', 'balance'],
   // Lending one's connection is tethering, not Share GB.
   ['unknown', 'share', 'internet'],
@@ -26,6 +27,7 @@ const RULES = [
   ['share', 'give', 'data'],
   ['bill', 'bill'],
   ['forecast', 'lasts', 'data'],
+  ['forecast', 'until', 'data'],
   ['forecast', 'lasts', 'when'],
   ['forecast', 'lasts', 'howMuch'],
   ['forecast', 'howMuch', 'days', 'data'],
@@ -37,8 +39,10 @@ const RULES = [
   ['packages', 'ranOut', 'data'],
   ['topUp', 'topUp'],
   ['topUp', 'buy', 'balance'],
+  ['topUp', 'buy', 'money'],
   ['topUp', 'ranOut', 'balance'],
   ['bill', 'pay'],
+  ['bill', 'howMuch', 'must'],
   ['balance', 'balance'],
   ['newCase', 'not', 'internet'],
   ['usage', 'usage'],
@@ -98,21 +102,20 @@ const isTopic = (term: Meaning[] = []) => term.some(word => word in TOPICS);
 
 /**
  * "La factura de luz" and "my bank balance" use our words for somebody else's
- * things. What gives them away is an unknown word that describes the topic.
+ * things. What gives them away is an unknown noun, or an unknown word beside the topic.
  */
 function isForeign(terms: Meaning[][]) {
-  const content = terms.filter(term => !term.includes('determiner'));
-  const unknownAt = content.flatMap((term, at) => (term.length ? [] : at));
-  const mostUnknown = content.some(isTopic)
-    ? content.length * MOST_UNKNOWN_SHARE
+  const unknownAt = terms.flatMap((term, at) => (term.length ? [] : at));
+  const mostUnknown = terms.some(isTopic)
+    ? terms.length * MOST_UNKNOWN_SHARE
     : 0;
   return (
     unknownAt.length > mostUnknown ||
     unknownAt.some(
       at =>
-        isTopic(content[at - 1]) ||
-        isTopic(content[at + 1]) ||
-        content[at - 1]?.includes('preposition'),
+        isTopic(terms[at - 1]) ||
+        isTopic(terms[at + 1]) ||
+        terms[at - 1]?.includes('beforeNoun'),
     )
   );
 }

@@ -1,3 +1,4 @@
+exports.__esModule = true;
 exports.default = {
   isAvailable: jest.fn(async () => true),
   start: jest.fn(async () => {}),
