@@ -81,7 +81,7 @@ test('a photo is scaled down, and a reply that came while the app was closed is 
   const reply = { id: newId(), uid, caseId, text: 'Which day suits you?' };
   await answerCase.invoke(reply, (await seedAgent()).at());
   await page.goto('/home');
-  const notice = button(page, /An agent replied to your case/);
+  const notice = text(page, 'An agent replied to your case');
   await notice.click();
   await expect(page.getByRole('log')).toContainText(reply.text);
   await page.goto('/help/cases');

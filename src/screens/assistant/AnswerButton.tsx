@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Answer } from '@domain/assistant/answer';
 import { Button } from '../../components/Button';
-import { open } from '../../navigation/go';
+import { selectProduct } from '../../hooks/useAccount';
+import { go } from '../../navigation/go';
 import { nextStepOf } from './nextStepOf';
 
 interface Props {
@@ -17,8 +18,13 @@ export function AnswerButton({ answer, onHandOff }: Props) {
     return (
       <Button
         variant="secondary"
-        label={t(`open.${step.screen}`)}
-        onPress={() => open(step)}
+        label={t(`open.${step[0]}`)}
+        onPress={() => {
+          if ('product' in answer) {
+            selectProduct(answer.product.number);
+          }
+          go(...step);
+        }}
       />
     );
   }

@@ -1,32 +1,40 @@
 import type { Answer } from '@domain/assistant/answer';
+import { isMobile } from '@domain/line/product';
+import type { assistant } from '../../i18n/messages/assistant';
+import type { Destination } from '../../navigation/go';
 
-const SCREENS = {
-  usage: 'Usage',
-  forecast: 'Usage',
-  balance: 'TopUp',
-  topUp: 'TopUp',
-  bill: 'Bills',
-  nothingDue: 'Bills',
-  paymentPending: 'Bills',
-  share: 'Share',
-  packages: 'Packages',
-  phoneSetup: 'PhoneSetup',
-  newCase: 'NewCase',
-} as const satisfies Partial<Record<Answer['kind'], string>>;
-
-type Screen = (typeof SCREENS)[keyof typeof SCREENS];
+type Labelled = keyof typeof assistant.es.open;
 
 /** The screen that an answer's button opens. */
 export function nextStepOf(
   answer: Answer,
-): { screen: Screen | 'BillDetail'; params?: object } | undefined {
-  if (answer.kind === 'bill' && answer.count === 1) {
-    return { screen: 'BillDetail', params: { id: answer.first.id } };
+): Extract<Destination, { 0: Labelled }> | null {
+  switch (answer.kind) {
+    case 'usage':
+      return ['Usage'];
+    case 'forecast':
+      return answer.runsOutFirst && isMobile(answer.product)
+        ? ['Packages']
+        : ['Usage'];
+    case 'balance':
+    case 'topUp':
+      return ['TopUp'];
+    case 'bill':
+      return answer.count === 1
+        ? ['BillDetail', { id: answer.first.id }]
+        : ['Bills'];
+    case 'nothingDue':
+    case 'paymentPending':
+      return ['Bills'];
+    case 'share':
+      return ['Share'];
+    case 'packages':
+      return ['Packages'];
+    case 'phoneSetup':
+      return ['PhoneSetup'];
+    case 'newCase':
+      return ['NewCase'];
+    default:
+      return null;
   }
-  if (answer.kind === 'forecast' && answer.runsOutFirst) {
-    return { screen: 'Packages' };
-  }
-  const screens: Partial<Record<Answer['kind'], Screen>> = SCREENS;
-  const screen = screens[answer.kind];
-  return screen && { screen };
 }
