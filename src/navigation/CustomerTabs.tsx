@@ -2,14 +2,29 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { Stack } from '../components/Stack';
 import { customerRoutes } from './routes';
 import { RouteStack } from './RouteStack';
 import { TabBar } from './TabBar';
-import { belongsIn, TABS } from './tabs';
+import { belongsIn, TABS, type Tab } from './tabs';
 
 const Tabs = createBottomTabNavigator();
 const OPTIONS = { headerShown: false };
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+function TabStack({ tab }: { tab: Tab }) {
+  // In a browser the other tabs stay in the page, where a keyboard would reach them.
+  const reach = { inert: !useIsFocused() };
+  return (
+    <Stack fill {...reach}>
+      <RouteStack
+        routes={customerRoutes.filter(belongsIn(tab))}
+        first={tab.root}
+      />
+    </Stack>
+  );
+}
 
 export function CustomerTabs() {
   return (
@@ -18,18 +33,11 @@ export function CustomerTabs() {
       screenOptions={OPTIONS}
       tabBar={renderTabBar}
     >
-      {TABS.filter(tab => customerRoutes.some(r => r.name === tab.root)).map(
-        tab => (
-          <Tabs.Screen key={tab.name} name={tab.name}>
-            {() => (
-              <RouteStack
-                routes={customerRoutes.filter(belongsIn(tab))}
-                first={tab.root}
-              />
-            )}
-          </Tabs.Screen>
-        ),
-      )}
+      {TABS.map(tab => (
+        <Tabs.Screen key={tab.name} name={tab.name}>
+          {() => <TabStack tab={tab} />}
+        </Tabs.Screen>
+      ))}
     </Tabs.Navigator>
   );
 }

@@ -52,7 +52,7 @@ export const share = defineMessages({
       giver: 'Los puede usar hasta',
       receiver: 'Los podés usar hasta',
       past: 'Se podían usar hasta',
-      part: '{{amount}} hasta',
+      part: '{{amount}} para usar hasta',
     },
     review: {
       send: {
@@ -269,7 +269,7 @@ export const share = defineMessages({
       giver: 'They can use it until',
       receiver: 'You can use it until',
       past: 'It could be used until',
-      part: '{{amount}} until',
+      part: '{{amount}} usable until',
     },
     review: {
       send: {

@@ -39,6 +39,7 @@ export function GbStepper({ label, value, error, ...props }: Props) {
             aria-label={label}
             aria-invalid={!!error}
             inputMode="numeric"
+            returnKeyType="done"
             maxLength={6}
             selectTextOnFocus
             value={value}

@@ -67,7 +67,13 @@ function RequestCard({ request, line }: CardProps) {
 }
 
 /** The open requests of all the customer's lines in one direction, most urgent first. */
-export function OpenRequests({ as }: { as: TransferRole }) {
+export function OpenRequests({
+  as,
+  most,
+}: {
+  as: TransferRole;
+  most?: number;
+}) {
   const { choices: lines } = useSelectedProduct(isMobile);
   return lines
     .flatMap(line =>
@@ -77,5 +83,6 @@ export function OpenRequests({ as }: { as: TransferRole }) {
       })),
     )
     .sort((a, b) => a.request.expiresAtMs - b.request.expiresAtMs)
+    .slice(0, most)
     .map(card => <RequestCard key={card.request.id} {...card} />);
 }

@@ -26,6 +26,7 @@ interface Props {
 export function PersonField({ kind, line, to, name, error, onChange }: Props) {
   const { t } = useTranslation('share');
   const contactNameOf = useContactNames();
+  const label = t(`person.${kind}`);
   const phone = parsePhone(to);
   const number = phone.ok ? phone.number : '';
   const suggestion = error && !phone.ok && completeAreaCode(to, line.number);
@@ -33,13 +34,14 @@ export function PersonField({ kind, line, to, name, error, onChange }: Props) {
   return (
     <>
       <Field
-        label={t(`person.${kind}`)}
+        label={`${label} ${contactNameOf(number) ?? name ?? ''}`}
+        aria-label={label}
         placeholder={t('person.placeholder')}
         inputMode="tel"
+        returnKeyType="done"
         autoComplete="off"
         maxLength={64}
         value={to}
-        hint={contactNameOf(number) ?? name}
         error={error}
         onChangeText={setNumber}
         end={

@@ -22,7 +22,7 @@ export function ShareNews() {
   const news = useRecentTransfers().data?.filter(({ id }) => ids.includes(id));
   return (
     <>
-      <OpenRequests as="giver" />
+      <OpenRequests as="giver" most={2} />
       {news?.map(transfer => {
         const { title, body } = textOf(transfer);
         return (

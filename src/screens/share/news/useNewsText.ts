@@ -13,10 +13,10 @@ export function useNewsText() {
   function bodyOf(transfer: Transfer) {
     const { status, expiresAtMs, gift } = transfer;
     if (status === 'pending' && expiresAtMs) {
-      return `${t('request.deadline')} ${formatMoment(expiresAtMs)}`;
+      return `${t('request.deadline')}: ${formatMoment(expiresAtMs)}`;
     }
     return dataMoved(transfer) && gift[0]
-      ? `${t('usable.receiver')} ${formatLastMoment(gift[0].expiresAtMs)}`
+      ? `${t('usable.receiver')}: ${formatLastMoment(gift[0].expiresAtMs)}`
       : formatMoment(transfer.changedAtMs);
   }
 
