@@ -1,12 +1,15 @@
 import { PASSWORD, seedCustomer } from '../test/customers';
-import { button, expect, expectAccessible, field, test, text } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  test,
+  text,
+  typeShownCode,
+} from './support';
 
 const LOGIN = 'DNI or mobile number';
-
-async function typeShownCode(page) {
-  const shown = await text(page, /Test code/).textContent();
-  await field(page, '6-digit code').fill(shown);
-}
 
 test('acceptance 1: DNI "1234" gets an inline error and sends no request', async ({
   page,

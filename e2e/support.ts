@@ -61,6 +61,11 @@ export const text = (page: Page, content: string | RegExp) =>
 export const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).and(onScreen(page));
 
+export async function typeShownCode(page: Page) {
+  const shown = await text(page, /Test code/).textContent();
+  await field(page, '6-digit code').fill(shown);
+}
+
 export async function signIn(page: Page, customer: { dni: string }) {
   await page.goto('/sign-in');
   await field(page, 'DNI or mobile number').fill(customer.dni);
