@@ -21,6 +21,7 @@ const FOLLOW_TOP = { disabled: true };
 export function List<Item>(props: ListProps<Item>) {
   return (
     <FlashList
+      tabIndex={0}
       data={props.items}
       keyExtractor={props.keyOf}
       renderItem={({ item, index }) => (

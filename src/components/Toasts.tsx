@@ -19,7 +19,11 @@ function ToastCard({
 }: ToastConfigParams<unknown>) {
   const styles = useStyles();
   return (
-    <Touchable onPress={onPress} style={styles.toast}>
+    <Touchable
+      aria-label={[text1, text2].filter(Boolean).join('. ')}
+      onPress={onPress}
+      style={styles.toast}
+    >
       <Row role="status" aria-live="polite">
         {type === 'success' ? (
           <Circle icon="check" tone="good" size={36} />
