@@ -21,7 +21,12 @@ export function ColumnChart({ spokenValue, columns }: Props) {
       <Row aria-hidden gap="xs" align="flex-end">
         {columns.map(({ label, amount, text }, index) => (
           <Stack key={label} fill gap="xs" align="center">
-            <Text variant="tag" align="center" allowFontScaling={false}>
+            <Text
+              variant="tag"
+              align="center"
+              allowFontScaling={false}
+              style={styles.figure}
+            >
               {text.replace(/\s/, '\n')}
             </Text>
             <View
@@ -42,6 +47,8 @@ export function ColumnChart({ spokenValue, columns }: Props) {
 }
 
 const useStyles = themedStyles(colors => ({
+  // On a small phone, a fibre line's figure is wider than its column.
+  figure: { alignSelf: 'stretch', marginHorizontal: -space.sm },
   column: {
     width: '70%',
     borderWidth: 1,

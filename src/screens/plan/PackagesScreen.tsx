@@ -40,9 +40,10 @@ export function PackagesScreen({ route }: ScreenProps<'Packages'>) {
   }
 
   const offered = catalogue.data?.filter(pack => isOfferedTo(product, pack));
+  const packageId = route.params?.packageId;
   const chosen = purchase.activation
     ? purchase.placed?.pack
-    : offered?.find(({ id }) => id === route.params?.packageId);
+    : offered?.find(({ id }) => id === packageId);
   return (
     <Screen title={t('packages.title')} scroll={false}>
       <LiveList
@@ -54,6 +55,9 @@ export function PackagesScreen({ route }: ScreenProps<'Packages'>) {
             <LineFunds line={product} />
             <TrialOffer product={product} />
             <NeedsConnection />
+            {packageId !== undefined && catalogue.live && !chosen && (
+              <Banner tone="caution" text={t('reasons.package_unavailable')} />
+            )}
             {product.status === 'suspended' && (
               <Banner tone="caution" text={t('reasons.line_suspended')} />
             )}

@@ -4,7 +4,7 @@ import { isPrepaid, type Product } from '@domain/line/product';
 import { activatePackage } from '@domain/plan/calls';
 import type { Activation, Package } from '@domain/plan/collections';
 import { useCallOnce } from '../../hooks/useAction';
-import { open } from '../../navigation/go';
+import { go } from '../../navigation/go';
 import type { PlanParams } from './feature';
 
 export interface Order {
@@ -31,9 +31,9 @@ export function usePurchase() {
     navigation.setParams({ packageId: undefined });
   }
 
-  function leaveFor(screen: 'Payment' | 'TopUp', order: Order) {
+  function topUp(order: Order) {
     close();
-    open({ screen, params: paramsOf(order) });
+    go('TopUp', paramsOf(order));
   }
 
   async function confirm(order: Order) {
@@ -54,8 +54,8 @@ export function usePurchase() {
     choose: (order: Order) =>
       isPrepaid(order.line)
         ? navigation.setParams({ packageId: order.pack.id })
-        : leaveFor('Payment', order),
-    topUp: (order: Order) => leaveFor('TopUp', order),
+        : go('Payment', paramsOf(order)),
+    topUp,
     confirm,
     close,
   };
