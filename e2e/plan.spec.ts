@@ -25,6 +25,9 @@ import {
   text,
 } from './support';
 
+// Other tests add to the catalogue, and a list draws only the rows in view.
+test.use({ viewport: { width: 390, height: 3000 } });
+
 /** The row or card in which a text stands. */
 const around = (page, content, levels = 1) =>
   text(page, content).locator(`xpath=ancestor::*[${levels}]`);
@@ -124,6 +127,7 @@ test('a prepaid line that is short tops up, comes back to its package and is cha
   await button(page, `Activate ${pack.name}`).click();
   await expect(text(page, 'you need ARS 900 more')).toBeVisible();
   await button(page, 'Top up balance').click();
+  await field(page, 'Amount in pesos').fill('5000');
   await button(page, 'Continue').click();
   await payByCard(page);
   await button(page, 'Back to the package').click();
@@ -138,7 +142,7 @@ test('a prepaid line that is short tops up, comes back to its package and is cha
   await expectAccessible(page);
   await button(page, 'Close').click();
   await expect(around(page, 'Data left')).toContainText('4 GB');
-  await expect(around(page, /^Balance$/)).toHaveText('BalanceARS 100');
+  await expect(around(page, /^Balance$/)).toHaveText('BalanceARS 4,100');
 });
 
 test('a postpaid line buys a package through Payment', async ({

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { addDays, dayOf } from '@domain/time';
 import { seedBenefit, seedPackage } from '../../../test/catalogue';
 import { readLine, seedCustomer } from '../../../test/customers';
 import { launchAs, openScreen, press } from '../../../test/native/app';
@@ -10,7 +11,8 @@ test('a prepaid line takes a package and the trial, sees both, and redeems a ben
       products: [{ type: 'mobile_prepaid', gb: 2, balanceCents: 200_000 }],
     }),
     seedPackage(),
-    seedBenefit(),
+    // Ending soon puts it first, among the rows that are drawn.
+    seedBenefit({ validUntil: addDays(dayOf(Date.now()), 1) }),
   ]);
   await seedUsageMonth(customer, 1, { dataMB: 2048 });
   await launchAs(customer);
