@@ -14,6 +14,7 @@ import {
   seedCustomer,
 } from '../test/customers';
 import { seedUsageMonth } from '../test/usage';
+import { typeCard } from './typeCard';
 import {
   button,
   expect,
@@ -38,12 +39,7 @@ async function openFromMenu(page, name: string) {
 }
 
 async function payByCard(page) {
-  await field(page, 'Card number').fill('4242424242424242');
-  await field(page, 'Expiry').fill(
-    `12/${(new Date().getFullYear() + 2) % 100}`,
-  );
-  await field(page, 'Security code').fill('123');
-  await field(page, 'Name on the card').fill('Lucía Fernández');
+  await typeCard(page);
   await button(page, /^Pay ARS/).click();
 }
 

@@ -58,7 +58,9 @@ export function record<Shape extends z.ZodRawShape>(shape: Shape) {
   );
 }
 
-export const text = field(textCell).pipe(z.string().trim().min(1, 'is missing'));
+export const text = field(textCell).pipe(
+  z.string().trim().min(1, 'is missing'),
+);
 
 export const id = text.refine(
   value => catalogueId.safeParse(value).success,

@@ -38,8 +38,10 @@ test('a benefit can be redeemed until its last day ends in Buenos Aires', async 
   expect((await redeem(customer, benefit, midnightMs - 1)).ok).toBe(true);
 });
 
-test('a withdrawn benefit, or an ended session, redeems nothing', async () => {
+test('a shared code, a withdrawn benefit or an ended session redeems nothing', async () => {
   const customer = await seedCustomer();
+  const coded = await seedBenefit({ code: 'CINE2X1' });
+  expect((await redeem(customer, coded)).reason).toBe('benefit_unavailable');
   expect((await redeem(customer, { id: 'gone' })).reason).toBe(
     'benefit_unavailable',
   );

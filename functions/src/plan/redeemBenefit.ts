@@ -23,7 +23,8 @@ export const redeemBenefit = handle(
       if (!user || !sessionIsOpen(user, caller)) {
         return refuse('not_signed_in');
       }
-      if (!benefit) {
+      // One with a shared code has nothing to redeem.
+      if (!benefit || benefit.code) {
         return refuse('benefit_unavailable');
       }
       if (hasExpired(benefit, nowMs)) {
@@ -32,7 +33,7 @@ export const redeemBenefit = handle(
       if (earlier) {
         return succeed({ redemption: earlier });
       }
-      const code = benefit.code ?? `${codeGroup()}-${codeGroup()}`;
+      const code = `${codeGroup()}-${codeGroup()}`;
       const redemption = { benefitId, code, createdAtMs: nowMs };
       tx.put(doc, redemption);
       return succeed({ redemption });
