@@ -2,6 +2,7 @@ import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import {
   copyFileSync,
+  cpSync,
   existsSync,
   mkdirSync,
   mkdtempSync,
@@ -31,6 +32,24 @@ interface Options {
 }
 
 export const savedDataIn = (folder: string) => `${folder}/data`;
+
+const LOADING = 'loading';
+
+/**
+ * Interrupted as they start, the emulators save what they have loaded so far.
+ * So they load a copy, which stays until a start succeeds.
+ */
+function keepingData(folder: string) {
+  const saving = ['--export-on-exit', savedDataIn('.')];
+  const copy = `${folder}/${LOADING}`;
+  if (!existsSync(savedDataIn(folder))) {
+    return saving;
+  }
+  if (!existsSync(copy)) {
+    cpSync(savedDataIn(folder), copy, { recursive: true });
+  }
+  return [...saving, '--import', LOADING];
+}
 
 function firebaseConfig(ports: Ports) {
   const at = (name: keyof Ports) => ({ host: HOST, port: ports[name] });
@@ -82,10 +101,7 @@ export async function startEmulators(options: Options) {
     ...(findOnPath('firebase') ? ['firebase'] : PINNED_CLI),
     ...['emulators:start', '--only', 'auth,firestore,functions'],
     ...['--project', DEMO_PROJECT],
-    ...(keepData ? ['--export-on-exit', 'data'] : []),
-    ...(keepData && existsSync(savedDataIn(folder))
-      ? ['--import', 'data']
-      : []),
+    ...(keepData ? keepingData(folder) : []),
   ];
   const output = openSync(log, 'w');
   // In a group of its own it gets one interrupt, from us: a second would skip the export.
@@ -116,6 +132,7 @@ export async function startEmulators(options: Options) {
       break;
     }
     if (printed.includes('All emulators ready')) {
+      rmSync(`${folder}/${LOADING}`, { recursive: true, force: true });
       exited.then(
         () =>
           wanted && fail(new SetupError(`The emulators stopped: see ${log}.`)),
