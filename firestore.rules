@@ -42,7 +42,7 @@ service cloud.firestore {
     }
 
     match /{anyUser=**}/chats/{id} {
-      allow read: if isAgent() && resource.data.handedOff == true;
+      allow read: if isAgent() && (resource == null || resource.data.handedOff == true);
     }
 
     match /users/{uid} {

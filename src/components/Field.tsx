@@ -100,6 +100,6 @@ const useStyles = themedStyles(colors => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  growing: { maxHeight: 120 },
+  growing: { maxHeight: 120, paddingVertical: space.lg },
   tall: { minHeight: 120, textAlignVertical: 'top' },
 }));
