@@ -7,19 +7,23 @@ import { brand } from '../src/config/brand';
 import { useSession } from '../src/stores/session';
 import { AgentSignInScreen } from './AgentSignInScreen';
 import { DeskScreen } from './DeskScreen';
-import { links, type ConsoleParams } from './links';
+import { linksTo, type ConsoleParams } from './links';
 
 const Stack = createStackNavigator<ConsoleParams>();
 const OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+// Forgets the address, which may be what was denied and would end the next session too.
+const AT_SIGN_IN = { routes: [{ name: 'SignIn' }] };
 
 export function Console() {
   const { t } = useTranslation('agentConsole');
   const uid = useSession(session => session.uid);
+  const expired = useSession(session => session.expired);
   return (
     <SafeAreaProvider>
       <NavigationContainer
         key={uid}
-        linking={uid ? links : undefined}
+        linking={linksTo(uid ? 'Desk' : 'SignIn')}
+        initialState={expired ? AT_SIGN_IN : undefined}
         documentTitle={{ formatter: () => `${t('title')} · ${brand.name}` }}
       >
         <Stack.Navigator screenOptions={OPTIONS}>

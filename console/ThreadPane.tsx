@@ -4,7 +4,9 @@ import { Banner } from '../src/components/Banner';
 import { Row, Stack } from '../src/components/Stack';
 import { Text } from '../src/components/Text';
 import { productName } from '../src/screens/support/caseLooks';
+import { Composer } from '../src/screens/support/Composer';
 import { explain, type SupportReason } from '../src/screens/support/explain';
+import type { DraftState } from '../src/screens/support/useDraft';
 import { space } from '../src/theme/tokens';
 import { themedStyles } from '../src/theme/useColors';
 
@@ -14,11 +16,13 @@ interface Props {
   control: ReactNode;
   refusal: SupportReason | null;
   children: ReactNode;
-  footer: ReactNode;
+  draft: DraftState;
+  /** Why the thread takes no more messages. */
+  over: string | false;
 }
 
 /** The frame of an open case or chat: who the customer is, the messages, the reply. */
-export function ThreadPane({ thread, refusal, ...props }: Props) {
+export function ThreadPane({ thread, refusal, draft, over, ...props }: Props) {
   const styles = useStyles();
   return (
     <>
@@ -38,7 +42,8 @@ export function ThreadPane({ thread, refusal, ...props }: Props) {
       </Stack>
       {props.children}
       <Stack gap="sm" style={styles.foot}>
-        {props.footer}
+        {over && <Banner tone="quiet" icon="lock" text={over} />}
+        {(!over || !!draft.text) && <Composer draft={draft} />}
       </Stack>
     </>
   );

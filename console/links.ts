@@ -13,10 +13,12 @@ export type ConsoleParams = {
 const BASE = '/console';
 
 /** The desk's state is all in the query string, so a static host needs no rewrite rule. */
-export const links: LinkingOptions<ConsoleParams> = {
+export const linksTo = (
+  screen: keyof ConsoleParams,
+): LinkingOptions<ConsoleParams> => ({
   prefixes: [],
-  config: { screens: { Desk: '' } },
+  config: { screens: { [screen]: '' } },
   getPathFromState: (state, config) => BASE + getPathFromState(state, config),
   getStateFromPath: (path, config) =>
     getStateFromPath(path.slice(BASE.length), config),
-};
+});

@@ -24,6 +24,19 @@ test('acceptance 9: 1,400 MB at 200 MB a day is "about 7 days"', async ({
   await expect(field(page, 'Message')).toBeFocused();
   await page.keyboard.type('hasta cuando me alcanzan los datos\n');
   await expect(text(page, 'no estimate yet')).toBeVisible();
+  await expect(field(page, 'Message')).toHaveValue('');
+
+  await page.evaluate(() => {
+    window.webkitSpeechRecognition = class {
+      start() {
+        this.onresult({ results: [[{ transcript: 'my balance' }]] });
+      }
+      abort() {}
+    };
+  });
+  await button(page, 'Dictate').click();
+  await button(page, 'Send').click();
+  await expect(text(page, 'Your balance is ARS 0.')).toBeVisible();
 
   await button(page, 'See my usage').click();
   await expect(page).toHaveURL(/usage$/);

@@ -48,7 +48,17 @@ test('acceptance 11: a new case is listed as open, and shows the reply typed in 
   await button(page, 'Send').click();
   await expect(text(page, 'over 2,000 characters')).toBeVisible();
   await expect(field(page, 'Message')).toHaveValue(tooLong);
-  await send(page, MARKUP);
+  // The server takes the message, but its reply is lost.
+  await page.route(
+    '**/replyToCase',
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await field(page, 'Message').fill(MARKUP);
+  await button(page, 'Send').click();
+  await expect(text(page, "We couldn't connect")).toBeVisible();
+  await button(page, 'Send').click();
+  await expect(field(page, 'Message')).toHaveValue('');
   await expect(desk.getByRole('log').getByText(MARKUP)).toHaveCount(2);
   await expect(text(page, /^Open$/)).toBeVisible();
 });

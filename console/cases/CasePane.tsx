@@ -2,13 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { answerCase, setCaseStatus } from '@domain/support/calls';
 import { cases } from '@domain/support/collections';
 import { AGENT_STATUSES, caseAt } from '@domain/support/supportCase';
-import { Banner } from '../../src/components/Banner';
 import { Chips } from '../../src/components/Chips';
 import { useCall } from '../../src/hooks/useAction';
 import { useNow } from '../../src/hooks/useNow';
 import { statusBadge } from '../../src/screens/support/caseLooks';
 import { CaseThread } from '../../src/screens/support/CaseThread';
-import { Composer } from '../../src/screens/support/Composer';
 import { MissingThread } from '../../src/screens/support/MissingThread';
 import { useDraft } from '../../src/screens/support/useDraft';
 import { useThread } from '../../src/screens/support/useThread';
@@ -46,13 +44,8 @@ export function CasePane({ uid, id: caseId }: ThreadKey) {
           />
         )
       }
-      footer={
-        closed ? (
-          <Banner tone="quiet" icon="lock" text={t('caseClosed')} />
-        ) : (
-          <Composer draft={draft} />
-        )
-      }
+      draft={draft}
+      over={closed && t('caseClosed')}
     >
       <CaseThread supportCase={supportCase} reader="agent" />
     </ThreadPane>

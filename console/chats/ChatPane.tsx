@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { answerChat, endChat } from '@domain/assistant/calls';
 import { chatMessages, chats } from '@domain/assistant/collections';
-import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
 import { useCall } from '../../src/hooks/useAction';
 import { ChatBubble } from '../../src/screens/assistant/ChatBubble';
-import { Composer } from '../../src/screens/support/Composer';
 import { MessageList } from '../../src/screens/support/MessageList';
 import { MissingThread } from '../../src/screens/support/MissingThread';
 import { useDraft } from '../../src/screens/support/useDraft';
@@ -39,13 +37,8 @@ export function ChatPane({ uid, id: chatId }: ThreadKey) {
           />
         )
       }
-      footer={
-        ended ? (
-          <Banner tone="quiet" text={t('chatEnded')} />
-        ) : (
-          <Composer draft={draft} />
-        )
-      }
+      draft={draft}
+      over={ended && t('chatEnded')}
     >
       <MessageList
         messages={chatMessages(uid, chatId)}

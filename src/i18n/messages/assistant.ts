@@ -80,7 +80,7 @@ export const assistant = defineMessages({
         'No entendí tu consulta. Probá con otras palabras, o te paso con un agente.',
       agent: 'Puedo pasarte con un agente, que va a ver esta conversación.',
       handedOff:
-        'Listo, un agente te va a responder acá. Mientras tanto, contanos qué necesitás.',
+        'Listo: un agente va a leer esta conversación y responderte acá. Mientras tanto, contanos qué necesitás.',
     },
     open: {
       Usage: 'Ver mis consumos',
@@ -171,7 +171,7 @@ export const assistant = defineMessages({
         "I didn't understand that. Try other words, or I can get you an agent.",
       agent: 'I can get you an agent, who will see this chat.',
       handedOff:
-        'Done: an agent will reply here. Meanwhile, tell us what you need.',
+        'Done: an agent will read this chat and reply here. Meanwhile, tell us what you need.',
     },
     open: {
       Usage: 'See my usage',

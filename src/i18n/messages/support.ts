@@ -73,7 +73,7 @@ export const support = defineMessages({
     statuses: {
       open: 'Abierto',
       in_progress: 'En curso',
-      waiting_user: 'Te esperamos',
+      waiting_user: 'Falta tu respuesta',
       resolved: 'Resuelto',
       closed: 'Cerrado',
     },

@@ -36,6 +36,14 @@ export function AssistantScreen({ route }: ScreenProps<'Assistant'>) {
   if (!product) {
     return <WithoutProduct title={t('title')} live={products} />;
   }
+  const questions = (
+    <QuickQuestions
+      product={product}
+      wrap={!chat}
+      disabled={!online || quick.busy}
+      onAsk={quick.run}
+    />
+  );
   return (
     <Screen
       title={t('title')}
@@ -47,15 +55,7 @@ export function AssistantScreen({ route }: ScreenProps<'Assistant'>) {
         live.data && (
           <>
             {quick.reason && <Banner tone="bad" text={explain(quick.reason)} />}
-            {withAgents ? (
-              <HandOffBanner chat={chat} />
-            ) : (
-              <QuickQuestions
-                product={product}
-                disabled={!online || quick.busy}
-                onAsk={quick.run}
-              />
-            )}
+            {withAgents ? <HandOffBanner chat={chat} /> : chat && questions}
             <QuestionBox draft={draft} />
           </>
         )
@@ -72,11 +72,14 @@ export function AssistantScreen({ route }: ScreenProps<'Assistant'>) {
         opening={
           live.data &&
           !chat && (
-            <EmptyState
-              icon="message-circle"
-              title={t('welcome')}
-              hint={t('welcomeHint')}
-            />
+            <>
+              <EmptyState
+                icon="message-circle"
+                title={t('welcome')}
+                hint={t('welcomeHint')}
+              />
+              {questions}
+            </>
           )
         }
         renderMessage={message => (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { isMobile, isPrepaid, type Product } from '@domain/line/product';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { radius, space } from '../../theme/tokens';
@@ -20,31 +21,40 @@ const QUESTIONS = [
 interface Props {
   product: Product;
   disabled: boolean;
+  /** Shows them all at once, in place of a strip that scrolls. */
+  wrap: boolean;
   onAsk(text: string, handOff: boolean): void;
 }
 
-export function QuickQuestions({ product, disabled, onAsk }: Props) {
+export function QuickQuestions({ product, disabled, wrap, onAsk }: Props) {
   const { t } = useTranslation('assistant');
   const styles = useStyles();
-  return (
+  const chips = QUESTIONS.filter(({ suits }) => suits(product)).map(
+    ({ name }) => (
+      <Touchable
+        key={name}
+        disabled={disabled}
+        onPress={() => onAsk(t(`quick.${name}`), name === 'agent')}
+        style={styles.chip}
+      >
+        <Text variant="label" color="brand">
+          {t(`quick.${name}`)}
+        </Text>
+      </Touchable>
+    ),
+  );
+  return wrap ? (
+    <Row wrap gap="sm" justify="center">
+      {chips}
+    </Row>
+  ) : (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.row}
     >
-      {QUESTIONS.filter(({ suits }) => suits(product)).map(({ name }) => (
-        <Touchable
-          key={name}
-          disabled={disabled}
-          onPress={() => onAsk(t(`quick.${name}`), name === 'agent')}
-          style={styles.chip}
-        >
-          <Text variant="label" color="brand">
-            {t(`quick.${name}`)}
-          </Text>
-        </Touchable>
-      ))}
+      {chips}
     </ScrollView>
   );
 }
@@ -53,6 +63,7 @@ const useStyles = themedStyles(colors => ({
   strip: { flexGrow: 0, marginHorizontal: -space.xl },
   row: { paddingHorizontal: space.xl, gap: space.sm },
   chip: {
+    maxWidth: '100%',
     paddingHorizontal: space.md,
     borderRadius: radius.round,
     backgroundColor: colors.brandTint,

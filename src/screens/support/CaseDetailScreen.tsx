@@ -32,6 +32,8 @@ export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>) {
     supportCase?.status === 'closed' ? (
       <>
         <Banner tone="quiet" icon="lock" text={t('closed')} />
+        {/* What was typed too late stays, to be copied. */}
+        {!!draft.text && <Composer draft={draft} />}
         <Button label={t('newCase')} onPress={() => go('NewCase')} />
       </>
     ) : (
