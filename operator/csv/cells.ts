@@ -117,44 +117,44 @@ export const dayCell: Cell<Day> = {
   },
 };
 
+/** A spreadsheet saves a long number as it shows it, rounded: "5,49116E+12". */
+const inFull = <T>(read: Cell<T>['read']): Cell<T> => ({
+  read: (text, dialect) =>
+    /^\d([.,]\d+)?E\+\d+$/i.test(text)
+      ? refuse('was shortened by a spreadsheet: format the column as text')
+      : read(text, dialect),
+});
+
 const MOST_COUNT = 999_999_999;
 const WHOLE = /^(\d+|[1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:[.,]00?)?$/;
 
-export const countCell: Cell<number> = {
-  read(text, { decimalComma }) {
-    const typed = tidy(text);
-    const loneMark = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(typed)?.[1];
-    if (loneMark === ',' || (loneMark === '.' && !decimalComma)) {
-      return refuse(
-        `could be thousands or decimals: write a whole number without "${loneMark}"`,
-      );
-    }
-    const digits = WHOLE.exec(typed)?.[1]?.replace(/\D/g, '');
-    return digits && Number(digits) <= MOST_COUNT
-      ? succeed({ value: Number(digits) })
-      : refuse(`is not a whole number from 0 to ${MOST_COUNT}`);
-  },
-};
+export const countCell = inFull<number>((text, { decimalComma }) => {
+  const typed = tidy(text);
+  const loneMark = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(typed)?.[1];
+  if (loneMark === ',' || (loneMark === '.' && !decimalComma)) {
+    return refuse(
+      `could be thousands or decimals: write a whole number without "${loneMark}"`,
+    );
+  }
+  const digits = WHOLE.exec(typed)?.[1]?.replace(/\D/g, '');
+  return digits && Number(digits) <= MOST_COUNT
+    ? succeed({ value: Number(digits) })
+    : refuse(`is not a whole number from 0 to ${MOST_COUNT}`);
+});
 
 /** Gives centavos. */
-export const pesosCell: Cell<number> = {
-  read(text) {
-    const amount = parsePesos(text);
-    return amount.ok
-      ? succeed({ value: amount.cents })
-      : refuse('is not a clear amount of pesos: write it as 18450 or 18450.50');
-  },
-};
+export const pesosCell = inFull<number>(text => {
+  const amount = parsePesos(text);
+  return amount.ok
+    ? succeed({ value: amount.cents })
+    : refuse('is not a clear amount of pesos: write it as 18450 or 18450.50');
+});
 
 /** For digits that name something, which a spreadsheet takes for a quantity. */
-const identifierCell = (
-  read: (text: string) => Reading<string>,
-): Cell<string> => ({
-  read: text =>
-    /^\d([.,]\d+)?E\+\d+$/i.test(text)
-      ? refuse('was shortened by a spreadsheet: format the column as text')
-      : read(tidy(text).replace(/(?<=^\d+|^\d{1,3}(\.\d{3})+)[.,]00?$/, '')),
-});
+const identifierCell = (read: (text: string) => Reading<string>) =>
+  inFull(text =>
+    read(tidy(text).replace(/(?<=^\d+|^\d{1,3}(\.\d{3})+)[.,]00?$/, '')),
+  );
 
 export const dniCell = identifierCell(text =>
   valueOr(parseDni(text), 'is not a DNI of 7 or 8 digits'),

@@ -72,6 +72,14 @@ test('a closed cycle changes only the history, and what the allowance cannot cov
   });
 });
 
+test('an empty cell keeps what was reported before', async () => {
+  const line = await opened();
+  await load(used(line, '2026-03-09', 300));
+  await load({ ...used(line, '2026-03-09', 0, 12), data_mb: '' });
+  expect(await historyMB(line)).toEqual({ '2026-03-09': 300 });
+  expect((await show(line)).cycle.usedMinutes).toBe(12);
+});
+
 test("a recycled number's new owner neither sees nor pays for the last one's usage", async () => {
   const old = await opened();
   const rows = [used(old, '2026-03-09', 800), used(old, '2026-03-10', 300)];

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { lines, type Usage } from '@domain/line/collections';
 import { lineAt } from '@domain/line/lineAt';
 import type { Line } from '@domain/line/product';
-import { withUsage } from '@domain/line/usage';
+import { NO_USAGE, withUsage } from '@domain/line/usage';
 import { dayOf } from '@domain/time';
 import type { Tx } from '../../functions/src/core/transact';
 import { putLine } from '../../functions/src/line/lineStore';
@@ -17,8 +17,8 @@ import {
   emptyMonth,
   monthDocOf,
   monthOf,
-  ownersPart,
   peakOn,
+  usedByEarlierOwners,
   withDay,
 } from './usageHistory';
 
@@ -34,11 +34,17 @@ type UsageRow = RowOf<typeof COLUMNS>;
 const OUTCOMES = ['recorded', 'unchanged', 'beforeHandover'] as const;
 type Outcome = (typeof OUTCOMES)[number];
 
-const totalsOf = (row: UsageRow): Usage => ({
-  dataMB: row.data_mb ?? 0,
-  minutes: row.minutes ?? 0,
-  sms: row.sms ?? 0,
-});
+/** The owner's totals for a row's day. An empty cell keeps what was reported before. */
+function totalsOf(row: UsageRow, line: Line, before = NO_USAGE): Usage {
+  const earlier = usedByEarlierOwners(row.date, line);
+  const own = (key: keyof Usage, total: number | null) =>
+    total === null ? before[key] : Math.max(0, total - earlier[key]);
+  return {
+    dataMB: own('dataMB', row.data_mb),
+    minutes: own('minutes', row.minutes),
+    sms: own('sms', row.sms),
+  };
+}
 
 async function readUsage(text: string, nowMs: number) {
   const { rows, problems } = withoutRepeats(
@@ -75,8 +81,8 @@ async function saveUsage(
     const day = row.date;
     const doc = monthDocOf(line, day);
     const [month = emptyMonth(line, day)] = await tx.read(doc);
-    const totals = ownersPart(line, day, totalsOf(row));
-    if (!totals) {
+    const totals = totalsOf(row, line, month.days[day]);
+    if (line.handover && day < line.handover.day) {
       outcomes.push('beforeHandover');
     } else if (isDeepStrictEqual(totals, month.days[day])) {
       outcomes.push('unchanged');

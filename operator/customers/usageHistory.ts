@@ -43,7 +43,7 @@ export function withDay(month: UsageMonth, day: Day, totals: Usage) {
   return { ...month, days: { ...month.days, [day]: totals }, peaks };
 }
 
-const usedByEarlierOwners = (day: Day, { handover }: Line) =>
+export const usedByEarlierOwners = (day: Day, { handover }: Line) =>
   handover?.day === day ? handover.used : NO_USAGE;
 
 export const handoverOn = (
@@ -58,11 +58,3 @@ export const handoverOn = (
     (earlier, own) => earlier + own,
   ),
 });
-
-/** The present owner's part of a number's totals, or null for a day before it was theirs. */
-export const ownersPart = (line: Line, day: Day, totals: Usage) =>
-  line.handover && day < line.handover.day
-    ? null
-    : combine(totals, usedByEarlierOwners(day, line), (total, earlier) =>
-        Math.max(0, total - earlier),
-      );
