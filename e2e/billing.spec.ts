@@ -15,6 +15,7 @@ import {
 } from './support';
 
 const PAY_CALL = '**/southamerica-east1/pay';
+const CHECK_CALL = '**/checkPayment';
 
 const choice = (page: Page, name: string) =>
   page.getByRole('radio', { name, exact: true });
@@ -87,8 +88,12 @@ test('acceptance 3: only a postpaid line is offered the next bill', async ({
   await choice(page, 'Wallet').click();
   await expect(text(page, /next bill/i)).toHaveCount(0);
 
+  await page.route(CHECK_CALL, route => route.abort());
   await button(page, 'Pay ARS 1,000.50').click();
-  await expect(text(page, 'Payment succeeded')).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(text(page, /payment awaits confirmation/)).toBeVisible();
+  await page.unroute(CHECK_CALL);
+  await expect(text(page, /^ARS\s1,000.50$/)).toBeVisible();
   const lines = await Promise.all(customer.numbers.map(readLine));
   expect(lines.map(line => line.balanceCents)).toEqual([200_000, 100_050]);
 });
@@ -153,7 +158,7 @@ test('after a time-out and a restart, the bill reads pending until the gateway i
   const customer = await seedCustomer();
   await seedBill(customer);
   await signIn(page, customer);
-  await page.route('**/checkPayment', route => route.abort());
+  await page.route(CHECK_CALL, route => route.abort());
   const reachedServer = new Promise(resolve =>
     page.route(PAY_CALL, route => route.fetch().then(resolve)),
   );
@@ -168,7 +173,7 @@ test('after a time-out and a restart, the bill reads pending until the gateway i
   await button(page, 'View').click();
   await expect(text(page, 'Payment pending')).toBeVisible();
 
-  await page.unroute('**/checkPayment');
+  await page.unroute(CHECK_CALL);
   await expect(text(page, 'Payment succeeded')).toBeVisible();
   await button(page, 'Done').click();
   await expect(text(page, /nothing to pay/)).toBeVisible();

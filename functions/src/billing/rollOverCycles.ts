@@ -13,7 +13,7 @@ import { openBillBook } from './openBillBook';
 /** Ids appear in links and so in logs, where a phone number must not. */
 function cycleBillId({ owner, number }: Line, startsOn: Day) {
   const digest = createHash('sha256').update(`${owner.uid} ${number}`);
-  const product = digest.digest('hex').slice(0, 16).toUpperCase();
+  const product = digest.digest('hex').slice(0, 12).toUpperCase();
   return `${startsOn.replaceAll('-', '')}-${product}`;
 }
 

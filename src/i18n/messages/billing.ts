@@ -10,9 +10,13 @@ export const billing = defineMessages({
     dueOn: 'Vence el {{day}}',
     wasDueOn: 'Venció el {{day}}',
     nothingDue: 'Estás al día: no hay nada por pagar',
+    nextToPay: 'Por pagar: {{service}}',
+    awaitingConfirmation:
+      '{{what}} de {{amount}}: esperamos la confirmación del pago.',
     totalOf: 'Total de {{bills}} facturas impagas',
     bills: {
       title: 'Facturas',
+      dueDate: 'Vencimiento: {{day}}',
       empty: 'Todavía no tenés facturas',
       emptyHint:
         'Aparecen acá al cerrar cada ciclo. Las líneas prepagas no tienen factura.',
@@ -161,9 +165,13 @@ export const billing = defineMessages({
     dueOn: 'Due {{day}}',
     wasDueOn: 'Was due {{day}}',
     nothingDue: "You're up to date: nothing to pay",
+    nextToPay: 'Next to pay: {{service}}',
+    awaitingConfirmation:
+      '{{what}} of {{amount}}: the payment awaits confirmation.',
     totalOf: 'Total of {{bills}} unpaid bills',
     bills: {
       title: 'Bills',
+      dueDate: 'Due date: {{day}}',
       empty: 'No bills yet',
       emptyHint:
         'They appear here as each cycle closes. Prepaid lines have no bills.',

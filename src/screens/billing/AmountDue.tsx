@@ -11,10 +11,15 @@ import { formatDay, formatMoney } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import { useOnline } from '../../stores/connection';
 import { AmountRow } from './AmountRow';
-import { billBadge } from './labels';
+import { billBadge, serviceLabel } from './labels';
+
+interface Props {
+  openBills: Bill[];
+  namesService?: boolean;
+}
 
 /** The bill to pay next, and the total when there are more. */
-export function AmountDue({ openBills }: { openBills: Bill[] }) {
+export function AmountDue({ openBills, namesService }: Props) {
   const { t } = useTranslation('billing');
   const online = useOnline();
   const nowMs = useNow();
@@ -32,6 +37,13 @@ export function AmountDue({ openBills }: { openBills: Bill[] }) {
   const late = isPastDue(bill, nowMs);
   return (
     <>
+      {namesService && (
+        <Text variant="label">
+          {t('nextToPay', {
+            service: serviceLabel(bill.productType, bill.number),
+          })}
+        </Text>
+      )}
       <AmountRow
         caption={t(late ? 'wasDueOn' : 'dueOn', { day: formatDay(bill.dueOn) })}
         urgent={late}

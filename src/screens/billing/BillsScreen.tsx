@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { dayOf } from '@domain/time';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCard } from '../../components/ListCard';
@@ -40,7 +39,7 @@ export function BillsScreen() {
           openBills &&
           !!live.data?.length && (
             <Card>
-              <AmountDue openBills={openBills} />
+              <AmountDue openBills={openBills} namesService />
             </Card>
           )
         }
@@ -51,21 +50,16 @@ export function BillsScreen() {
             hint={t('bills.emptyHint')}
           />
         }
-        renderItem={bill => {
-          const due = t(bill.dueOn < dayOf(nowMs) ? 'wasDueOn' : 'dueOn', {
-            day: formatDay(bill.dueOn),
-          });
-          return (
-            <ListCard
-              icon={PRODUCT_ICONS[bill.productType]}
-              title={serviceLabel(bill.productType, bill.number)}
-              subtitle={`${periodLabel(bill)}\n${due}`}
-              value={formatMoney(bill.amountCents)}
-              badge={billBadge(bill, nowMs)}
-              onPress={() => go('BillDetail', { id: bill.id })}
-            />
-          );
-        }}
+        renderItem={bill => (
+          <ListCard
+            icon={PRODUCT_ICONS[bill.productType]}
+            title={serviceLabel(bill.productType, bill.number)}
+            subtitle={`${periodLabel(bill)}\n${t('bills.dueDate', { day: formatDay(bill.dueOn) })}`}
+            value={formatMoney(bill.amountCents)}
+            badge={billBadge(bill, nowMs)}
+            onPress={() => go('BillDetail', { id: bill.id })}
+          />
+        )}
       />
     </Screen>
   );

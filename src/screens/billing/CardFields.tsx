@@ -16,11 +16,27 @@ import { Row, Stack } from '../../components/Stack';
 
 const DIGITS = { inputMode: 'numeric', autoCorrect: false } as const;
 
-export function CardFields({
-  form,
-}: {
-  form: ReturnType<typeof useFormik<Card>>;
-}) {
+type CardForm = ReturnType<typeof useFormik<Card>>;
+
+/** A correction in the middle is formatted only afterwards, or the cursor would jump to the end. */
+function bindFormatted(
+  form: CardForm,
+  name: keyof Card,
+  format: (text: string) => string,
+) {
+  const { value, error, onChangeText } = bindField(form, name);
+  const isAtEnd = (text: string) =>
+    text.startsWith(value) || value.startsWith(text);
+  return {
+    value,
+    error,
+    onChangeText: (text: string) =>
+      onChangeText(isAtEnd(text) ? format(text) : text),
+    onBlur: () => onChangeText(format(value)),
+  };
+}
+
+export function CardFields({ form }: { form: CardForm }) {
   const { t } = useTranslation('billing');
   const expiry = useRef<TextInput>(null);
   const cvv = useRef<TextInput>(null);
@@ -32,30 +48,24 @@ export function CardFields({
   return (
     <Stack>
       <Field
-        {...bindField(form, 'number')}
+        {...bindFormatted(form, 'number', formatCardNumber)}
         {...DIGITS}
         label={t('card.number')}
         hint={cardBrandOf(number) ?? anyCard}
         autoComplete="cc-number"
         enterKeyHint="next"
-        onChangeText={text =>
-          form.setFieldValue('number', formatCardNumber(text))
-        }
         onSubmitEditing={() => expiry.current?.focus()}
       />
       <Row wrap align="flex-start">
         <View style={styles.half}>
           <Field
-            {...bindField(form, 'expiry')}
+            {...bindFormatted(form, 'expiry', formatExpiry)}
             {...DIGITS}
             ref={expiry}
             label={t('card.expiry')}
             placeholder={t('card.expiryPattern')}
             autoComplete="cc-exp"
             enterKeyHint="next"
-            onChangeText={text =>
-              form.setFieldValue('expiry', formatExpiry(text))
-            }
             onSubmitEditing={() => cvv.current?.focus()}
           />
         </View>

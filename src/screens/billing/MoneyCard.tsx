@@ -7,6 +7,7 @@ import { go } from '../../navigation/go';
 import { useOnline } from '../../stores/connection';
 import { AmountDue } from './AmountDue';
 import { AmountRow } from './AmountRow';
+import { PendingPurchases } from './PendingPurchases';
 import { useOpenBills } from './useBills';
 
 /** Home's card for what a product owes, and for its balance. */
@@ -33,6 +34,7 @@ export function MoneyCard({ product }: { product: Product }) {
           />
         </AmountRow>
       )}
+      <PendingPurchases line={product.number} />
     </Card>
   );
 }

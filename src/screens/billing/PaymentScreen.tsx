@@ -25,11 +25,13 @@ function Checkout(params: NonNullable<BillingParams['Payment']>) {
           icon="info"
           title={t(`reasons.${quote.reason}`, topUpRange())}
         >
-          <Button
-            variant="secondary"
-            label={t('history.title')}
-            onPress={() => leave.replace('Payments')}
-          />
+          {!params.line && (
+            <Button
+              variant="secondary"
+              label={t('history.title')}
+              onPress={() => leave.replace('Payments')}
+            />
+          )}
         </EmptyState>
       )}
     </Screen>

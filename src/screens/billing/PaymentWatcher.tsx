@@ -1,14 +1,28 @@
 import { useEffect } from 'react';
 import { checkPayment } from '@domain/billing/calls';
-import { payments } from '@domain/billing/collections';
-import { PENDING_STATUSES } from '@domain/billing/payment';
 import { SECOND_MS } from '@domain/time';
-import { useLiveList } from '../../hooks/useLive';
+import { announce } from '../../hooks/useNotices';
+import { i18n } from '../../i18n/i18n';
+import { navigationRef, targetOf } from '../../navigation/go';
 import { call } from '../../stores/connection';
-import { useUid } from '../../stores/session';
+import { usePendingPayments } from './usePendingPayments';
 
 const FIRST_WAIT_MS = 2 * SECOND_MS;
 const LONGEST_WAIT_MS = 15 * SECOND_MS;
+const SHOW_FAILURES = ['Payment', 'Receipt'];
+
+async function check(id: string) {
+  const reply = await call(checkPayment, { id });
+  const screen = navigationRef.getCurrentRoute()?.name ?? '';
+  if (reply.ok && reply.payment.cause && !SHOW_FAILURES.includes(screen)) {
+    announce({
+      id,
+      title: i18n.t('billing:receipt.headings.failed'),
+      body: i18n.t(`billing:causes.${reply.payment.cause}`),
+      target: targetOf('Receipt', { id }),
+    });
+  }
+}
 
 function PaymentChecker({ id }: { id: string }) {
   useEffect(() => {
@@ -16,7 +30,7 @@ function PaymentChecker({ id }: { id: string }) {
     let timer: ReturnType<typeof setTimeout>;
     function checkAfter(waitMs: number) {
       timer = setTimeout(async () => {
-        await call(checkPayment, { id });
+        await check(id);
         if (pending) {
           checkAfter(Math.min(2 * waitMs, LONGEST_WAIT_MS));
         }
@@ -32,10 +46,5 @@ function PaymentChecker({ id }: { id: string }) {
 }
 
 /** Has the server ask the gateway about each pending payment, whichever screen is open. */
-export function PaymentWatcher() {
-  const pending = useLiveList(payments(useUid()), {
-    where: [['status', 'in', PENDING_STATUSES]],
-    pageSize: 10,
-  });
-  return pending.data?.map(({ id }) => <PaymentChecker key={id} id={id} />);
-}
+export const PaymentWatcher = () =>
+  usePendingPayments().map(({ id }) => <PaymentChecker key={id} id={id} />);

@@ -10,10 +10,10 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useLiveDoc } from '../../hooks/useLive';
-import { formatMoment, formatMoney, formatReference } from '../../i18n/format';
+import { formatMoney, formatReference } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useUid } from '../../stores/session';
-import { describePurchase, methodLabel, outcomeOf } from './labels';
+import { describePurchase, fullMoment, methodLabel, outcomeOf } from './labels';
 import { ReceiptActions } from './ReceiptActions';
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
@@ -47,8 +47,10 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
       title={t('receipt.title')}
       footer={<ReceiptActions payment={payment} forPackageId={forPackageId} />}
     >
-      <Stack align="center" gap="sm" role="status" aria-live="polite">
-        <Circle icon={outcome.icon} tone={outcome.tone} size={72} />
+      <Stack gap="sm" role="status" aria-live="polite">
+        <Stack align="center">
+          <Circle icon={outcome.icon} tone={outcome.tone} size={72} />
+        </Stack>
         <Text variant="title" align="center">
           {t(`receipt.headings.${outcome.name}`)}
         </Text>
@@ -68,7 +70,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
         <Fact label={t('payment.method')} value={methodLabel(payment.method)} />
         <Fact
           label={t('receipt.date')}
-          value={formatMoment(payment.createdAtMs)}
+          value={fullMoment(payment.createdAtMs)}
         />
         <Fact
           label={t('receipt.reference')}

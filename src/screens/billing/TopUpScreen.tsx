@@ -18,6 +18,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useOnline } from '../../stores/connection';
 import { AmountRow } from './AmountRow';
 import { topUpRange } from './labels';
+import { PendingPurchases } from './PendingPurchases';
 import { useTopUpForm } from './useTopUpForm';
 
 export function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
@@ -53,6 +54,7 @@ export function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
       }
     >
       <ProductSwitcher choices={choices} product={product} />
+      <PendingPurchases line={product.number} />
       {suspended && (
         <Banner tone="caution" text={t('reasons.line_suspended')} />
       )}

@@ -7,6 +7,7 @@ import {
 import { billingPolicy } from '@domain/billing/policy';
 import { formatPhone } from '@domain/identity/phone';
 import { isMobile, type ProductType } from '@domain/line/product';
+import { wallClock } from '@domain/time';
 import type { IconName } from '../../components/Icon';
 import { formatDay, formatMoney } from '../../i18n/format';
 import { i18n } from '../../i18n/i18n';
@@ -29,6 +30,12 @@ export function billBadge(bill: Bill, nowMs: number) {
 
 export const periodLabel = ({ periodStart, periodEnd }: Bill) =>
   `${formatDay(periodStart)} – ${formatDay(periodEnd)}`;
+
+/** For a receipt, whose screenshot must still make sense next year. */
+export const fullMoment = (atMs: number) =>
+  wallClock(atMs)
+    .locale(i18n.language)
+    .format(`${i18n.t('format.dayAndYear')}, H:mm`);
 
 export const serviceLabel = (type: ProductType, number: string) =>
   isMobile({ type })
