@@ -63,7 +63,12 @@ export const noticeDisplay: NoticeDisplay = {
       title: plain(notice.title),
       body: plain(notice.body),
       data: { target: JSON.stringify(notice.target) },
-      android: { channelId, pressAction: { id: 'default' } },
+      android: {
+        channelId,
+        smallIcon: 'ic_notice',
+        color: brand.colors.light.brand,
+        pressAction: { id: 'default' },
+      },
     });
   },
   onOpen(listener) {
