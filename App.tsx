@@ -1,9 +1,15 @@
 import { useEffect, useState } from 'react';
 import { StatusBar, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { Toasts } from './src/components/Toasts';
 import { startI18n } from './src/i18n/i18n';
 import { Navigation } from './src/navigation/Navigation';
+import { CrashScreen } from './src/screens/crash/CrashScreen';
+import { reportError } from './src/services/crashReports/crashReports';
 import { noteActivity } from './src/stores/idle';
 import { restoreFromDevice, watchDevice } from './src/stores/launch';
 import { useSession } from './src/stores/session';
@@ -23,20 +29,35 @@ export default function App() {
   const uid = useSession(session => session.uid);
   const expired = useSession(session => session.expired);
   const [restored, setRestored] = useState(false);
+  const [crashed, setCrashed] = useState(false);
 
   useEffect(() => {
     restoreFromDevice().finally(() => setRestored(true));
   }, []);
   useEffect(() => (restored ? watchDevice() : undefined), [restored]);
 
+  function noteCrash(error: unknown) {
+    reportError(error);
+    setCrashed(true);
+  }
+
   return (
-    <SafeAreaProvider style={styles.window}>
+    <SafeAreaProvider
+      initialMetrics={initialWindowMetrics}
+      style={styles.window}
+    >
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
       <View style={styles.column} onStartShouldSetResponderCapture={seeTouch}>
         {restored && (
-          <Navigation key={uid} signedIn={!!uid} sessionExpired={expired} />
+          <ErrorBoundary key={uid} onError={noteCrash} Fallback={CrashScreen}>
+            <Navigation
+              signedIn={!!uid}
+              sessionExpired={expired}
+              atStart={crashed}
+            />
+          </ErrorBoundary>
         )}
         <Toasts />
       </View>

@@ -1,8 +1,10 @@
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
 import { name } from './app.json';
+import { startCrashReports } from './src/services/crashReports/crashReports';
 import { listenForNoticeTaps } from './src/services/notices/noticeDisplay';
 
+startCrashReports();
 listenForNoticeTaps();
-AppRegistry.registerComponent(name, () => App);
+// Required late, so that an error while the app's modules load is reported too.
+AppRegistry.registerComponent(name, () => require('./App').default);
