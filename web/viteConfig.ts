@@ -6,6 +6,8 @@ export interface WebTarget {
   outDir: string;
   /** Given for the demo and for tests; without it, the build is a release. */
   emulatorPorts?: object;
+  /** Takes the place of src/config/project.json. */
+  projectFile: string;
 }
 
 /** Builds the phone's screens for a browser, through react-native-web. */
@@ -13,6 +15,7 @@ export const viteConfig = ({
   name,
   outDir,
   emulatorPorts,
+  projectFile,
 }: WebTarget): InlineConfig => ({
   configFile: false,
   logLevel: 'warn',
@@ -28,7 +31,11 @@ export const viteConfig = ({
   },
   oxc: { jsx: { runtime: 'automatic' } },
   resolve: {
-    alias: { 'react-native': 'react-native-web', '@domain': resolve('domain') },
+    alias: [
+      { find: 'react-native', replacement: 'react-native-web' },
+      { find: '@domain', replacement: resolve('domain') },
+      { find: /.*\/project\.json$/, replacement: projectFile },
+    ],
     extensions: ['.web', ''].flatMap(platform =>
       ['.tsx', '.ts', '.mjs', '.js', '.json'].map(type => platform + type),
     ),

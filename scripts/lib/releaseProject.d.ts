@@ -1,0 +1,2 @@
+export const releaseProjectFile: string;
+export function releaseProjectFault(): string | null;
