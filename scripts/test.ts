@@ -1,16 +1,33 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { checkFirestoreUse } from './firestoreUse/checkFirestoreUse';
 import { browserOptions } from './lib/browser';
+import { DEMO_PROJECT } from './lib/emulatorEnv';
 import { startEmulators } from './lib/emulators';
 import { claimPorts } from './lib/ports';
 import { run, script } from './lib/programs';
+import { runInBackground } from './lib/runInBackground';
+
+const FOLDER = '.run/test';
+const PROJECTS_FILE = `${FOLDER}/projects.txt`;
 
 script(async () => {
   // Says at once if there is no browser, and not after every other step.
   browserOptions();
+  mkdirSync(FOLDER, { recursive: true });
+  writeFileSync(PROJECTS_FILE, `${DEMO_PROJECT}\n`);
+
+  // The other tests often wait for the emulators, and bundling fills those gaps.
+  const finishReleaseChecks = runInBackground(
+    ['playwright', 'test', '--config', 'release'],
+    `${FOLDER}/release.log`,
+  );
   const [env] = await Promise.all([
-    startEmulators({ folder: '.run/test', ports: await claimPorts() }),
+    startEmulators({ folder: FOLDER, ports: await claimPorts() }),
     run(['npm', 'run', 'lint']),
     run(['npm', 'run', 'types']),
   ]);
-  await run(['jest'], env);
+  await run(['jest', '--maxWorkers', '2'], { ...env, PROJECTS_FILE });
   await run(['playwright', 'test'], env);
+  await checkFirestoreUse(env.FIRESTORE_EMULATOR_HOST, PROJECTS_FILE);
+  await finishReleaseChecks();
 });

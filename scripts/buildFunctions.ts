@@ -1,0 +1,4 @@
+import { bundleFunctions } from './lib/bundleFunctions';
+import { script } from './lib/programs';
+
+script(() => bundleFunctions('functions'));
