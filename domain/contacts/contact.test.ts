@@ -26,18 +26,15 @@ test.each([
   expect(parseContactPhone(typed)).toEqual({ ok: true, phone });
 });
 
-test.each([
-  '',
-  'Ana',
-  '*611',
-  '+34 612 345 678',
-  `15${'-'.repeat(30)}55550142`,
-])('the number %j is refused', typed => {
-  expect(parseContactPhone(typed)).toEqual({
-    ok: false,
-    reason: 'invalid_number',
-  });
-});
+test.each(['Ana', '*611', '+34 612 345 678', `15${'-'.repeat(30)}55550142`])(
+  'the number %j is refused',
+  typed => {
+    expect(parseContactPhone(typed)).toEqual({
+      ok: false,
+      reason: 'invalid_number',
+    });
+  },
+);
 
 test.each([
   ['  Mª   José\n', { ok: true, name: 'Mª José' }],

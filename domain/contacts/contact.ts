@@ -36,6 +36,9 @@ export function parseContactPhone(typed: string) {
     return succeed({ phone: parsed.number });
   }
   const phone = tidy(typed);
+  if (!phone) {
+    return refuse('missing_number');
+  }
   return parsed.reason === 'missing_area_code' &&
     phone.length <= contactsPolicy.phoneLength
     ? succeed({ phone })

@@ -20,10 +20,10 @@ export async function* deletionRows(since?: Day) {
     .collection(deletions().path)
     .where('requestedAtMs', '>=', since ? startOfDayMs(since) : 0)
     .orderBy('requestedAtMs')
-    .stream() as AsyncIterable<unknown> as AsyncIterable<QueryDocumentSnapshot>;
+    .stream() as AsyncIterable<unknown>;
   for await (const doc of docs) {
     const { id, dni, numbers, requestedAtMs, finishedAtMs } =
-      deletionSchema.parse(doc.data());
+      deletionSchema.parse((doc as QueryDocumentSnapshot).data());
     yield {
       id,
       dni,

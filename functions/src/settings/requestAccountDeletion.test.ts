@@ -8,7 +8,6 @@ import { readContactNames, seedContacts } from '../../../test/contacts';
 import {
   newId,
   readAll,
-  readDoc,
   readLine,
   seedCustomer,
 } from '../../../test/customers';

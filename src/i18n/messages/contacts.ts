@@ -72,6 +72,7 @@ export const contacts = defineMessages({
     reasons: {
       ...common.es.reasons,
       missing_name: 'Escribí un nombre.',
+      missing_number: 'Escribí un número, como 11 5555-0142.',
       name_too_long: 'El nombre puede tener hasta {{most}} caracteres.',
       too_many_contacts:
         'Llegaste al máximo de {{most}} contactos. Eliminá alguno para agregar otro.',
@@ -147,6 +148,7 @@ export const contacts = defineMessages({
     reasons: {
       ...common.en.reasons,
       missing_name: 'Type a name.',
+      missing_number: 'Type a number, like 11 5555-0142.',
       name_too_long: 'A name can have up to {{most}} characters.',
       too_many_contacts:
         "You've reached the limit of {{most}} contacts. Delete one to add another.",

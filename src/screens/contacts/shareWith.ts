@@ -1,5 +1,5 @@
 import type { Person } from '@domain/contacts/contact';
-import { open } from '../../navigation/go';
+import { go } from '../../navigation/go';
 
 export const shareWith = ({ name, phone }: Person, mode: 'send' | 'request') =>
-  open({ screen: 'Share', params: { to: phone, name, mode } });
+  go('Share', { to: phone, name, mode });

@@ -15,15 +15,15 @@ import { useContacts } from '../../hooks/useContacts';
 import { useLeave } from '../../navigation/useLeave';
 import { deleteContact, saveContact } from '../../stores/contacts/contactBook';
 
+type Write = () => ReturnType<typeof saveContact>;
+
 export function useContactForm(person: Person, savedId?: string) {
   const { t } = useTranslation('contacts');
   const { contacts } = useContacts();
   const { back } = useLeave();
   const [id] = useState(() => savedId ?? nanoid());
   const [finished, setFinished] = useState(false);
-  const writing = useAction((write: () => ReturnType<typeof saveContact>) =>
-    write(),
-  );
+  const writing = useAction((write: Write) => write());
 
   // Leaves a render later, when the discard guard has stood down.
   useEffect(() => {
@@ -32,10 +32,7 @@ export function useContactForm(person: Person, savedId?: string) {
     }
   }, [finished, back]);
 
-  async function commit(
-    write: () => ReturnType<typeof saveContact>,
-    done: string,
-  ) {
+  async function commit(write: Write, done: string) {
     if (!finished && (await writing.run(write))?.ok) {
       showDone(done);
       setFinished(true);

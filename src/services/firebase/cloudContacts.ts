@@ -1,10 +1,7 @@
 import {
   collection,
   doc,
-  getDocsFromServer,
-  limit,
   onSnapshot,
-  orderBy,
   query,
   runTransaction,
   serverTimestamp,
@@ -15,7 +12,6 @@ import {
 } from 'firebase/firestore';
 import { contacts } from '@domain/contacts/collections';
 import { beats, type Contact } from '@domain/contacts/contact';
-import { refuse, succeed } from '@domain/result';
 import { firestore } from './firestore';
 
 /** A contact as the server holds it. */
@@ -32,33 +28,16 @@ export interface ChangeObserver {
 
 const contactsOf = (uid: string) => collection(firestore, contacts(uid).path);
 
-const isDenial = (error: unknown) =>
+export const isDenial = (error: unknown) =>
   (error as FirestoreError).code === 'permission-denied';
 
 // The rules have checked every field.
-function toSynced(data: DocumentData): SyncedContact {
+export function toSynced(data: DocumentData): SyncedContact {
   const { id, name, phone, updatedAt, deleted } = data as Contact;
   return {
     contact: { id, name, phone, updatedAt, deleted },
     syncedAtMs: Math.ceil((data.syncedAt as Timestamp).toMillis()),
   };
-}
-
-/** Every contact but the deleted ones, and the time of the last write that they are sure to include. */
-export async function readAllContacts(uid: string) {
-  const read = async (...clauses: Parameters<typeof query>[1][]) =>
-    (await getDocsFromServer(query(contactsOf(uid), ...clauses))).docs.map(
-      row => toSynced(row.data()),
-    );
-  try {
-    const [newest] = await read(orderBy('syncedAt', 'desc'), limit(1));
-    return succeed({
-      all: newest ? await read(where('deleted', '==', false)) : [],
-      newestMs: newest?.syncedAtMs ?? 0,
-    });
-  } catch (error) {
-    return refuse(isDenial(error) ? 'denied' : 'unreachable');
-  }
 }
 
 export const watchContactChanges = (

@@ -2,10 +2,10 @@ import { create } from 'zustand';
 import { contactsPolicy } from '@domain/contacts/policy';
 import { SECOND_MS } from '@domain/time';
 import {
-  readAllContacts,
   watchContactChanges,
   type SyncedContact,
 } from '../../services/firebase/cloudContacts';
+import { readAllContacts } from '../../services/firebase/readAllContacts';
 import { serverNowMs } from '../clock';
 import { expireSession, useSession } from '../session';
 import { contactCopy } from './contactCopy';
