@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, FunctionComponent } from 'react';
 import type { Product } from '@domain/line/product';
 import type { IconName } from '../components/Icon';
 
@@ -20,7 +20,7 @@ export interface Route<Params = never> {
   /** Its address in a browser or a link, under the tab's. Params are text, as they are there. */
   path: string;
   /** A function, so that a phone evaluates a screen's code only when it opens. */
-  screen(): ComponentType<{ route: { params: Params } }>;
+  screen(): FunctionComponent<{ route: { params: Params } }>;
   /** Customers only, unless it says otherwise. */
   audience?: 'visitors' | 'everyone';
   /** The session expires if it is left idle here. */
