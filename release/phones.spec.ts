@@ -2,6 +2,7 @@ import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { demoTraces } from './demoTraces';
 import { outputOf } from './outputOf';
+import { returningCustomer } from './returningCustomer';
 import { startBundle } from './startBundle';
 
 const FOLDER = '.run/release/phones';
@@ -16,8 +17,8 @@ const LOADED_ON_USE = [
 ];
 
 const STARTS = [
-  { screen: 'Welcome', text: "I'm a customer", uid: null },
-  { screen: 'Home', text: 'Menu', uid: 'returning' },
+  { screen: 'Welcome', text: "I'm a customer", stored: {} },
+  { screen: 'Home', text: 'Stored plan', stored: returningCustomer },
 ];
 
 for (const platform of ['android', 'ios']) {
@@ -53,10 +54,9 @@ for (const platform of ['android', 'ios']) {
       expect(demoTraces(readFileSync(bundle, 'utf8'))).toEqual([]);
     });
 
-    for (const { screen, text, uid } of STARTS) {
+    for (const { screen, text, stored } of STARTS) {
       test(`draws ${screen} without evaluating maps, PDF or voice`, async () => {
-        const session = { uid, idleSinceMs: null, expired: false };
-        const app = startBundle(bundle, { 'app/v1/device/session': session });
+        const app = startBundle(bundle, stored);
         await expect
           .poll(() => app.errors.length > 0 || app.texts.includes(text))
           .toBe(true);

@@ -16,8 +16,8 @@ async function send(error: unknown) {
 }
 
 export function reportError(error: unknown) {
-  if (sentryOptions.dsn) {
-    // Offline the SDK cannot be fetched, and reporting that would never end.
+  if (sentryOptions.dsn && navigator.onLine) {
+    // Reporting a failure to report would never end.
     send(error).catch(() => {});
   }
 }

@@ -1,0 +1,29 @@
+import { newLine } from '../domain/line/newLine';
+
+const line = newLine(
+  {
+    number: '1140000001',
+    type: 'mobile_postpaid',
+    status: 'active',
+    plan: {
+      name: 'Stored plan',
+      dataMB: 1024,
+      minutes: 100,
+      sms: 100,
+      priceCents: 100,
+    },
+    balanceCents: 0,
+    owner: null,
+  },
+  1,
+  Date.now(),
+);
+
+/** What a phone has stored once its customer has seen Home. */
+export const returningCustomer = {
+  'app/v1/device/session': { uid: 'me', idleSinceMs: null, expired: false },
+  'app/v1/copy/me/users/me/products?{}': {
+    data: [line],
+    updatedAtMs: Date.now(),
+  },
+};
