@@ -1,15 +1,10 @@
-import { refuse } from '@domain/result';
 import type * as Shared from './cloudContacts';
 import { watchOnceLoaded } from './watchOnceLoaded';
 
 // Keeps Firestore out of the first load, as watch.web.ts does.
 const load = () => import('./cloudContacts.js');
 
-export const readAllContacts: typeof Shared.readAllContacts = uid =>
-  load().then(
-    code => code.readAllContacts(uid),
-    () => refuse('unreachable'),
-  );
+export { isDenial, toSynced } from './cloudContacts.js';
 
 export const sendContactEdit: typeof Shared.sendContactEdit = (uid, edit) =>
   load().then(
