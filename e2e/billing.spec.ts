@@ -13,18 +13,13 @@ import {
   test,
   text,
 } from './support';
+import { typeCard } from './typeCard';
 
 const PAY_CALL = '**/southamerica-east1/pay';
 const CHECK_CALL = '**/checkPayment';
 
 const choice = (page: Page, name: string) =>
   page.getByRole('radio', { name, exact: true });
-
-async function typeCard(page: Page, number: string) {
-  await field(page, 'Card number').fill(number);
-  await field(page, 'Expiry').fill('1299');
-  await field(page, 'Security code').fill('737');
-}
 
 test('acceptance 2: a bill is paid by card in two taps, and reads paid', async ({
   page,

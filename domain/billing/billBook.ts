@@ -47,10 +47,15 @@ const topUpsDue = (book: BillBook, { periodEnd }: Period) =>
       dayOf(atMs) <= periodEnd && !book.billedElsewhere.includes(line),
   );
 
+const topUpsOf = (bills: Bill[]) => bills.flatMap(({ topUps }) => topUps);
+
+/** Any top-up that the new bill does not carry waits for the next. */
 const withBill = (book: BillBook, bill: Bill, replaced: Bill[] = []) => ({
   ...book,
   bills: [...book.bills.filter(other => !replaced.includes(other)), bill],
-  waiting: book.waiting.filter(topUp => !bill.topUps.includes(topUp)),
+  waiting: [...topUpsOf(replaced), ...book.waiting].filter(
+    topUp => !bill.topUps.includes(topUp),
+  ),
 });
 
 /** The book with a closed cycle's bill, unless the period has one or nothing is owed. */
@@ -113,15 +118,18 @@ export function withImportedBill(
   if (settled) {
     return { book, outcome: 'kept', other: settled };
   }
-  // What was paid elsewhere cannot have covered top-ups that it never showed.
-  const added = own || row.status === 'paid' ? [] : topUpsDue(book, row);
+  // A bill that arrives paid cannot have covered top-ups that it never showed.
+  const topUps =
+    row.status === 'paid'
+      ? (own?.topUps ?? [])
+      : [...topUpsOf(replaced), ...(own ? [] : topUpsDue(book, row))];
   const bill = billOf(
     {
       ...row,
       source: own?.source ?? 'import',
       planName: replaced[0]?.planName ?? null,
     },
-    [...replaced.flatMap(({ topUps }) => topUps), ...added],
+    topUps,
   );
   return {
     book: withBill(book, bill, replaced),

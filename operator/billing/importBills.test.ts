@@ -83,6 +83,18 @@ test.each([
   },
 );
 
+test('a bill that arrives paid leaves the top-ups for the next one', async () => {
+  const ana = await newCustomer();
+  const topUp = topUpOrder(ana.number, 50_000, { kind: 'next_bill' });
+  await pay.invoke(topUp, ana.at());
+  await rollOverCycles(RENEWAL_MS);
+  await importBills(file(ana.january('20000', 'paid')));
+
+  expect(await ana.bills()).toMatchObject([{ amountCents: 2_000_000 }]);
+  const ledger = await readDoc(charges(ana.uid).doc(LEDGER_ID));
+  expect(ledger.waiting).toMatchObject([{ paymentId: topUp.id }]);
+});
+
 test('an unpaid bill can be corrected or marked paid, and then stays paid', async () => {
   const ana = await newCustomer();
   await importBills(file(ana.january()));

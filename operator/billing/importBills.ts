@@ -12,9 +12,11 @@ import { readBills, type BillRow } from './readBills';
 const CHECKS_AT_ONCE = 50;
 const WRITES_PER_BILL = 4;
 
+type RowResult = ImportOutcome & { row: number };
+
 /** One customer's rows. Their products share a ledger, so they take turns. */
 async function putBills(tx: Tx, customerRows: BillRow[]) {
-  const results: (ImportOutcome & { row: number })[] = [];
+  const results: RowResult[] = [];
   for (const [number, rows] of groupBy(customerRows, r => r.bill.number)) {
     const opened = await openBillBook(
       tx,
@@ -32,36 +34,42 @@ async function putBills(tx: Tx, customerRows: BillRow[]) {
   return results;
 }
 
-/** Goes through the whole import without committing it. */
-async function findClashes(customers: BillRow[][]) {
+/** What the import would do for each customer. Nothing is committed. */
+function rehearse(customers: BillRow[][]) {
   const advance = trackProgress("customers' bills checked", customers.length);
-  const results = await pMap(
+  return pMap(
     customers,
     rows => putBills(new Tx(), rows).finally(() => advance(1)),
     { concurrency: CHECKS_AT_ONCE },
   );
-  return results.flat().flatMap(result =>
-    result.outcome === 'clash'
-      ? {
-          row: result.row,
-          column: 'period_start',
-          cause: `is in the period of bill ${result.other.id}, and a product has one bill a period`,
-        }
-      : [],
-  );
 }
+
+const clashOf = (result: RowResult) =>
+  result.outcome === 'clash'
+    ? {
+        row: result.row,
+        column: 'period_start',
+        cause: `is in the period of bill ${result.other.id}, and a product has one bill a period`,
+      }
+    : [];
+
+const changesNothing = (results: RowResult[] = []) =>
+  results.every(({ outcome }) => outcome === 'unchanged');
 
 export async function importBills(text: string) {
   const { billRows, problems } = await readBills(text);
   const customers = [...groupBy(billRows, ({ uid }) => uid).values()];
-  refuseProblems([...problems, ...(await findClashes(customers))]);
+  const rehearsed = await rehearse(customers);
+  refuseProblems([...problems, ...rehearsed.flat().flatMap(clashOf)]);
 
-  const results = await commitInBatches(customers, {
+  const changing = customers.filter((_, at) => !changesNothing(rehearsed[at]));
+  const committed = await commitInBatches(changing, {
     things: "customers' bills",
     writesOf: rows => rows.length * WRITES_PER_BILL,
     work: async (tx, batch) =>
       (await Promise.all(batch.map(rows => putBills(tx, rows)))).flat(),
   });
+  const results = [...rehearsed.filter(changesNothing).flat(), ...committed];
   for (const result of results) {
     if ('other' in result) {
       const { id, status } = result.other;

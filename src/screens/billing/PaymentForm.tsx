@@ -17,6 +17,7 @@ import { useOnline } from '../../stores/connection';
 import { AmountRow } from './AmountRow';
 import { CardFields } from './CardFields';
 import { describePurchase } from './labels';
+import { PendingPurchases } from './PendingPurchases';
 import { usePaymentForm } from './usePaymentForm';
 
 const METHOD_ICONS: Record<MethodKind, IconName> = {
@@ -72,6 +73,7 @@ export function PaymentForm({ quote, forPackageId }: Props) {
           <Circle icon={icon} />
         </AmountRow>
       </Card>
+      {!busy && <PendingPurchases line={quote.target.line} />}
       <Chips
         label={t('payment.method')}
         value={kind}
