@@ -7,18 +7,11 @@ import {
   serverTimestamp,
   Timestamp,
   where,
-  type DocumentData,
-  type FirestoreError,
 } from 'firebase/firestore';
 import { contacts } from '@domain/contacts/collections';
 import { beats, type Contact } from '@domain/contacts/contact';
 import { firestore } from './firestore';
-
-/** A contact as the server holds it. */
-export interface SyncedContact {
-  contact: Contact;
-  syncedAtMs: number;
-}
+import { toSynced, type SyncedContact } from './syncedContact';
 
 export interface ChangeObserver {
   /** `complete` means that the server has confirmed that there are no others. */
@@ -27,18 +20,6 @@ export interface ChangeObserver {
 }
 
 const contactsOf = (uid: string) => collection(firestore, contacts(uid).path);
-
-export const isDenial = (error: unknown) =>
-  (error as FirestoreError).code === 'permission-denied';
-
-// The rules have checked every field.
-export function toSynced(data: DocumentData): SyncedContact {
-  const { id, name, phone, updatedAt, deleted } = data as Contact;
-  return {
-    contact: { id, name, phone, updatedAt, deleted },
-    syncedAtMs: Math.ceil((data.syncedAt as Timestamp).toMillis()),
-  };
-}
 
 export const watchContactChanges = (
   uid: string,
@@ -59,7 +40,7 @@ export const watchContactChanges = (
           .map(change => toSynced(change.doc.data())),
         !snapshot.metadata.fromCache,
       ),
-    error => observer.onError(isDenial(error)),
+    error => observer.onError(error.code === 'permission-denied'),
   );
 
 /**

@@ -4,8 +4,6 @@ import { watchOnceLoaded } from './watchOnceLoaded';
 // Keeps Firestore out of the first load, as watch.web.ts does.
 const load = () => import('./cloudContacts.js');
 
-export { isDenial, toSynced } from './cloudContacts.js';
-
 export const sendContactEdit: typeof Shared.sendContactEdit = (uid, edit) =>
   load().then(
     code => code.sendContactEdit(uid, edit),

@@ -9,13 +9,14 @@ import {
   orderBy,
   query,
   where,
+  type FirestoreError,
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 import { contacts } from '@domain/contacts/collections';
 import { refuse, succeed } from '@domain/result';
 import { emulators } from '../../config/backend';
 import { app } from './app';
-import { isDenial, toSynced } from './cloudContacts';
+import { toSynced } from './syncedContact';
 
 const lite = getFirestore(app);
 if (emulators) {
@@ -36,6 +37,7 @@ export async function readAllContacts(uid: string) {
       newestMs: newest?.syncedAtMs ?? 0,
     });
   } catch (error) {
-    return refuse(isDenial(error) ? 'denied' : 'unreachable');
+    const { code } = error as FirestoreError;
+    return refuse(code === 'permission-denied' ? 'denied' : 'unreachable');
   }
 }

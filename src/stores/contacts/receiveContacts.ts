@@ -1,11 +1,9 @@
 import { create } from 'zustand';
 import { contactsPolicy } from '@domain/contacts/policy';
 import { SECOND_MS } from '@domain/time';
-import {
-  watchContactChanges,
-  type SyncedContact,
-} from '../../services/firebase/cloudContacts';
+import { watchContactChanges } from '../../services/firebase/cloudContacts';
 import { readAllContacts } from '../../services/firebase/readAllContacts';
+import type { SyncedContact } from '../../services/firebase/syncedContact';
 import { serverNowMs } from '../clock';
 import { expireSession, useSession } from '../session';
 import { contactCopy } from './contactCopy';
