@@ -33,6 +33,14 @@ test('only the brand and last four digits are kept', () => {
   expect(cardSummary(VISA)).toEqual({ brand: 'Visa', last4: '4242' });
 });
 
+test.each([
+  ['5896 5700 0000 0008', 'Cabal'],
+  ['6042 0100 0000 0003', 'Cabal'],
+  ['5895 6200 0000 0002', 'Naranja'],
+])('%s is named as the Argentine card %s', (number, brand) => {
+  expect(cardSummary({ ...VISA, number }).brand).toBe(brand);
+});
+
 test('a number is grouped as its card prints it', () => {
   expect(formatCardNumber('42424')).toBe('4242 4');
   expect(formatCardNumber('378282246310005')).toBe('3782 822463 10005');

@@ -8,6 +8,16 @@ const LONGEST_NUMBER = 19;
 const USUAL_GAPS = [4, 8, 12];
 const USUAL_CODE_LENGTH = 3;
 
+// The library would take this Argentine network's cards for Maestro's.
+validator.creditCardType.addCard({
+  niceType: 'Cabal',
+  type: 'cabal',
+  patterns: [589657, 603522, 627170, [604201, 604400]],
+  gaps: USUAL_GAPS,
+  lengths: [16],
+  code: { name: 'CVV', size: USUAL_CODE_LENGTH },
+});
+
 const typed = z.string().max(CARD_FIELD_LENGTH);
 
 /** A card as it was typed. It goes to the gateway and nowhere else. */
