@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { isPastDue, totalCents, type Bill } from '../billing/bill';
 import { totalMB } from '../line/allowance';
-import { daysOfDataLeft } from '../line/forecast';
+import { forecastOf } from '../line/forecast';
 import { metersOf, type Meter } from '../line/meters';
 import type { Product } from '../line/product';
 import { productRefSchema } from '../support/thread';
-import { dayOf, daysBetween } from '../time';
 
 const meterSchema: z.ZodType<Meter> = z.object({
   kind: z.enum(['data', 'minutes', 'sms']),
@@ -75,17 +74,14 @@ export const usageAnswer = (product: Product): Answer => ({
 
 export function forecastAnswer(product: Product, nowMs: number): Answer {
   const remainingMB = totalMB(product.parts);
-  const days = daysOfDataLeft(product, remainingMB, nowMs);
-  const { renewsOn } = product.cycle;
+  const forecast = forecastOf(product, remainingMB, nowMs);
   return {
     kind: 'forecast',
     product: productRefSchema.parse(product),
     remainingMB,
-    days,
-    renewsOn,
-    runsOutFirst:
-      remainingMB === 0 ||
-      (days !== null && days < daysBetween(dayOf(nowMs), renewsOn)),
+    days: forecast.daysOfDataLeft,
+    renewsOn: product.cycle.renewsOn,
+    runsOutFirst: forecast.runsOut,
   };
 }
 

@@ -1,4 +1,4 @@
-import { addDays, dayOf } from '../time';
+import { addDays, dayOf, daysBetween } from '../time';
 import type { Product } from './product';
 
 export const FORECAST_DAYS = 7;
@@ -19,4 +19,15 @@ export function daysOfDataLeft(
     usedMB += recentMB[addDays(lastDay, -back)] ?? 0;
   }
   return usedMB > 0 ? Math.floor((remainingMB * FORECAST_DAYS) / usedMB) : null;
+}
+
+/** Whether `remainingMB` sees the line through to its renewal. */
+export function forecastOf(line: Product, remainingMB: number, nowMs: number) {
+  const days = daysOfDataLeft(line, remainingMB, nowMs);
+  const daysToRenewal = daysBetween(dayOf(nowMs), line.cycle.renewsOn);
+  return {
+    daysOfDataLeft: days,
+    daysToRenewal,
+    runsOut: remainingMB === 0 || (days !== null && days < daysToRenewal),
+  };
 }

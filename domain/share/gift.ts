@@ -1,7 +1,7 @@
 import { partsAt, take, totalMB, type Part } from '../line/allowance';
-import { daysOfDataLeft } from '../line/forecast';
+import { forecastOf } from '../line/forecast';
 import type { Product } from '../line/product';
-import { dayOf, daysBetween, HOUR_MS } from '../time';
+import { HOUR_MS } from '../time';
 import { MB_PER_GB } from '../units';
 import { headroomOf } from './limits';
 import { sharePolicy } from './policy';
@@ -36,14 +36,10 @@ export function previewGiving(giver: Product, gb: number, nowMs: number) {
   const { taken, left } = take(giver.parts, gb * MB_PER_GB);
   const gift = describeGift(asGift(taken, nowMs));
   const keptMB = totalMB(left);
-  const daysLeft = daysOfDataLeft(giver, keptMB, nowMs);
-  const daysToRenewal = daysBetween(dayOf(nowMs), giver.cycle.renewsOn);
   return {
     gift,
     keptMB,
-    daysOfDataLeft: daysLeft,
-    daysToRenewal,
-    runsOut: keptMB === 0 || (daysLeft !== null && daysLeft < daysToRenewal),
+    ...forecastOf(giver, keptMB, nowMs),
     giftExpiresSoon: gift.some(
       part => part.expiresAtMs - nowMs <= sharePolicy.expiryWarningMs,
     ),
