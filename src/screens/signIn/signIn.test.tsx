@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Keychain from 'react-native-keychain';
+import { WebView } from 'react-native-webview';
 import { PASSWORD, seedCustomer } from '../../../test/customers';
 import { launch, launchAs, press, type } from '../../../test/native/app';
+import { solveRecaptcha } from '../../services/recaptcha';
 
 test.each(['dni', 'number'])('signs in by %s and code', async login => {
   const customer = await seedCustomer();
@@ -28,4 +30,23 @@ test('keeps the session in the keychain, and the password nowhere', async () => 
   expect(keychain).toContain('refreshToken');
   expect(storage).not.toContain('refreshToken');
   expect(keychain + storage).not.toContain(PASSWORD);
+});
+
+// The emulator asks for no reCAPTCHA, so this one reply of Google's is a stand-in.
+test("a real project's reCAPTCHA runs in a web view, which hands back its token", async () => {
+  await launch();
+  await press("I'm a customer");
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValueOnce(Response.json({ recaptchaSiteKey: 'site-key' }));
+  let token;
+  await act(async () => {
+    token = solveRecaptcha();
+  });
+
+  const view = await waitFor(() => screen.UNSAFE_getByType(WebView));
+  expect(view.props.source.html).toContain('data-sitekey="site-key"');
+  fireEvent(view, 'message', { nativeEvent: { data: 'solved' } });
+  expect(await token).toBe('solved');
+  expect(screen.UNSAFE_queryByType(WebView)).toBeNull();
 });
