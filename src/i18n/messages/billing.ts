@@ -52,7 +52,6 @@ export const billing = defineMessages({
       range: 'Cualquier monto entre {{min}} y {{max}}.',
       balanceAfter: 'Después de la recarga',
       forPackage: 'Cargá {{amount}} o más para activar {{name}}.',
-      noLine: 'Las recargas son para las líneas móviles de tu cuenta',
       faults: {
         invalid_input: 'Elegí un monto o escribilo, como 1.500 o 1.500,50.',
         amount_out_of_range: 'La recarga tiene que ser de {{min}} a {{max}}.',
@@ -207,7 +206,6 @@ export const billing = defineMessages({
       range: 'Any amount from {{min}} to {{max}}.',
       balanceAfter: 'After the top-up',
       forPackage: 'Add {{amount}} or more to activate {{name}}.',
-      noLine: 'Top-ups are for the mobile lines on your account',
       faults: {
         invalid_input: 'Pick an amount or type one, like 1,500 or 1,500.50.',
         amount_out_of_range: 'A top-up must be between {{min}} and {{max}}.',

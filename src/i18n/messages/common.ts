@@ -40,6 +40,11 @@ export const common = defineMessages({
       broadband: 'Banda ancha',
       landline: 'Línea fija',
     },
+    noProduct: {
+      any: 'No hay productos en tu cuenta',
+      mobile: 'Esto es para líneas móviles',
+      hint: 'Si falta una línea o un servicio tuyo, llamanos al {{help}}.',
+    },
     language: 'Idioma',
     languages: { es: 'Español', en: 'English' },
     theme: 'Tema',
@@ -116,6 +121,11 @@ export const common = defineMessages({
       fibre: 'Fibre',
       broadband: 'Broadband',
       landline: 'Landline',
+    },
+    noProduct: {
+      any: 'There are no products on your account',
+      mobile: 'This is for mobile lines',
+      hint: 'If a line or service of yours is missing, call {{help}}.',
     },
     language: 'Language',
     languages: { es: 'Español', en: 'English' },

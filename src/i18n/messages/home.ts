@@ -13,8 +13,6 @@ export const home = defineMessages({
     spokenUsed: '{{name}}: usaste {{amount}}, sin límite',
     suspended:
       'Este servicio está suspendido. Para reactivarlo, llamanos al {{help}}.',
-    noProducts: 'No hay productos en tu cuenta',
-    noProductsHint: 'Si falta alguno, llamanos al {{help}}.',
   },
   en: {
     hello: 'Hello,',
@@ -27,7 +25,5 @@ export const home = defineMessages({
     spokenLeft: '{{name}}: {{amount}} left of {{total}}',
     spokenUsed: '{{name}}: {{amount}} used, no limit',
     suspended: 'This service is suspended. To restore it, call {{help}}.',
-    noProducts: 'There are no products on your account',
-    noProductsHint: 'If one is missing, call {{help}}.',
   },
 });

@@ -6,11 +6,6 @@ export const plan = defineMessages({
     activate: 'Activar',
     balance: 'Saldo',
     dataLeft: 'Datos disponibles',
-    noProduct: {
-      any: 'No hay productos en tu cuenta',
-      mobile: 'Esto es para líneas móviles',
-      hint: 'Si falta una línea o un servicio tuyo, llamanos al {{help}}.',
-    },
     usage: {
       title: 'Plan y consumos',
       period: 'Período',
@@ -138,11 +133,6 @@ export const plan = defineMessages({
     activate: 'Activate',
     balance: 'Balance',
     dataLeft: 'Data left',
-    noProduct: {
-      any: 'There are no products on your account',
-      mobile: 'This is for mobile lines',
-      hint: 'If a line or service of yours is missing, call {{help}}.',
-    },
     usage: {
       title: 'Plan & Usage',
       period: 'Period',

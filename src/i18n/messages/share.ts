@@ -14,8 +14,6 @@ export const share = defineMessages({
     canShare: 'Podés compartir hasta',
     chooseLine: 'Elegí una línea',
     onLine: 'línea …{{digits}}',
-    noMobile: 'Compartir GB es para líneas móviles',
-    noMobileHint: 'Para sumar una a tu cuenta, llamanos al {{help}}.',
     suspended:
       'Esta línea está suspendida: no puede enviar ni pedir GB. Escribinos desde Ayuda.',
     kinds: { send: 'Enviar', request: 'Pedir' },
@@ -231,8 +229,6 @@ export const share = defineMessages({
     canShare: 'You can share up to',
     chooseLine: 'Choose a line',
     onLine: 'line …{{digits}}',
-    noMobile: 'Share GB is for mobile lines',
-    noMobileHint: 'To add one to your account, call {{help}}.',
     suspended:
       "This line is suspended, so it can't send or request GB. Write to us from Help.",
     kinds: { send: 'Send', request: 'Request' },

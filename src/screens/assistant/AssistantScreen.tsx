@@ -5,6 +5,7 @@ import { chatMessages } from '@domain/assistant/collections';
 import { Awaiting } from '../../components/Awaiting';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
+import { NoProduct } from '../../components/NoProduct';
 import { ProductSwitcher } from '../../components/ProductSwitcher';
 import { Screen } from '../../components/Screen';
 import { useSelectedProduct } from '../../hooks/useAccount';
@@ -13,7 +14,6 @@ import { useOnline } from '../../stores/connection';
 import { space } from '../../theme/tokens';
 import { explain } from '../support/explain';
 import { MessageList } from '../support/MessageList';
-import { WithoutProduct } from '../support/WithoutProduct';
 import { AnswerButton } from './AnswerButton';
 import { ChatBubble } from './ChatBubble';
 import { HandOffBanner } from './HandOffBanner';
@@ -34,7 +34,11 @@ export function AssistantScreen({ route }: ScreenProps<'Assistant'>) {
   const handOff = () => quick.run(t('quick.agent'), true);
 
   if (!product) {
-    return <WithoutProduct title={t('title')} live={products} />;
+    return (
+      <Screen title={t('title')}>
+        <NoProduct live={products} />
+      </Screen>
+    );
   }
   const questions = (
     <QuickQuestions

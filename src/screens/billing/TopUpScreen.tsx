@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { billingPolicy } from '@domain/billing/policy';
-import { Awaiting } from '../../components/Awaiting';
 import { Banner } from '../../components/Banner';
 import { bindField } from '../../components/bindField';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
-import { EmptyState } from '../../components/EmptyState';
 import { Fact } from '../../components/Fact';
 import { Field } from '../../components/Field';
 import { NeedsConnection } from '../../components/NeedsConnection';
+import { NoProduct } from '../../components/NoProduct';
 import { ProductSwitcher } from '../../components/ProductSwitcher';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -29,11 +28,7 @@ export function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
   if (!product) {
     return (
       <Screen title={t('topUp.title')}>
-        {live.data ? (
-          <EmptyState icon="smartphone" title={t('topUp.noLine')} />
-        ) : (
-          <Awaiting live={live} />
-        )}
+        <NoProduct live={live} wanted="mobile" />
       </Screen>
     );
   }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { givenNameOf, initialsOf } from '@domain/text';
-import { Awaiting } from '../../components/Awaiting';
 import { Banner } from '../../components/Banner';
-import { EmptyState } from '../../components/EmptyState';
 import { LastUpdated } from '../../components/LastUpdated';
+import { NoProduct } from '../../components/NoProduct';
 import { ProductSwitcher } from '../../components/ProductSwitcher';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
@@ -44,14 +43,7 @@ export function HomeScreen() {
       )}
       <PendingCalls />
       <ShareNews />
-      {!live.data && <Awaiting live={live} />}
-      {live.data && !product && (
-        <EmptyState
-          icon="smartphone"
-          title={t('noProducts')}
-          hint={t('noProductsHint', { help })}
-        />
-      )}
+      {!product && <NoProduct live={live} />}
       {product && (
         <>
           <ProductSwitcher choices={choices} product={product} />

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { isMobile } from '@domain/line/product';
 import { checkTrial } from '@domain/plan/trial';
 import { LastUpdated } from '../../components/LastUpdated';
+import { NoProduct } from '../../components/NoProduct';
 import { ProductSwitcher } from '../../components/ProductSwitcher';
 import { Screen } from '../../components/Screen';
 import { useSelectedProduct } from '../../hooks/useAccount';
 import { ActivateTrial } from './ActivateTrial';
-import { NoProduct } from './NoProduct';
 import { TrialStatus } from './TrialStatus';
 import { TrialTerms } from './TrialTerms';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LastUpdated } from '../../components/LastUpdated';
+import { NoProduct } from '../../components/NoProduct';
 import { ProductSwitcher } from '../../components/ProductSwitcher';
 import { Screen } from '../../components/Screen';
 import { Tabs } from '../../components/Tabs';
 import { useSelectedProduct } from '../../hooks/useAccount';
 import { CycleUsage } from './CycleUsage';
-import { NoProduct } from './NoProduct';
 import { UsageHistory } from './UsageHistory';
 import { useUsageMonths } from './useUsageMonths';
 
@@ -43,7 +43,7 @@ export function UsageScreen() {
           )}
         </>
       ) : (
-        <NoProduct live={live} wanted="any" />
+        <NoProduct live={live} />
       )}
     </Screen>
   );

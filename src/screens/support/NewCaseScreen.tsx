@@ -7,6 +7,7 @@ import { Chips } from '../../components/Chips';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Field } from '../../components/Field';
 import { NeedsConnection } from '../../components/NeedsConnection';
+import { NoProduct } from '../../components/NoProduct';
 import { ProductSwitcher } from '../../components/ProductSwitcher';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
@@ -17,7 +18,6 @@ import { CATEGORY_ICONS } from './caseLooks';
 import { explain } from './explain';
 import { PhotoField } from './PhotoField';
 import { useNewCase } from './useNewCase';
-import { WithoutProduct } from './WithoutProduct';
 
 export function NewCaseScreen() {
   const { t } = useTranslation(['support', 'common']);
@@ -27,7 +27,11 @@ export function NewCaseScreen() {
   const categoryError = bindField(form, 'category').error;
 
   if (!product) {
-    return <WithoutProduct title={t('newCase')} live={live} />;
+    return (
+      <Screen title={t('newCase')}>
+        <NoProduct live={live} />
+      </Screen>
+    );
   }
   return (
     <Screen

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { isMobile } from '@domain/line/product';
-import { Awaiting } from '../../../components/Awaiting';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { LastUpdated } from '../../../components/LastUpdated';
+import { NoProduct } from '../../../components/NoProduct';
 import { RoundButton } from '../../../components/RoundButton';
 import { Screen } from '../../../components/Screen';
-import { brand } from '../../../config/brand';
 import { useSelectedProduct } from '../../../hooks/useAccount';
 import { go } from '../../../navigation/go';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -37,19 +35,15 @@ export function ShareScreen({ route }: ScreenProps<'Share'>) {
     >
       <LastUpdated live={live} />
       <PendingCalls />
-      {!live.data && <Awaiting live={live} />}
-      {live.data && !line && (
-        <EmptyState
-          icon="repeat"
-          title={t('noMobile')}
-          hint={t('noMobileHint', { help: brand.helpNumbers.fromAnywhere })}
-        >
+      {!line && (
+        <>
+          <NoProduct live={live} wanted="mobile" />
           <Button
-            variant="secondary"
+            variant="link"
             label={t('history.title')}
             onPress={() => go('ShareHistory')}
           />
-        </EmptyState>
+        </>
       )}
       {line && (
         <>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isMobile } from '@domain/line/product';
-import { Awaiting } from '../../../components/Awaiting';
-import { EmptyState } from '../../../components/EmptyState';
 import { NeedsConnection } from '../../../components/NeedsConnection';
+import { NoProduct } from '../../../components/NoProduct';
 import { ProductSwitcher } from '../../../components/ProductSwitcher';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
@@ -17,8 +16,7 @@ export function LimitsScreen() {
   return (
     <Screen title={t('limits.title')}>
       <NeedsConnection />
-      {!live.data && <Awaiting live={live} />}
-      {live.data && !line && <EmptyState icon="repeat" title={t('noMobile')} />}
+      {!line && <NoProduct live={live} wanted="mobile" />}
       {choices.length > 1 && (
         <ProductSwitcher choices={choices} product={line} />
       )}
