@@ -9,9 +9,18 @@ import { beforeExit, SetupError } from './programs';
  */
 export function runInBackground(command: string[], log: string) {
   const output = openSync(log, 'w');
-  const child = spawn('nice', command, { stdio: ['ignore', output, output] });
+  // In a group of its own, so that an interrupt also reaches what it started.
+  const child = spawn('nice', command, {
+    detached: true,
+    stdio: ['ignore', output, output],
+  });
   const exited = once(child, 'exit');
-  beforeExit(() => child.kill('SIGINT') && exited);
+  beforeExit(async () => {
+    if (child.pid && child.exitCode === null && child.signalCode === null) {
+      process.kill(-child.pid, 'SIGINT');
+      await exited;
+    }
+  });
   return async () => {
     const [code] = await exited;
     console.log(readFileSync(log, 'utf8'));
