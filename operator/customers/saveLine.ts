@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { users } from '@domain/account/collections';
 import { lines, products } from '@domain/line/collections';
 import { lineAt } from '@domain/line/lineAt';
 import type { Line } from '@domain/line/product';
@@ -21,6 +22,16 @@ async function takeFromOwner(tx: Tx, line: Line, nowMs: number) {
   return handoverOn(today, line, month);
 }
 
+/** Rewrites the account, so that its deletion and its gaining a line cannot miss each other. */
+async function giveToOwner(tx: Tx, line: Line) {
+  const doc = users().doc(line.owner.uid);
+  const [user] = await tx.read(doc);
+  if (user) {
+    tx.put(doc, user);
+  }
+  putLine(tx, line);
+}
+
 export async function saveLine(
   tx: Tx,
   row: ProductRow,
@@ -29,12 +40,12 @@ export async function saveLine(
 ) {
   const [stored] = await tx.read(lines().doc(row.number));
   if (!stored) {
-    putLine(tx, openedLine(row, owner, nowMs));
+    await giveToOwner(tx, openedLine(row, owner, nowMs));
     return 'created';
   }
   if (stored.owner.uid !== owner.uid) {
     const handover = await takeFromOwner(tx, stored, nowMs);
-    putLine(tx, { ...openedLine(row, owner, nowMs), handover });
+    await giveToOwner(tx, { ...openedLine(row, owner, nowMs), handover });
     return 'moved';
   }
   const line = lineAt(stored, nowMs);
