@@ -1,0 +1,3 @@
+export { CoverageScreen } from './CoverageScreen';
+export { StoresScreen } from './StoresScreen';
+export { TownCoverageScreen } from './TownCoverageScreen';

@@ -1,0 +1,4 @@
+module.exports = {
+  requestAuthorization: jest.fn(async () => 'denied'),
+  getCurrentPosition: jest.fn(),
+};

@@ -1,0 +1,7 @@
+module.exports = {
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  Polygon: 'Polygon',
+  UrlTile: 'UrlTile',
+};
