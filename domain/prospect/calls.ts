@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { defineCall, typedNumber } from '../contract';
+import { PHONE_REASONS } from '../identity/phone';
+import { ORDER_STATUSES, REJECTIONS } from './collections';
+import { trackingSchema } from './order';
+import { ORDER_FORM_REASONS, orderFormSchema } from './orderForm';
+import { referenceSchema } from './reference';
+
+const byReference = z.object({ id: referenceSchema });
+const tracked = z.object({ order: trackingSchema });
+
+export const orderSim = defineCall({
+  name: 'orderSim',
+  access: 'anyone',
+  input: byReference.merge(orderFormSchema),
+  output: tracked,
+  reasons: [
+    ...ORDER_FORM_REASONS,
+    'already_ours',
+    'porting_in_progress',
+    'id_conflict',
+  ],
+});
+
+export const findSimOrder = defineCall({
+  name: 'findSimOrder',
+  access: 'anyone',
+  input: byReference,
+  output: tracked,
+  reasons: ['not_found'],
+});
+
+export const cancelSimOrder = defineCall({
+  name: 'cancelSimOrder',
+  access: 'anyone',
+  input: byReference,
+  output: tracked,
+  reasons: ['not_found', 'order_moved_on'],
+});
+
+export const moveSimOrder = defineCall({
+  name: 'moveSimOrder',
+  access: 'agent',
+  input: byReference
+    .extend({
+      status: z.enum(ORDER_STATUSES),
+      cancelReason: z.enum(REJECTIONS).nullish(),
+    })
+    .refine(move => (move.status === 'cancelled') === !!move.cancelReason),
+  output: tracked,
+  reasons: ['not_found', 'order_moved_on'],
+});
+
+/** The reply is the same whatever was stored, so it tells nobody who is subscribed. */
+export const setOfferSubscription = defineCall({
+  name: 'setOfferSubscription',
+  access: 'anyone',
+  input: z.object({ phone: typedNumber, optedIn: z.boolean() }),
+  output: z.object({ phone: z.string(), optedIn: z.boolean() }),
+  reasons: PHONE_REASONS,
+});

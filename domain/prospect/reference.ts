@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { tidy } from '../text';
+
+/** Crockford's base 32, which has no letters that look like digits. 16 of them hold 80 bits. */
+export const REFERENCE = {
+  alphabet: '0123456789ABCDEFGHJKMNPQRSTVWXYZ',
+  length: 16,
+} as const;
+
+/** An order's id, and the secret that shows or cancels it. The app draws it at random. */
+export const referenceSchema = z
+  .string()
+  .regex(new RegExp(`^[${REFERENCE.alphabet}]{${REFERENCE.length}}$`));
+
+/** A reference as somebody copied it, or null. */
+export const parseReference = (input: string) =>
+  referenceSchema.safeParse(
+    tidy(input)
+      .toUpperCase()
+      .replace(/[\s.-]/g, '')
+      .replace(/O/g, '0')
+      .replace(/[IL]/g, '1'),
+  ).data ?? null;
+
+export const formatReference = (reference: string) =>
+  reference.replace(/.{4}(?=.)/g, '$&-');

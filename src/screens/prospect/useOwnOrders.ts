@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+import { nextStepOf } from '@domain/prospect/order';
+import { refreshOrder, useSimOrders } from '../../stores/simOrders';
+
+function refresh() {
+  const { orders, unconfirmedId } = useSimOrders.getState();
+  orders.filter(nextStepOf).forEach(({ id }) => refreshOrder(id));
+  if (unconfirmedId) {
+    refreshOrder(unconfirmedId);
+  }
+}
+
+/** This device's orders, including one whose reply never came. */
+export function useOwnOrders() {
+  useEffect(refresh, []);
+  return { orders: useSimOrders(state => state.orders), refresh };
+}

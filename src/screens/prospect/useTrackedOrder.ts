@@ -1,0 +1,35 @@
+import { useCallback, useEffect, useState } from 'react';
+import { parseReference } from '@domain/prospect/reference';
+import { onForeground } from '../../services/deviceEvents';
+import { useOnline } from '../../stores/connection';
+import { refreshOrder, useSimOrders } from '../../stores/simOrders';
+
+/** No client may listen to an order, so this asks on opening, on reconnecting and on returning to the app. */
+export function useTrackedOrder(reference = '') {
+  const id = parseReference(reference);
+  const online = useOnline();
+  const order = useSimOrders(({ orders }) => orders.find(o => o.id === id));
+  const [reason, setReason] = useState<string | null>(null);
+
+  const refresh = useCallback(async () => {
+    if (id) {
+      setReason(null);
+      const reply = await refreshOrder(id);
+      setReason(reply.ok ? null : reply.reason);
+    }
+  }, [id]);
+
+  useEffect(() => {
+    if (online) {
+      refresh();
+      return onForeground(refresh);
+    }
+  }, [online, refresh]);
+
+  return {
+    order,
+    missing: !id || reason === 'not_found',
+    failed: !online || reason !== null,
+    refresh,
+  };
+}
