@@ -2,8 +2,9 @@ import { lazy, Suspense, type ComponentType } from 'react';
 import { Awaiting } from './Awaiting';
 import { Screen } from './Screen';
 
-// A browser remembers a failed `import()` until the page loads again.
-const retry = () => window.location.reload();
+// A browser remembers a failed `import()` until the page loads again,
+// and loading it offline would put the browser's error page in its place.
+const retry = () => navigator.onLine && window.location.reload();
 
 function NotLoaded({ failed = true }) {
   return (
