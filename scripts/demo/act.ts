@@ -1,4 +1,4 @@
-import type { Context } from '../../functions/src/core/handle';
+import { NOBODY, type Context } from '../../functions/src/core/handle';
 import { accountForSignIn } from '../../operator/customers/passwordLink';
 import type { DemoCustomer } from './customers';
 
@@ -6,19 +6,27 @@ interface Handler {
   invoke(data: unknown, context: Context): Promise<{ ok: boolean }>;
 }
 
-/** Makes a real call at a moment of the demo's past, as a customer or as the agent. */
+/** Null is somebody who is not signed in. */
+type Actor = DemoCustomer | { agentUid: string } | null;
+
+async function callerOf(who: Actor) {
+  if (!who) {
+    return NOBODY;
+  }
+  return 'agentUid' in who
+    ? { role: 'agent', uid: who.agentUid }
+    : { role: 'customer', uid: (await accountForSignIn(who.dni)).uid };
+}
+
+/** Makes a real call at a moment of the demo's past. */
 export async function act(
-  who: DemoCustomer | { agentUid: string },
+  who: Actor,
   handler: Handler,
   data: object,
   atMs: number,
 ) {
-  const caller =
-    'agentUid' in who
-      ? { role: 'agent', uid: who.agentUid }
-      : { role: 'customer', uid: (await accountForSignIn(who.dni)).uid };
   const reply = await handler.invoke(data, {
-    caller: { ...caller, signedInAtMs: atMs },
+    caller: { ...(await callerOf(who)), signedInAtMs: atMs },
     address: 'demo',
     nowMs: atMs,
   });

@@ -5,6 +5,7 @@ import { CENTS_PER_PESO } from '@domain/units';
 import { pay } from '../../functions/src/billing/pay';
 import { auth } from '../../functions/src/core/admin';
 import { transact } from '../../functions/src/core/transact';
+import { orderSim } from '../../functions/src/prospect';
 import { runDue } from '../../functions/src/schedule/runDue';
 import { answerCase, openCase } from '../../functions/src/support';
 import { grantAgent } from '../../functions/src/support/agentAccounts';
@@ -31,6 +32,16 @@ const { lucia, tomas, marta, sofia, raul, diego } = CUSTOMERS;
 const OPENED_DAYS_AGO = 45;
 
 const PAID_IN_APP = billIdOf(lucia.products[0], 2);
+
+const SIM_ORDER = {
+  id: 'K7M2Q9XD4T6B8RWC',
+  fullName: 'Julieta Acosta',
+  dni: '38920108',
+  address: 'Av. Colón 1234, Córdoba',
+  port: true,
+  portNumber: '3515550108',
+  donorCarrier: 'Otra compañía',
+};
 
 async function setPassword({ dni }: DemoCustomer) {
   const { uid } = await accountForSignIn(dni);
@@ -138,5 +149,6 @@ export async function loadDemo(nowMs: number) {
   await importUsage(usageFile(today), nowMs);
   await loadContacts(nowMs);
   await loadSupport(nowMs);
+  await act(null, orderSim, SIM_ORDER, nowMs - 2 * HOUR_MS);
   await runDue(nowMs);
 }
