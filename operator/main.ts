@@ -29,6 +29,9 @@ addProspectCommands(commands);
 addSettingsCommands(commands);
 addScheduleCommands(commands);
 
+// A reader such as `head` closes the pipe when it has seen enough.
+process.stdout.on('error', error => error.code === 'EPIPE' && process.exit());
+
 program.parseAsync().catch(error => {
   console.error(error instanceof OperatorError ? error.message : error);
   process.exitCode = 1;
