@@ -9,7 +9,7 @@ service cloud.firestore {
       return request.auth != null && request.auth.token.get('role', null) == role;
     }
 
-    function isOwner(uid) {
+    function isCustomer(uid) {
       return hasRole('customer') && request.auth.uid == uid;
     }
 
@@ -22,6 +22,10 @@ service cloud.firestore {
     // A token outlives its session by up to an hour.
     function sessionIsOpen(user) {
       return request.auth.token.auth_time * 1000 >= user.data.sessionsFromMs;
+    }
+
+    function isOwner(uid) {
+      return isCustomer(uid) && sessionIsOpen(get(/databases/$(database)/documents/users/$(uid)));
     }
 
     match /{catalogue}/{id} {
@@ -46,7 +50,7 @@ service cloud.firestore {
     }
 
     match /users/{uid} {
-      allow get: if isOwner(uid) && (resource == null || sessionIsOpen(resource));
+      allow get: if isCustomer(uid) && (resource == null || sessionIsOpen(resource));
 
       match /{owned}/{id} {
         allow read: if isOwner(uid) && owned in [
@@ -76,8 +80,7 @@ service cloud.firestore {
             && contact.deleted is bool
             // An edit dated far ahead would beat every later one.
             && contact.updatedAt is int && contact.updatedAt <= request.time.toMillis() + 300000
-            && contact.syncedAt == request.time
-            && sessionIsOpen(get(/databases/$(database)/documents/users/$(uid)));
+            && contact.syncedAt == request.time;
         }
 
         allow create: if isOwnContact(request.resource.data);

@@ -17,8 +17,6 @@ const declared = readdirSync('domain')
   .filter(declaration => typeof declaration === 'function')
   .map(declaration => declaration('owner', 'owner').path);
 
-beforeEach(() => seed('users/owner', { sessionsFromMs: 0 }));
-
 test('the table lists exactly the collections that the code declares', () => {
   expect(Object.keys(table).sort()).toEqual(declared.sort());
 });
@@ -55,9 +53,12 @@ test('a missing document of the owner is not a denial', async () => {
   expect((await missing.get()).exists).toBe(false);
 });
 
-test('a session that the server ended can no longer read its account', async () => {
+test('a session that the server ended can read nothing of its account', async () => {
   await seed('users/owner', { sessionsFromMs: SIGNED_IN_AT_MS + 1 });
-  expect(await isAllowed(clients.owner.doc('users/owner').get())).toBe(false);
+  for (const path of declared.filter(name => name.startsWith('users'))) {
+    const allowed = await isAllowed(clients.owner.doc(`${path}/owner`).get());
+    expect([path, allowed]).toEqual([path, false]);
+  }
 });
 
 test.each(['transfers', 'products', 'bills', 'contacts'])(

@@ -23,8 +23,6 @@ async function stored(fields = {}) {
   return id;
 }
 
-beforeEach(() => seed('users/owner', { sessionsFromMs: 0 }));
-
 describe.each([
   ['a new contact', async () => newId()],
   ['an edit', stored],

@@ -31,8 +31,14 @@ export function withRules() {
       owner: user('owner', 'customer'),
       agent: user('agent', 'agent'),
     });
-    await seed('agents/agent', {});
   });
+
+  beforeEach(() =>
+    Promise.all([
+      seed('users/owner', { sessionsFromMs: 0 }),
+      seed('agents/agent', {}),
+    ]),
+  );
 
   afterAll(() => environment.cleanup());
 
