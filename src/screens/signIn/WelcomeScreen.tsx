@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { brand } from '../../config/brand';
-import { go, open } from '../../navigation/go';
+import { go } from '../../navigation/go';
 import { radius, space } from '../../theme/tokens';
 
 const PROMISES = [
@@ -27,7 +27,7 @@ export function WelcomeScreen() {
           <Button
             variant="secondary"
             label={t('welcome.prospect')}
-            onPress={() => open({ screen: 'ProspectHome' })}
+            onPress={() => go('ProspectHome')}
           />
         </>
       }

@@ -1,0 +1,82 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { tabRootedAt } from '../src/navigation/tabs';
+import { seedTour } from '../test/tour';
+import { expectUnclipped } from './layout';
+import {
+  button,
+  expect,
+  expectAccessible,
+  signIn,
+  tab,
+  test,
+  text,
+} from './support';
+
+// Node cannot import the screens, so their routes are read as text.
+const routes = readdirSync('src/screens')
+  .map(feature => `src/screens/${feature}/feature.ts`)
+  .filter(file => existsSync(file))
+  .flatMap(file => [
+    ...readFileSync(file, 'utf8').matchAll(/(\w+): {\s+path: '(.*?)'([^{}]*)/g),
+  ])
+  .map(([, name, path, rest]) => ({
+    name,
+    path,
+    forVisitors: rest.includes("'visitors'"),
+  }));
+
+const addressOf = ({ name, path, forVisitors }, params) =>
+  (forVisitors ? '/' : `/${tabRootedAt(name)?.path ?? 'home'}/`) +
+  path.replace(/:(\w+)/g, (_, param) =>
+    encodeURIComponent(params[name][param]),
+  );
+
+/** In both themes, and at 320 pt with 200% text. */
+async function check(page) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(text(page, /No pudimos|No lo encontramos/)).toHaveCount(0);
+  await expectAccessible(page);
+  await expectUnclipped(page);
+}
+
+async function checkRoutes(page, forVisitors: boolean, params) {
+  const chosen = routes.filter(route => route.forVisitors === forVisitors);
+  expect(chosen.length).toBeGreaterThan(5);
+  for (const route of chosen) {
+    await test.step(route.name, async () => {
+      await page.goto(addressOf(route, params));
+      await check(page);
+    });
+  }
+}
+
+// Spanish has the longer texts.
+async function signInInSpanish(page, customer) {
+  await signIn(page, customer);
+  await button(page, 'Your account').click();
+  await page.getByRole('radio', { name: 'Español' }).click();
+}
+
+test("every customer's screen is accessible", async ({ page }) => {
+  test.slow();
+  const { customer, params } = await seedTour();
+  await signInInSpanish(page, customer);
+  await checkRoutes(page, false, params);
+
+  await test.step('a send, from Review to its result', async () => {
+    await tab(page, /^Compartir/).click();
+    await page.getByRole('radio', { name: 'María' }).click();
+    await button(page, 'Continuar').click();
+    await expect(button(page, 'Enviar 1 GB')).toBeVisible();
+    await check(page);
+    await button(page, 'Enviar 1 GB').click();
+    await expect(button(page, 'Listo')).toBeVisible();
+    await check(page);
+  });
+});
+
+test("every visitor's screen is accessible", async ({ newDevice }) => {
+  const { params } = await seedTour();
+  await checkRoutes(await newDevice({ locale: 'es-AR' }), true, params);
+});
