@@ -47,7 +47,10 @@ module.exports = {
       resolver: '<rootDir>/test/native/resolver.js',
       // Jest applies every file in `test/native/__mocks__` to the package of that name.
       roots: ['<rootDir>/src', '<rootDir>/test/native'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+      ],
       setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
       transformIgnorePatterns: [
         'node_modules/(?!(@?react-native|@react-navigation|@shopify|@notifee|@sentry|standard-navigation))',

@@ -14,10 +14,7 @@ import { MeterRing } from './MeterRing';
 export function PlanCard({ product }: { product: Product }) {
   const { t } = useTranslation('home');
   return (
-    <Touchable
-      accessibilityHint={t('seeUsage')}
-      onPress={() => go('Usage')}
-    >
+    <Touchable accessibilityHint={t('seeUsage')} onPress={() => go('Usage')}>
       <Card>
         <Row wrap gap="xs" justify="space-between">
           <Text variant="title">{product.plan.name}</Text>

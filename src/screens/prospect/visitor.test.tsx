@@ -1,5 +1,3 @@
-// Gives rows a height, without which the list would draw every town.
-import '@shopify/flash-list/jestSetup';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
