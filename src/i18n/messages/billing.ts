@@ -9,6 +9,8 @@ export const billing = defineMessages({
     payBill: 'Pagar factura',
     dueOn: 'Vence el {{day}}',
     wasDueOn: 'Venció el {{day}}',
+    otherBills_one: 'Tenés 1 factura por pagar de otro producto',
+    otherBills_other: 'Tenés {{count}} facturas por pagar de otros productos',
     nothingDue: 'Estás al día: no hay nada por pagar',
     nextToPay: 'Por pagar: {{service}}',
     awaitingConfirmation:
@@ -163,6 +165,8 @@ export const billing = defineMessages({
     payBill: 'Pay bill',
     dueOn: 'Due {{day}}',
     wasDueOn: 'Was due {{day}}',
+    otherBills_one: '1 bill to pay for another product',
+    otherBills_other: '{{count}} bills to pay for other products',
     nothingDue: "You're up to date: nothing to pay",
     nextToPay: 'Next to pay: {{service}}',
     awaitingConfirmation:

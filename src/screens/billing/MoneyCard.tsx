@@ -16,6 +16,9 @@ export function MoneyCard({ product }: { product: Product }) {
   const online = useOnline();
   const live = useOpenBills();
   const openBills = live.data?.filter(bill => bill.number === product.number);
+  const count = live.data?.filter(
+    bill => bill.number !== product.number && bill.status === 'unpaid',
+  ).length;
   const prepaid = isPrepaid(product);
   return (
     <Card>
@@ -33,6 +36,13 @@ export function MoneyCard({ product }: { product: Product }) {
             onPress={() => go('TopUp')}
           />
         </AmountRow>
+      )}
+      {!!count && (
+        <Button
+          variant="link"
+          label={t('otherBills', { count })}
+          onPress={() => go('Bills')}
+        />
       )}
       <PendingPurchases line={product.number} />
     </Card>
