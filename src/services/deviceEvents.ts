@@ -1,9 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
+// NetInfo's own probe asks a Google host, which a line with no data cannot reach.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 export function watchConnection(listener: (connected: boolean) => void) {
-  // NetInfo's own probe asks a Google host, which a line with no data cannot reach.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   return NetInfo.addEventListener(state =>
     listener(state.isConnected !== false),
   );

@@ -1,10 +1,12 @@
 import notifee, { EventType } from '@notifee/react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { disableNetwork } from 'firebase/firestore';
+import { AppState, Share } from 'react-native';
 import { formatPhone } from '@domain/identity/phone';
 import { seedCustomer } from '../../../test/customers';
 import { launchAs, openScreen, press, type } from '../../../test/native/app';
 import { ask, heldGB, send } from '../../../test/sharing';
+import { firestore } from '../../services/firebase/firestore';
 import { listenForNoticeTaps } from '../../services/notices/noticeDisplay';
 
 const pair = () =>
@@ -39,7 +41,7 @@ test('sends GB, then requests some and offers the share sheet', async () => {
   expect(await screen.findByText('4 of 5')).toBeOnTheScreen();
 });
 
-test('a request raises a notification, and a tap on it in the background opens the request', async () => {
+test('a request made in the background raises a notification on return, and a tap opens it', async () => {
   const [lucia, tomas] = await pair();
   await send(lucia, tomas);
   listenForNoticeTaps();
@@ -47,7 +49,13 @@ test('a request raises a notification, and a tap on it in the background opens t
   await press('Share GB');
   await screen.findByRole('radio', { name: formatPhone(tomas.number) });
 
+  // As the system cuts a suspended app's connections.
+  await disableNetwork(firestore);
   await ask(tomas, lucia, { gb: 3 });
+  expect(notifee.displayNotification).not.toHaveBeenCalled();
+  AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+    listener('active'),
+  );
   await waitFor(() => expect(notifee.displayNotification).toHaveBeenCalled());
   const [[notification]] = notifee.displayNotification.mock.calls;
   expect(notification.title).toMatch(/asked you for 3\sGB/);
