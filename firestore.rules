@@ -64,8 +64,13 @@ service cloud.firestore {
       }
 
       match /chats/{chatId}/messages/{id} {
+        // A chat that went with its account is empty, not a denial that would sign the agent out.
+        function isHandedOffOrGone(chat) {
+          return !exists(chat) || get(chat).data.handedOff == true;
+        }
+
         allow read: if isOwner(uid) || (isAgent()
-          && get(/databases/$(database)/documents/users/$(uid)/chats/$(chatId)).data.handedOff == true);
+          && isHandedOffOrGone(/databases/$(database)/documents/users/$(uid)/chats/$(chatId)));
       }
 
       // Deleting sets a flag, so that an older edit cannot bring a contact back.

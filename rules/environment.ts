@@ -1,19 +1,22 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
+import { firestore } from '../functions/src/core/admin';
 
 export const SIGNED_IN_AT_MS = 1_000_000;
 
 const as = (role?: string) => ({ role, auth_time: SIGNED_IN_AT_MS / 1000 });
 
+// Through JSON, because the Admin SDK does not take the client's timestamps.
+const seed = (path: string, data: object) =>
+  firestore()
+    .doc(path)
+    .set(JSON.parse(JSON.stringify(data)));
+
 /** Loads the rules into this test file's project, and gives a client for each kind of caller. */
 export function withRules() {
   let environment;
   const clients: Record<string, any> = {};
-  const seed = (path: string, data: object) =>
-    environment.withSecurityRulesDisabled(server =>
-      server.firestore().doc(path).set(data),
-    );
 
   beforeAll(async () => {
     setLogLevel('silent');

@@ -37,6 +37,12 @@ test.each([true, false])(
   },
 );
 
+test('a deleted chat is missing to an agent, and not a denial', async () => {
+  const chat = clients.agent.doc('users/owner/chats/deleted');
+  expect((await chat.get()).exists).toBe(false);
+  expect((await chat.collection('messages').get()).empty).toBe(true);
+});
+
 test('a revoked agent reads nothing, and cannot restore the grant', async () => {
   const { agent } = clients;
   await seed('users/owner/chats/open', { handedOff: true });
