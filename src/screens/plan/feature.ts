@@ -1,4 +1,5 @@
 import { isMobile } from '@domain/line/product';
+import { activatePackage, activateTrial } from '@domain/plan/calls';
 import { i18n } from '../../i18n/i18n';
 import type { Feature } from '../../navigation/feature';
 import { BenefitsScreen } from './BenefitsScreen';
@@ -19,6 +20,7 @@ export const plan: Feature<PlanParams> = {
     Usage: {
       path: 'usage',
       screen: () => UsageScreen,
+      resultOf: [activatePackage.name, activateTrial.name],
       tile: {
         icon: 'bar-chart-2',
         label: () => i18n.t('usage.title', { ns: 'plan' }),
