@@ -2,6 +2,7 @@ import { parsePhone } from '@domain/identity/phone';
 import { succeed } from '@domain/result';
 import * as calls from '@domain/share/calls';
 import { previewGiving } from '@domain/share/gift';
+import { checkGiving } from '@domain/share/limits';
 import { moveData } from '@domain/share/moveData';
 import { handle } from '../core/handle';
 import { transact } from '../core/transact';
@@ -15,7 +16,9 @@ export const previewGbSend = handle(
       if (!phone.ok) {
         return phone;
       }
-      const found = await lookUpLines(tx, line, phone.number, context);
+      const found = await lookUpLines(tx, line, phone.number, context, own =>
+        checkGiving(own, phone.number, gb),
+      );
       if (!found.ok) {
         return found;
       }

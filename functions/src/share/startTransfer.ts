@@ -4,6 +4,7 @@ import type { Line } from '@domain/line/product';
 import { refuse, succeed, type Result } from '@domain/result';
 import * as calls from '@domain/share/calls';
 import type { Change } from '@domain/share/change';
+import { checkAsking, checkGiving } from '@domain/share/limits';
 import { request } from '@domain/share/request';
 import { send } from '@domain/share/send';
 import type { TransferRole } from '@domain/share/sharing';
@@ -23,9 +24,13 @@ interface Start {
 }
 
 /** A new send or request: one batched read and one commit. */
-const startTransfer = <Decision extends Result<{ change: Change }, string>>(
+const startTransfer = <
+  Reason extends string,
+  Decision extends Result<{ change: Change }, string>,
+>(
   { id, line, role, other, gb }: Start,
   context: Context,
+  checkOwn: (own: Line, otherNumber: string, gb: number) => Reason | null,
   decide: (own: Line, other: Line) => Decision,
 ) =>
   transact(async tx => {
@@ -44,7 +49,9 @@ const startTransfer = <Decision extends Result<{ change: Change }, string>>(
       const transfer = await call.replay(tx, earlier);
       return transfer ? succeed({ transfer }) : refuse('id_conflict');
     }
-    const found = await lookUpLines(tx, line, phone.number, context);
+    const found = await lookUpLines(tx, line, phone.number, context, own =>
+      checkOwn(own, phone.number, gb),
+    );
     if (!found.ok) {
       return found;
     }
@@ -62,6 +69,7 @@ export const sendGb = handle(calls.sendGb, (input, context) =>
   startTransfer(
     { ...input, role: 'giver', other: input.to },
     context,
+    checkGiving,
     (giver, receiver) => send({ giver, receiver }, input, context.nowMs),
   ),
 );
@@ -70,6 +78,7 @@ export const requestGb = handle(calls.requestGb, (input, context) =>
   startTransfer(
     { ...input, role: 'receiver', other: input.from },
     context,
+    checkAsking,
     (receiver, giver) => request({ giver, receiver }, input, context.nowMs),
   ),
 );
