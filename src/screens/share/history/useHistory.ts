@@ -1,6 +1,7 @@
 import { transfers } from '@domain/share/collections';
 import { useLiveList } from '../../../hooks/useLive';
 import { useUid } from '../../../stores/session';
+import { useRecentTransfers } from '../useRecentTransfers';
 
 export const FILTERS = ['all', 'sent', 'received', 'requests'] as const;
 export type Filter = (typeof FILTERS)[number];
@@ -13,15 +14,17 @@ const usePages = (filter: Filter) =>
     keep: true,
   });
 
-/** Until the server answers for a filter, as when offline, it picks from the whole list's rows. */
+/** Until the server answers for a filter, as when offline, it picks from the rows that the device has. */
 export function useHistory(filter: Filter) {
-  const whole = usePages('all');
   const filtered = usePages(filter);
-  if (filter === 'all' || filtered.data) {
+  const known = [usePages('all'), useRecentTransfers()].find(live => live.data);
+  if (filtered.data || !known?.data) {
     return filtered;
   }
-  const picked = whole.data?.filter(({ filters }) => filters.includes(filter));
-  return picked?.length
-    ? { ...filtered, data: picked, updatedAtMs: whole.updatedAtMs }
+  const picked = known.data
+    .filter(({ filters }) => filter === 'all' || filters.includes(filter))
+    .sort((a, b) => b.createdAtMs - a.createdAtMs);
+  return picked.length > 0
+    ? { ...filtered, data: picked, updatedAtMs: known.updatedAtMs }
     : filtered;
 }
