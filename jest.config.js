@@ -53,7 +53,7 @@ module.exports = {
       ],
       setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
       transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native|@react-navigation|@shopify|@notifee|@sentry|standard-navigation))',
+        'node_modules/(?!(@?react-native|@react-navigation|@shopify|@notifee|@sentry/react-native|standard-navigation))',
       ],
     },
   ],

@@ -3,6 +3,9 @@ import { browserOptions } from './scripts/lib/browser';
 import { adoptRunningBackend } from './test/runningBackend';
 
 adoptRunningBackend();
+if (!process.env.WEB_URL) {
+  throw new Error('These tests need the emulators: run `npm run backend`.');
+}
 
 export default defineConfig({
   testDir: 'e2e',

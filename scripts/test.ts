@@ -10,6 +10,9 @@ import { runInBackground } from './lib/runInBackground';
 const FOLDER = '.run/test';
 const PROJECTS_FILE = `${FOLDER}/projects.txt`;
 
+// In a run this short, Java's optimising compiler costs more than it saves.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 script(async () => {
   // Says at once if there is no browser, and not after every other step.
   browserOptions();
