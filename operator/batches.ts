@@ -55,8 +55,8 @@ export async function lookUp<T, Fact>(
 }
 
 interface Batching<T, R> {
-  /** What the items are, for the progress lines. */
-  things: string;
+  /** What the progress lines count. */
+  progress: string;
   writesOf(item: T): number;
   work(tx: Tx, batch: T[]): Promise<R[]>;
 }
@@ -64,9 +64,9 @@ interface Batching<T, R> {
 /** Commits each batch of items whole, safely beside customers' calls, and gives what `work` gave. */
 export async function commitInBatches<T, R>(
   items: T[],
-  { things, writesOf, work }: Batching<T, R>,
+  { progress, writesOf, work }: Batching<T, R>,
 ): Promise<R[]> {
-  const advance = trackProgress(`${things} imported`, items.length);
+  const advance = trackProgress(progress, items.length);
   try {
     const results = await pMap(
       split(items, WRITES_PER_BATCH, writesOf),

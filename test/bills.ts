@@ -1,7 +1,11 @@
 import type { Bill } from '@domain/billing/bill';
-import { bills, sandboxCharges } from '@domain/billing/collections';
+import {
+  billPeriods,
+  bills,
+  sandboxCharges,
+} from '@domain/billing/collections';
 import { addDays, dayOf } from '@domain/time';
-import { firestore } from '../functions/src/core/admin';
+import { transact } from '../functions/src/core/transact';
 import { newId, readDoc, type Customer } from './customers';
 
 export const CARDS = {
@@ -41,7 +45,13 @@ export async function seedBill(customer: Customer, fields: Partial<Bill> = {}) {
     paymentId: null,
     ...fields,
   };
-  await firestore().doc(bills(customer.uid).doc(bill.id).path).set(bill);
+  const { id, number, periodStart, periodEnd } = bill;
+  await transact(async tx => {
+    const periodsDoc = billPeriods(customer.uid).doc(number);
+    const [{ taken } = { taken: [] }] = await tx.read(periodsDoc);
+    tx.put(periodsDoc, { taken: [...taken, { id, periodStart, periodEnd }] });
+    tx.put(bills(customer.uid).doc(id), bill);
+  });
   return bill;
 }
 

@@ -24,7 +24,7 @@ function holdsMiddleOf(outer: Period, { periodStart, periodEnd }: Period) {
 }
 
 /** A carrier's own periods rarely match a line's cycles to the day. */
-export const isSamePeriod = (a: Period, b: Period) =>
+const isSamePeriod = (a: Period, b: Period) =>
   holdsMiddleOf(a, b) || holdsMiddleOf(b, a);
 
 export const periodOf = (cycle: Product['unbilled'][number]): Period => ({

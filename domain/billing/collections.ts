@@ -13,17 +13,26 @@ export const payments = (uid: string) =>
 const ledgerSchema = z.object({
   /** Next-bill top-ups that no bill carries yet. */
   waiting: z.array(topUpChargeSchema),
-  /** Every new bill raises it, so that two writers cannot both find a period free. */
-  billsIssued: z.number().int(),
 });
 export type Ledger = z.infer<typeof ledgerSchema>;
 
 export const LEDGER_ID = 'ledger';
-export const EMPTY_LEDGER: Ledger = { waiting: [], billsIssued: 0 };
+export const EMPTY_LEDGER: Ledger = { waiting: [] };
 
 /** One document, `LEDGER_ID`. */
 export const charges = (uid: string) =>
   collection(`users/${uid}/charges`, ledgerSchema);
+
+/** By number: a product's bills, so that two writers cannot both find a period free. Server only. */
+export const billPeriods = (uid: string) =>
+  collection(
+    `users/${uid}/billPeriods`,
+    z.object({
+      taken: z.array(
+        billSchema.pick({ id: true, periodStart: true, periodEnd: true }),
+      ),
+    }),
+  );
 
 /** By bill: it stays with this customer when the number moves on. Server only. */
 export const billOwners = () =>

@@ -1,16 +1,17 @@
-import pMap from 'p-map';
 import { withImportedBill, type ImportOutcome } from '@domain/billing/billBook';
-import { openBillBook } from '../../functions/src/billing/openBillBook';
+import {
+  billBookDocs,
+  openBillBook,
+} from '../../functions/src/billing/openBillBook';
 import { Tx } from '../../functions/src/core/transact';
 import { commitInBatches } from '../batches';
 import { refuseProblems } from '../csv/problems';
 import { groupBy } from '../groupBy';
-import { printNote, trackProgress } from '../output';
+import { printNote } from '../output';
 import { tally } from '../tally';
 import { readBills, type BillRow } from './readBills';
 
-const CHECKS_AT_ONCE = 50;
-const WRITES_PER_BILL = 4;
+const WRITES_PER_BILL = 5;
 
 type RowResult = ImportOutcome & { row: number };
 
@@ -34,15 +35,25 @@ async function putBills(tx: Tx, customerRows: BillRow[]) {
   return results;
 }
 
-/** What the import would do for each customer. Nothing is committed. */
-function rehearse(customers: BillRow[][]) {
-  const advance = trackProgress("customers' bills checked", customers.length);
-  return pMap(
-    customers,
-    rows => putBills(new Tx(), rows).finally(() => advance(1)),
-    { concurrency: CHECKS_AT_ONCE },
+async function putBatch(tx: Tx, customers: BillRow[][]) {
+  // One round trip for the batch; each customer's first read is then answered by `tx`.
+  await tx.read(
+    ...customers
+      .flat()
+      .flatMap(({ uid, bill }) => billBookDocs(uid, bill.number)),
   );
+  return Promise.all(customers.map(rows => putBills(tx, rows)));
 }
+
+const writesOf = (rows: BillRow[]) => rows.length * WRITES_PER_BILL;
+
+/** What the import would do for each customer, in a `Tx` that is never committed. */
+const rehearse = (customers: BillRow[][]) =>
+  commitInBatches(customers, {
+    progress: "customers' bills checked",
+    writesOf,
+    work: (_, batch) => putBatch(new Tx(), batch),
+  });
 
 const clashOf = (result: RowResult) =>
   result.outcome === 'clash'
@@ -64,12 +75,11 @@ export async function importBills(text: string) {
 
   const changing = customers.filter((_, at) => !changesNothing(rehearsed[at]));
   const committed = await commitInBatches(changing, {
-    things: "customers' bills",
-    writesOf: rows => rows.length * WRITES_PER_BILL,
-    work: async (tx, batch) =>
-      (await Promise.all(batch.map(rows => putBills(tx, rows)))).flat(),
+    progress: "customers' bills imported",
+    writesOf,
+    work: putBatch,
   });
-  const results = [...rehearsed.filter(changesNothing).flat(), ...committed];
+  const results = [...rehearsed.filter(changesNothing), ...committed].flat();
   for (const result of results) {
     if ('other' in result) {
       const { id, status } = result.other;

@@ -49,7 +49,7 @@ export async function importProducts(text: string, nowMs: number) {
   return tally(
     OUTCOMES,
     await commitInBatches(holders, {
-      things: 'customers',
+      progress: 'customers imported',
       writesOf: ({ rows }) => 3 + 2 * rows.length,
       work,
     }),

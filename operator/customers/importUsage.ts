@@ -120,7 +120,7 @@ export async function importUsage(text: string, nowMs: number) {
   return tally(
     OUTCOMES,
     await commitInBatches(await readUsage(text, nowMs), {
-      things: 'lines',
+      progress: 'lines imported',
       writesOf: ([, rows]) => 2 + groupBy(rows, row => monthOf(row.date)).size,
       work,
     }),

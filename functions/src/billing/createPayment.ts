@@ -55,7 +55,6 @@ async function readQuote(
 
 async function mayChargeNextBill(tx: Tx, quote: Quote, context: Context) {
   const { uid } = context.caller;
-  // The ledger is read first: a bill issued after this makes the commit start over.
   const [{ waiting } = EMPTY_LEDGER] = await tx.read(
     charges(uid).doc(LEDGER_ID),
   );

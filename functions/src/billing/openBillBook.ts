@@ -1,10 +1,7 @@
-import {
-  LONGEST_PERIOD_DAYS,
-  type BillBook,
-  type Period,
-} from '@domain/billing/billBook';
+import { type BillBook, type Period } from '@domain/billing/billBook';
 import {
   billOwners,
+  billPeriods,
   bills,
   charges,
   EMPTY_LEDGER,
@@ -12,24 +9,14 @@ import {
 } from '@domain/billing/collections';
 import { products } from '@domain/line/collections';
 import { isPrepaid } from '@domain/line/product';
-import { addDays } from '@domain/time';
-import { firestore } from '../core/admin';
 import type { Tx } from '../core/transact';
 
-/** The ids of a product's bills that could overlap any of the periods. */
-async function idsAround(uid: string, number: string, periods: Period[]) {
-  const days = periods.flatMap(p => [p.periodStart, p.periodEnd]);
-  const first = days.reduce((a, b) => (a < b ? a : b));
-  const last = days.reduce((a, b) => (a > b ? a : b));
-  const { docs } = await firestore()
-    .collection(bills(uid).path)
-    .where('number', '==', number)
-    .where('periodEnd', '>=', first)
-    .where('periodEnd', '<=', addDays(last, LONGEST_PERIOD_DAYS))
-    .select()
-    .get();
-  return docs.map(({ id }) => id);
-}
+/** What `openBillBook` reads first, for a caller that batches its reads. */
+export const billBookDocs = (uid: string, number: string) =>
+  [charges(uid).doc(LEDGER_ID), billPeriods(uid).doc(number)] as const;
+
+const overlap = (a: Period, b: Period) =>
+  a.periodStart <= b.periodEnd && b.periodStart <= a.periodEnd;
 
 /** Reads what decides whether one product can have these bills. `save` writes the book that results. */
 export async function openBillBook(
@@ -37,17 +24,16 @@ export async function openBillBook(
   { uid, number }: { uid: string; number: string },
   wanted: (Period & { id: string })[],
 ) {
-  // A query guards nothing, so the ledger is read before it and written after.
-  const ledgerDoc = charges(uid).doc(LEDGER_ID);
-  const [ledger = EMPTY_LEDGER] = await tx.read(ledgerDoc);
-  const ids = new Set([
-    ...wanted.map(({ id }) => id),
-    ...(await idsAround(uid, number, wanted)),
-  ]);
+  const [ledgerDoc, periodsDoc] = billBookDocs(uid, number);
+  const [ledger = EMPTY_LEDGER, periods] = await tx.read(ledgerDoc, periodsDoc);
+  const taken = new Map(periods?.taken.map(period => [period.id, period]));
+  const nearby = [...taken.values()].filter(period =>
+    wanted.some(bill => bill.id === period.id || overlap(bill, period)),
+  );
   const otherLines = new Set(ledger.waiting.map(({ line }) => line));
   otherLines.delete(number);
   const [found, others] = await Promise.all([
-    tx.read(...[...ids].map(bills(uid).doc)),
+    tx.read(...nearby.map(({ id }) => bills(uid).doc(id))),
     tx.read(...[...otherLines].map(products(uid).doc)),
   ]);
   const book: BillBook = {
@@ -62,14 +48,17 @@ export async function openBillBook(
     const issued = after.filter(bill => !book.bills.includes(bill));
     for (const { id } of book.bills.filter(bill => !after.includes(bill))) {
       tx.remove(bills(uid).doc(id));
+      taken.delete(id);
     }
     for (const bill of issued) {
-      tx.put(bills(uid).doc(bill.id), bill);
-      tx.put(billOwners().doc(bill.id), { uid, number });
+      const { id, periodStart, periodEnd } = bill;
+      tx.put(bills(uid).doc(id), bill);
+      tx.put(billOwners().doc(id), { uid, number });
+      taken.set(id, { id, periodStart, periodEnd });
     }
     if (issued.length > 0) {
-      const billsIssued = ledger.billsIssued + issued.length;
-      tx.put(ledgerDoc, { waiting, billsIssued });
+      tx.put(periodsDoc, { taken: [...taken.values()] });
+      tx.put(ledgerDoc, { waiting });
     }
   }
 
