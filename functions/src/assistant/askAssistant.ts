@@ -12,11 +12,12 @@ import { products } from '@domain/line/collections';
 import { lineAt } from '@domain/line/lineAt';
 import { refuse, succeed } from '@domain/result';
 import { about, checkMessage, type Written } from '@domain/support/thread';
+import { readAsCustomer } from '../account/readAsCustomer';
 import { handle } from '../core/handle';
+import { countUse, rateWindowDoc } from '../core/rateLimit';
 import { transact } from '../core/transact';
 import { isRepeat } from '../support/postMessage';
-import { readAsCustomer } from '../support/readAsCustomer';
-import { withinSupportLimit } from '../support/withinSupportLimit';
+import { supportLimit } from '../support/supportLimit';
 import { answerTo } from './answerTo';
 
 export const askAssistant = handle(
@@ -28,10 +29,7 @@ export const askAssistant = handle(
     if (!checked.ok) {
       return checked;
     }
-    const limit = handOff ? 'handOffs' : 'messages';
-    if (!(await withinSupportLimit(limit, context))) {
-      return refuse('rate_limited');
-    }
+    const limit = supportLimit(handOff ? 'handOffs' : 'messages', uid);
     const question: Written = { id, sender: 'user', text: checked.text };
     const chatDoc = chats(uid).doc(chatId);
     const questionDoc = chatMessages(uid, chatId).doc(id);
@@ -45,6 +43,7 @@ export const askAssistant = handle(
         chatDoc,
         questionDoc,
         answerDoc,
+        rateWindowDoc(limit),
       );
       if (!found.ok) {
         return found;
@@ -67,6 +66,9 @@ export const askAssistant = handle(
       const posted = writeInChat(chat, question, nowMs);
       if (!posted.ok) {
         return posted;
+      }
+      if (!(await countUse(tx, [limit], nowMs))) {
+        return refuse('rate_limited');
       }
       tx.put(questionDoc, posted.message);
       if (chat.handedOff) {

@@ -8,7 +8,7 @@ import { logFailure } from '../core/logFailure';
 import { transact } from '../core/transact';
 import { currentGateway } from './gateway/currentGateway';
 import type { FundingSource } from './gateway/PaymentGateway';
-import { putPayment } from './putPayment';
+import { putPayment, targetDocOf } from './putPayment';
 
 const recordAnswer = (
   uid: string,
@@ -18,7 +18,7 @@ const recordAnswer = (
 ) =>
   transact(async tx => {
     const doc = payments(uid).doc(known.id);
-    const [before = known] = await tx.read(doc);
+    const [before = known] = await tx.read(doc, targetDocOf(uid, known));
     const after = paymentAfter(before, answer, nowMs);
     if (after.status !== before.status) {
       return putPayment(tx, uid, after, nowMs);

@@ -13,6 +13,12 @@ const BILL_STATUS = {
   failed: 'unpaid',
 } as const;
 
+/** What `putPayment` may read, for the caller's batched read. */
+export const targetDocOf = (uid: string, { target }: Payment) =>
+  target.kind === 'bill'
+    ? bills(uid).doc(target.billId)
+    : lines().doc(target.line);
+
 /** False if the line has left the customer since they paid. */
 async function applyToTarget(
   tx: Tx,

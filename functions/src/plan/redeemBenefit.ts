@@ -1,10 +1,10 @@
 import { customAlphabet } from 'nanoid';
-import { users } from '@domain/account/collections';
 import { hasExpired } from '@domain/plan/benefits';
 import * as calls from '@domain/plan/calls';
 import { benefits, redemptions } from '@domain/plan/collections';
 import { refuse, succeed } from '@domain/result';
-import { handle, sessionIsOpen } from '../core/handle';
+import { readAsCustomer } from '../account/readAsCustomer';
+import { handle } from '../core/handle';
 import { transact } from '../core/transact';
 
 // Codes are read aloud at a till, so the alphabet has no look-alikes.
@@ -12,17 +12,16 @@ const codeGroup = customAlphabet('23456789CDFGHJKMNPQRTWXZ', 5);
 
 export const redeemBenefit = handle(
   calls.redeemBenefit,
-  ({ benefitId }, { caller, nowMs }) =>
+  ({ benefitId }, context) =>
     transact(async tx => {
+      const { caller, nowMs } = context;
       const doc = redemptions(caller.uid).doc(benefitId);
-      const [user, benefit, earlier] = await tx.read(
-        users().doc(caller.uid),
-        benefits().doc(benefitId),
-        doc,
-      );
-      if (!user || !sessionIsOpen(user, caller)) {
-        return refuse('not_signed_in');
+      const benefitDoc = benefits().doc(benefitId);
+      const found = await readAsCustomer(tx, context, benefitDoc, doc);
+      if (!found.ok) {
+        return found;
       }
+      const [benefit, earlier] = found.docs;
       // One with a shared code has nothing to redeem.
       if (!benefit || benefit.code) {
         return refuse('benefit_unavailable');

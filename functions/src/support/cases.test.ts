@@ -81,10 +81,11 @@ test('a case sent twice is opened once, and can be settled', async () => {
   expect(edited.reason).toBe('id_conflict');
 });
 
-test('the eleventh case of a day is refused', async () => {
+test('the eleventh case of a day is refused, but not a repeat of an earlier one', async () => {
   const customer = await seedCustomer();
-  for (let count = 0; count < 10; count++) {
-    expect((await openCaseAs(customer)).ok).toBe(true);
+  const ids = Array.from({ length: 10 }, newId);
+  for (const id of [...ids, ids[0]]) {
+    expect((await openCaseAs(customer, { id })).ok).toBe(true);
   }
   expect((await openCaseAs(customer)).reason).toBe('rate_limited');
 });

@@ -7,11 +7,12 @@ import { casePhotos, cases } from '@domain/support/collections';
 import { checkPhoto } from '@domain/support/photo';
 import { caseAt, type SupportCase } from '@domain/support/supportCase';
 import { checkMessage, newThread, previewOf } from '@domain/support/thread';
+import { readAsCustomer } from '../account/readAsCustomer';
 import { handle } from '../core/handle';
+import { countUse, rateWindowDoc } from '../core/rateLimit';
 import { transact } from '../core/transact';
 import { once } from '../once/once';
-import { readAsCustomer } from './readAsCustomer';
-import { withinSupportLimit } from './withinSupportLimit';
+import { supportLimit } from './supportLimit';
 
 const newReference = () => String(randomInt(1e8, 1e9));
 
@@ -26,9 +27,7 @@ export const openCase = handle(calls.openCase, async (input, context) => {
   if (photo && !photo.ok) {
     return photo;
   }
-  if (!(await withinSupportLimit('newCases', context))) {
-    return refuse('rate_limited');
-  }
+  const limit = supportLimit('newCases', caller.uid);
   // The call's record outlives the account, so the description stays out of its terms.
   const terms = [calls.openCase.name, line, category];
   const call = once<SupportCase>(id, 'supportCase', terms, context);
@@ -36,7 +35,13 @@ export const openCase = handle(calls.openCase, async (input, context) => {
   return transact(async tx => {
     const { uid } = caller;
     const productDoc = products(uid).doc(line);
-    const found = await readAsCustomer(tx, context, call.doc, productDoc);
+    const found = await readAsCustomer(
+      tx,
+      context,
+      call.doc,
+      productDoc,
+      rateWindowDoc(limit),
+    );
     if (!found.ok) {
       return found;
     }
@@ -49,6 +54,9 @@ export const openCase = handle(calls.openCase, async (input, context) => {
     }
     if (!product) {
       return refuse('not_your_line');
+    }
+    if (!(await countUse(tx, [limit], nowMs))) {
+      return refuse('rate_limited');
     }
     const customerName = found.user.name;
     const opening = { id, uid, customerName, product: lineAt(product, nowMs) };

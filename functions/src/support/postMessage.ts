@@ -8,10 +8,12 @@ import {
   type Thread,
   type Written,
 } from '@domain/support/thread';
+import { readAsCustomer } from '../account/readAsCustomer';
 import type { Context } from '../core/handle';
+import { countUse, rateWindowDoc } from '../core/rateLimit';
 import { transact, type Tx } from '../core/transact';
 import { readAsAgent } from './readAsAgent';
-import { readAsCustomer } from './readAsCustomer';
+import { supportLimit } from './supportLimit';
 
 /** For what a customer and an agent can both do to a thread. */
 export const readAsCaller = <const Docs extends readonly Doc<unknown>[]>(
@@ -52,8 +54,16 @@ export async function postMessage<T extends Thread, Reason extends string>(
   const sender = context.caller.role === 'agent' ? 'agent' : 'user';
   const written: Written = { id, sender, text: checked.text };
 
+  const limits =
+    sender === 'user' ? [supportLimit('messages', context.caller.uid)] : [];
   return transact(async tx => {
-    const found = await readAsCaller(tx, context, threadDoc, messageDoc);
+    const found = await readAsCaller(
+      tx,
+      context,
+      threadDoc,
+      messageDoc,
+      ...limits.map(rateWindowDoc),
+    );
     if (!found.ok) {
       return found;
     }
@@ -67,6 +77,9 @@ export async function postMessage<T extends Thread, Reason extends string>(
     const posted = write(thread, written, context.nowMs);
     if (!posted.ok) {
       return posted;
+    }
+    if (!(await countUse(tx, limits, context.nowMs))) {
+      return refuse('rate_limited');
     }
     tx.put(threadDoc, posted.thread);
     tx.put(messageDoc, posted.message);

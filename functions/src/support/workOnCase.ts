@@ -6,7 +6,6 @@ import { handle, type Context } from '../core/handle';
 import { transact } from '../core/transact';
 import { postMessage } from './postMessage';
 import { readAsAgent } from './readAsAgent';
-import { withinSupportLimit } from './withinSupportLimit';
 
 const postInCase = (
   { uid, caseId, ...draft }: calls.Draft & { uid: string; caseId: string },
@@ -22,10 +21,8 @@ const postInCase = (
     context,
   );
 
-export const replyToCase = handle(calls.replyToCase, async (input, context) =>
-  (await withinSupportLimit('messages', context))
-    ? postInCase({ ...input, uid: context.caller.uid }, context)
-    : refuse('rate_limited'),
+export const replyToCase = handle(calls.replyToCase, (input, context) =>
+  postInCase({ ...input, uid: context.caller.uid }, context),
 );
 
 export const answerCase = handle(calls.answerCase, postInCase);
