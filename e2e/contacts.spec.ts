@@ -122,3 +122,27 @@ test("offline edits outlive a restart, and the newest wins whatever a phone's cl
     await expect(text(device, 'Unsent')).toHaveCount(0);
   }
 });
+
+test("two tabs that edit offline keep each other's edits", async ({
+  page,
+  context,
+}) => {
+  const customer = await seedCustomer();
+  await openContacts(page, customer);
+  const second = await context.newPage();
+  await second.goto(page.url());
+  await expect(button(second, 'Add your first contact')).toBeVisible();
+
+  await context.setOffline(true);
+  await button(page, 'Add contact').click();
+  await save(page, 'Ana', '11 5555-0142');
+  await button(second, 'Add contact').click();
+  await save(second, 'Beto', '11 5555-0143');
+  await Promise.all([page.close(), second.close()]);
+
+  await context.setOffline(false);
+  await (await context.newPage()).goto('/');
+  await expect
+    .poll(() => readContactNames(customer.uid))
+    .toEqual(['Ana', 'Beto']);
+});

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Schema } from '@domain/collection';
+import { onWriteInOtherTab } from './otherTabs';
 
 /**
  * The console can share the app's origin. Raise the version, with a migration
@@ -20,6 +21,16 @@ export async function loadDeviceStorage() {
     texts.set(key.slice(FORMAT.length), text ?? '');
   }
 }
+
+/** Takes in what a browser's other tabs store, and tells `listener` each key. */
+export const followOtherTabs = (listener: (key: string) => void) =>
+  onWriteInOtherTab((fullKey, text) => {
+    if (fullKey.startsWith(FORMAT)) {
+      const key = fullKey.slice(FORMAT.length);
+      texts.set(key, text ?? '');
+      listener(key);
+    }
+  });
 
 /** Undefined when nothing is stored, or what is stored is damaged. */
 export function readStored<T>(key: string, schema: Schema<T>): T | undefined {

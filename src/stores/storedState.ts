@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import type { Schema } from '@domain/collection';
 import {
+  followOtherTabs,
   readStored,
   removeStored,
   writeStored,
@@ -15,9 +16,16 @@ import {
 type Scope = 'device' | 'copy' | 'outbox';
 
 let owner: string | null = null;
-const reloads: (() => void)[] = [];
+const stores: { key(): string; reload(): void }[] = [];
 
-export const reloadStores = () => reloads.forEach(reload => reload());
+export const reloadStores = () => stores.forEach(store => store.reload());
+
+// Otherwise this tab's next save would overwrite another's unsent work.
+followOtherTabs(key => {
+  if (key.startsWith('outbox/')) {
+    stores.find(store => store.key() === key)?.reload();
+  }
+});
 
 export const storageKey = (scope: Scope, name: string) =>
   scope === 'device' ? `device/${name}` : `${scope}/${owner}/${name}`;
@@ -29,9 +37,10 @@ export function createStored<T extends object>(
   schema: Schema<T>,
   initial: NoInfer<T>,
 ) {
-  const read = () => readStored(storageKey(scope, name), schema) ?? initial;
+  const key = () => storageKey(scope, name);
+  const read = () => readStored(key(), schema) ?? initial;
   const useStore = create<T>(read);
-  reloads.push(() => useStore.setState(read(), true));
+  stores.push({ key, reload: () => useStore.setState(read(), true) });
 
   /** Resolves once the change is on disk, with false if it could not be stored. */
   async function save(change: Partial<T> | ((state: T) => Partial<T>)) {
@@ -39,7 +48,7 @@ export function createStored<T extends object>(
       return false;
     }
     useStore.setState(change);
-    return writeStored(storageKey(scope, name), useStore.getState());
+    return writeStored(key(), useStore.getState());
   }
   return Object.assign(useStore, { save });
 }
