@@ -1,3 +1,6 @@
+/** For codes that people read out: Crockford's base 32 has no letters that look like digits. */
+export const READABLE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
 /** Text as typed or pasted, without direction marks and with plain spaces and hyphens. */
 export const tidy = (text: string) =>
   text

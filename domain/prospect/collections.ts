@@ -62,7 +62,6 @@ const subscriptionSchema = z.object({
   /** The latest consent, kept after unsubscribing. */
   consentAtMs: z.number(),
 });
-export type OfferSubscription = z.infer<typeof subscriptionSchema>;
 
 /** By number. */
 export const offerSubscriptions = () =>

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { tidy } from '../text';
+import { READABLE_ALPHABET, tidy } from '../text';
 
-/** Crockford's base 32, which has no letters that look like digits. 16 of them hold 80 bits. */
+/** It holds 80 bits. */
 export const REFERENCE = {
-  alphabet: '0123456789ABCDEFGHJKMNPQRSTVWXYZ',
+  alphabet: READABLE_ALPHABET,
   length: 16,
 } as const;
 

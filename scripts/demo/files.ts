@@ -14,7 +14,7 @@ const csvOf = (rows: Record<string, string | number | undefined>[]) =>
 
 const oneTo = (length: number) => Array.from({ length }, (_, at) => at + 1);
 
-export const cycleStart = (product: DemoProduct, today: Day, cyclesAgo = 0) =>
+const cycleStart = (product: DemoProduct, today: Day, cyclesAgo = 0) =>
   addMonths(addDays(today, -product.daysIntoCycle), -cyclesAgo);
 
 export const productsFile = (today: Day) =>

@@ -39,7 +39,7 @@ export const NOTHING_YET: FeedState<never> = {
   updatedAtMs: null,
 };
 
-export const feedName = ({ path, query }: FeedSource) =>
+const feedName = ({ path, query }: FeedSource) =>
   query ? `${path}?${JSON.stringify(query)}` : path;
 
 /** One listener, and one stored copy, shared by every screen that shows the same thing. */

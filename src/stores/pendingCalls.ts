@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Contract, InputOf, ReplyOf } from '@domain/contract';
 import { settleCall } from '@domain/once/calls';
 import { refuse, succeed, type Refusal } from '@domain/result';
+import { READABLE_ALPHABET } from '@domain/text';
 import { SECOND_MS } from '@domain/time';
 import { call } from './connection';
 import { useSession } from './session';
@@ -10,8 +11,8 @@ import { createStored } from './storedState';
 
 const LONGEST_WAIT_MS = 8 * SECOND_MS;
 
-// Customers read an id's start aloud as a reference, so it has no look-alike letters.
-const newId = customAlphabet('0123456789ABCDEFGHJKMNPQRSTVWXYZ', 24);
+// Customers read an id's start aloud as a reference.
+const newId = customAlphabet(READABLE_ALPHABET, 24);
 
 const pendingCallSchema = z.object({
   id: z.string(),

@@ -17,6 +17,7 @@ export const common = defineMessages({
     offlineSince: 'Sin conexión · actualizado {{when}}',
     slowSince: 'Conectando… · actualizado {{when}}',
     needsConnection: 'Sin conexión. Conectate para continuar.',
+    clearSearch: 'Borrar la búsqueda',
     showPassword: 'Mostrar contraseña',
     hidePassword: 'Ocultar contraseña',
     discard: {
@@ -99,6 +100,7 @@ export const common = defineMessages({
     offlineSince: 'Offline · last updated {{when}}',
     slowSince: 'Connecting… · last updated {{when}}',
     needsConnection: "You're offline. Connect to continue.",
+    clearSearch: 'Clear search',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     discard: {

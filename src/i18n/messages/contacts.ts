@@ -19,7 +19,6 @@ export const contacts = defineMessages({
     editOrDelete: 'Editar o eliminar',
     search: {
       label: 'Buscar por nombre o número',
-      clear: 'Borrar la búsqueda',
       none: 'No encontramos a nadie',
       noneHint: 'Probá con una parte del nombre o del número.',
     },
@@ -96,7 +95,6 @@ export const contacts = defineMessages({
     editOrDelete: 'Edit or delete',
     search: {
       label: 'Search by name or number',
-      clear: 'Clear the search',
       none: 'Nobody found',
       noneHint: 'Try a part of the name or of the number.',
     },

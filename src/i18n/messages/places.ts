@@ -2,7 +2,6 @@ import { defineMessages } from '../defineMessages';
 
 export const places = defineMessages({
   es: {
-    clearSearch: 'Borrar la búsqueda',
     noMatch: 'No encontramos ese lugar',
     noMatchHint: 'Probá con una ciudad cercana o con la provincia.',
     order: {
@@ -37,7 +36,6 @@ export const places = defineMessages({
     },
   },
   en: {
-    clearSearch: 'Clear search',
     noMatch: "We couldn't find that place",
     noMatchHint: 'Try a nearby city, or the province.',
     order: {

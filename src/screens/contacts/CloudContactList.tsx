@@ -10,6 +10,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { ListCard } from '../../components/ListCard';
+import { SearchBox } from '../../components/SearchBox';
 import { Text } from '../../components/Text';
 import { useContacts } from '../../hooks/useContacts';
 import { formatNumber } from '../../i18n/format';
@@ -20,7 +21,6 @@ import {
   useContactSync,
 } from '../../stores/contacts/receiveContacts';
 import { NoMatches } from './NoMatches';
-import { SearchBox } from './SearchBox';
 
 const indexContacts = createIndexer((contact: Contact) => [contact.phone]);
 
@@ -56,7 +56,13 @@ export function CloudContactList({
 
   return (
     <>
-      {hasAny && <SearchBox query={query} onChange={setQuery} />}
+      {hasAny && (
+        <SearchBox
+          label={t('search.label')}
+          query={query}
+          onChange={setQuery}
+        />
+      )}
       <List
         // Each search starts at the top of its results.
         key={query}

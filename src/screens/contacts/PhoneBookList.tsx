@@ -8,9 +8,9 @@ import { initialsOf } from '@domain/text';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { ListCard } from '../../components/ListCard';
+import { SearchBox } from '../../components/SearchBox';
 import { Sheet } from '../../components/Sheet';
 import { NoMatches } from './NoMatches';
-import { SearchBox } from './SearchBox';
 import { distinctPhones, type PhoneBookEntry } from './usePhoneBook';
 
 const indexEntries = createIndexer(({ phones }: PhoneBookEntry) =>
@@ -41,7 +41,13 @@ export function PhoneBookList({ entries, onPick }: Props) {
 
   return (
     <>
-      {entries.length > 0 && <SearchBox query={query} onChange={setQuery} />}
+      {entries.length > 0 && (
+        <SearchBox
+          label={t('search.label')}
+          query={query}
+          onChange={setQuery}
+        />
+      )}
       <List
         key={query}
         items={found}

@@ -1,14 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Point } from '@domain/places/geometry';
 import { searchOver, type Place } from '@domain/places/search';
 import { EmptyState } from '../../components/EmptyState';
-import { Field } from '../../components/Field';
-import { FieldButton } from '../../components/FieldButton';
 import { List, type ListProps } from '../../components/List';
+import { SearchBox } from '../../components/SearchBox';
 import { Text } from '../../components/Text';
-import { space } from '../../theme/tokens';
 
 interface Props<T> extends Pick<ListProps<T>, 'keyOf' | 'renderItem'> {
   places: readonly T[];
@@ -38,27 +35,7 @@ export function PlaceFinder<T extends Place>({
 
   return (
     <>
-      <View style={styles.search}>
-        <Field
-          hideLabel
-          label={searchLabel}
-          placeholder={searchLabel}
-          value={query}
-          onChangeText={setQuery}
-          inputMode="search"
-          autoCorrect={false}
-          maxLength={80}
-          end={
-            query !== '' && (
-              <FieldButton
-                icon="x"
-                label={t('clearSearch')}
-                onPress={() => setQuery('')}
-              />
-            )
-          }
-        />
-      </View>
+      <SearchBox label={searchLabel} query={query} onChange={setQuery} />
       <List
         // New results start at the top.
         key={query.trim()}
@@ -88,7 +65,3 @@ export function PlaceFinder<T extends Place>({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.xl, paddingTop: space.lg },
-});

@@ -37,8 +37,6 @@ const toRefusal = ({ code = '' }: { code?: string }) =>
       : 'sign_in_refused',
   );
 
-export type SignInReason = ReturnType<typeof toRefusal>['reason'];
-
 export const signOutOfFirebase = () => signOut(auth);
 
 /** Anyone can create a Firebase user, so only the server's role claim lets one in. */

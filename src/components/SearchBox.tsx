@@ -1,33 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Field } from '../../components/Field';
-import { FieldButton } from '../../components/FieldButton';
-import { space } from '../../theme/tokens';
+import { Field } from './Field';
+import { FieldButton } from './FieldButton';
+import { space } from '../theme/tokens';
 
 interface Props {
+  label: string;
   query: string;
   onChange(query: string): void;
 }
 
-/** Stays above a list of people while it scrolls. */
-export function SearchBox({ query, onChange }: Props) {
-  const { t } = useTranslation('contacts');
+/** Stays above a list while it scrolls. */
+export function SearchBox({ label, query, onChange }: Props) {
+  const { t } = useTranslation();
   return (
     <View style={styles.box}>
       <Field
         hideLabel
-        label={t('search.label')}
-        placeholder={t('search.label')}
+        label={label}
+        placeholder={label}
         value={query}
         onChangeText={onChange}
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint="search"
+        inputMode="search"
+        maxLength={80}
         end={
           !!query && (
             <FieldButton
               icon="x"
-              label={t('search.clear')}
+              label={t('clearSearch')}
               onPress={() => onChange('')}
             />
           )
