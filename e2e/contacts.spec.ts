@@ -16,6 +16,13 @@ import {
 const row = (page: Page, name: string) =>
   button(page, new RegExp(`^${name} \\d`));
 
+/** By exactly the same amount after each page load, which the order of edits depends on. */
+const skewClock = (page: Page, byMs: number) =>
+  page.addInitScript(skewMs => {
+    const { now } = Date;
+    Date.now = () => now() + skewMs;
+  }, byMs);
+
 async function openContacts(page: Page, customer) {
   await signIn(page, customer);
   await tab(page, 'Menu').click();
@@ -79,8 +86,8 @@ test("offline edits outlive a restart, and the newest wins whatever a phone's cl
     { name: 'Caro' },
   ]);
   const fast = await newDevice();
-  await slow.clock.setSystemTime(Date.now() - HOUR_MS);
-  await fast.clock.setSystemTime(Date.now() + HOUR_MS);
+  await skewClock(slow, -HOUR_MS);
+  await skewClock(fast, HOUR_MS);
   await Promise.all([
     openContacts(slow, customer),
     openContacts(fast, customer),

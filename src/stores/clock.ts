@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { serverTime } from '@domain/account/calls';
+import { clockOffsetMs } from '@domain/account/clockOffset';
 import { call } from './connection';
 import { createStored } from './storedState';
 
@@ -18,10 +19,17 @@ export const serverNowMs = () => Date.now() + useClock.getState().offsetMs;
 
 /** False if the server could not be reached. */
 export async function syncClock() {
+  const askedAtMs = Date.now();
   const reply = await call(serverTime, {});
   if (reply.ok) {
-    // A cold start delays only the way there, so the reply's arrival is the better mark.
-    await useClock.save({ offsetMs: reply.nowMs - Date.now() });
+    const reading = {
+      askedAtMs,
+      answeredAtMs: Date.now(),
+      serverMs: reply.nowMs,
+    };
+    await useClock.save(({ offsetMs }) => ({
+      offsetMs: clockOffsetMs(offsetMs, reading),
+    }));
   }
   return reply.ok;
 }
