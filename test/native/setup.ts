@@ -9,6 +9,15 @@ const { error } = console;
 console.error = (message, ...rest) =>
   /not wrapped in act/.test(message) || error(message, ...rest);
 
+// The emulators close a connection after five idle seconds. A slow render can
+// keep Node from noticing, and the next request would be lost on that socket.
+const { fetch } = global;
+global.fetch = (url, options) => {
+  const headers = new Headers(options?.headers);
+  headers.set('connection', 'close');
+  return fetch(url, { ...options, headers });
+};
+
 afterAll(() =>
   Promise.all([
     ...getApps().map(deleteApp),
