@@ -18,7 +18,7 @@ const layer = (files, patterns, paths = FIREBASE_SDK) => ({
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['dist', 'android', 'ios', 'vendor'],
+  ignorePatterns: ['dist', 'functions/lib', 'android', 'ios', 'vendor'],
   reportUnusedDisableDirectives: true,
   overrides: [
     {
