@@ -11,6 +11,15 @@ const BACKEND = (url: URL) => url.origin !== process.env.WEB_URL;
 const expectSignInForm = page =>
   expect(field(page, 'DNI or mobile number')).toBeVisible();
 
+/**
+ * Firestore retries a dropped connection for a random 15 to 45 seconds before it
+ * reports the loss, and then backs off for up to a minute. This skips those waits.
+ */
+const hurryUntil = (page, hasHappened: () => Promise<boolean>) =>
+  expect
+    .poll(() => page.clock.fastForward('00:10').then(hasHappened))
+    .toBe(true);
+
 test('a warm start shows Home against a backend that hangs', async ({
   page,
 }) => {
@@ -84,6 +93,7 @@ test('the app survives a damaged stored copy, and a backend that stops and comes
   context,
 }) => {
   const [lucia, tomas] = await Promise.all([seedCustomer(), seedCustomer()]);
+  await page.clock.install();
   await signIn(page, lucia);
   await expectDataLeft(page, 15);
 
@@ -100,12 +110,13 @@ test('the app survives a damaged stored copy, and a backend that stops and comes
     await expectDataLeft(page, 15);
   }
 
+  const banner = text(page, 'Connecting… · last updated');
   await context.route(BACKEND, route => route.abort('connectionrefused'));
   await page.evaluate(() => window.stop());
-  await expect(text(page, 'Connecting… · last updated')).toBeVisible();
+  await hurryUntil(page, () => banner.isVisible());
   await send(tomas, lucia);
   await expectDataLeft(page, 15);
   await context.unrouteAll();
+  await hurryUntil(page, () => banner.isHidden());
   await expectDataLeft(page, 16);
-  await expect(text(page, 'last updated')).toBeHidden();
 });
