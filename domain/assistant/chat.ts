@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { User } from '../account/collections';
 import { refuse, succeed } from '../result';
 import { supportPolicy } from '../support/policy';
 import {
@@ -37,6 +38,10 @@ export const newChat = (opening: Opening, nowMs: number): Chat => ({
 
 export const isWithAgents = ({ status }: Chat) =>
   AGENT_CHAT_STATUSES.includes(status);
+
+/** It went with a deleted account, and only waits for scheduled work to remove it. */
+export const isErased = (chat: Chat, user?: User | null) =>
+  chat.createdAtMs < (user?.erasedAtMs ?? 0);
 
 /** The chat that the Assistant opens on: one that agents have, or else a recent one. */
 export const currentChat = (newestFirst: readonly Chat[], nowMs: number) =>

@@ -2,10 +2,7 @@ import { z } from 'zod';
 import type { Line } from '../line/product';
 import { withSharing } from '../share/change';
 import { newSharing } from '../share/sharing';
-import { MINUTE_MS, SECOND_MS } from '../time';
-
-/** A function's time limit: by then the call has finished or died. */
-const TAKE_OVER_AFTER_MS = MINUTE_MS;
+import { SECOND_MS } from '../time';
 
 export const deletionSchema = z.object({
   id: z.string(),
@@ -15,7 +12,7 @@ export const deletionSchema = z.object({
   requestedAtMs: z.number(),
   /** Sessions and data from before it go; whatever is later is the customer's fresh start. */
   cutoffMs: z.number(),
-  /** When scheduled work takes over. Null once finished. */
+  /** When contacts and chats are to be erased. Null once they are. */
   dueAtMs: z.number().nullable(),
   finishedAtMs: z.number().nullable(),
 });
@@ -32,7 +29,7 @@ export function newDeletion(
     id: `${account.uid}-${cutoffMs}`,
     requestedAtMs: nowMs,
     cutoffMs,
-    dueAtMs: nowMs + TAKE_OVER_AFTER_MS,
+    dueAtMs: cutoffMs,
     finishedAtMs: null,
   };
 }

@@ -1,7 +1,7 @@
 import pMap from 'p-map';
 import { logins, users } from '@domain/account/collections';
 import { lines } from '@domain/line/collections';
-import { ignoring } from '../../functions/src/account/syncSignIn';
+import { ignoring } from '../../functions/src/account/authUser';
 import { auth } from '../../functions/src/core/admin';
 import { transact } from '../../functions/src/core/transact';
 import { lookUp } from '../batches';

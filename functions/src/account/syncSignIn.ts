@@ -1,16 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { User } from '@domain/account/collections';
 import { authPhoneOf } from '@domain/identity/login';
 import { auth } from '../core/admin';
-
-/** For `.catch`: turns the given Auth errors into null. */
-export const ignoring =
-  (...codes: string[]) =>
-  (error: { code?: string }) => {
-    if (codes.some(code => error.code === `auth/${code}`)) {
-      return null;
-    }
-    throw error;
-  };
+import { currentSignIn, ignoring } from './authUser';
 
 /** Anyone can register a number through Firebase's public API; the carrier's records come first. */
 async function releasePhone(phoneNumber: string, rightfulUid: string) {
@@ -22,26 +14,18 @@ async function releasePhone(phoneNumber: string, rightfulUid: string) {
   }
 }
 
-/** The Auth user, unless it dates from before the account's deletion: that one is removed. */
-export async function currentSignIn(uid: string, erasedAtMs = 0) {
-  const found = await auth().getUser(uid).catch(ignoring('user-not-found'));
-  if (found && Date.parse(found.metadata.creationTime) < erasedAtMs) {
-    await auth().deleteUser(uid).catch(ignoring('user-not-found'));
-    return null;
-  }
-  return found;
-}
-
 /**
  * Makes the Firebase Auth user match the account, creating it if need be. It
  * runs at each sign-in, so imports need no Auth call for a new customer.
  */
 export async function syncSignIn(
   uid: string,
-  { mobile, alias, erasedAtMs }: User,
+  { mobile, alias, erasedAtMs = 0 }: User,
 ) {
   const existing = await currentSignIn(uid, erasedAtMs);
   if (!existing) {
+    // A deletion's cutoff can be a second ahead, and would take this user with it.
+    await sleep(Math.max(0, erasedAtMs - Date.now()));
     await auth()
       .createUser({ uid, email: alias })
       .catch(ignoring('uid-already-exists', 'email-already-exists'));

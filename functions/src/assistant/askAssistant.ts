@@ -3,6 +3,7 @@ import * as calls from '@domain/assistant/calls';
 import {
   answerIdOf,
   appendAnswer,
+  isErased,
   newChat,
   writeInChat,
 } from '@domain/assistant/chat';
@@ -49,6 +50,9 @@ export const askAssistant = handle(
         return found;
       }
       const [storedProduct, storedChat, asked, answered] = found.docs;
+      if (storedChat && isErased(storedChat, found.user)) {
+        return refuse('chat_ended');
+      }
       if (asked) {
         const answer = answered?.sender === 'bot' ? answered.answer : null;
         return isRepeat(asked, question)

@@ -1,4 +1,5 @@
-import { billingJobs } from '../billing/jobs';
+import { rollOverCycles } from '../billing/rollOverCycles';
+import { settlePayments } from '../billing/settlePayments';
 import { logFailure } from '../core/logFailure';
 import { dropEndedRateWindows } from '../core/rateLimit';
 import { settingsJobs } from '../settings/jobs';
@@ -9,11 +10,13 @@ import { supportJobs } from '../support/jobs';
 export type Job = (nowMs: number) => Promise<number>;
 
 const jobs: Record<string, Job> = {
+  settlePayments,
   expireRequests,
-  ...billingJobs,
   ...supportJobs,
   ...settingsJobs,
   dropEndedRateWindows,
+  // Last, because after midnight it can use up the time of many runs.
+  rollOverCycles,
 };
 
 /** Runs every job, also after one fails. */

@@ -7,7 +7,7 @@ import { chatMessages, chats } from '@domain/assistant/collections';
 import { contacts } from '@domain/contacts/collections';
 import { deletions } from '@domain/settings/collections';
 import type { Deletion } from '@domain/settings/deletion';
-import { currentSignIn } from '../account/syncSignIn';
+import { currentSignIn } from '../account/authUser';
 import { firestore } from '../core/admin';
 import { forEachDoc } from '../core/forEachDoc';
 import { transact } from '../core/transact';
@@ -40,17 +40,13 @@ const eraseContacts = ({ uid, cutoffMs }: Deletion) =>
       .where('syncedAt', '<', Timestamp.fromMillis(cutoffMs)),
   );
 
-/** A chat that the customer has since written in keeps its later messages. */
 const eraseChats = ({ uid, cutoffMs }: Deletion) =>
   forEachDoc(
     firestore().collection(chats(uid).path).where('createdAtMs', '<', cutoffMs),
     async chat => {
       const messages = firestore().collection(chatMessages(uid, chat.id).path);
-      await eraseMatches(messages.where('atMs', '<', cutoffMs));
-      const later = (await messages.select('sender').get()).docs;
-      if (!later.some(message => message.get('sender') === 'user')) {
-        await eraseUnchanged([...later, chat]);
-      }
+      await eraseMatches(messages);
+      await eraseUnchanged([chat]);
     },
   );
 

@@ -4,7 +4,6 @@ import { firestore } from '../core/admin';
 import { forEachDoc } from '../core/forEachDoc';
 import { finishDeletion } from './finishDeletion';
 
-/** Finishes the deletions whose call died half-way. */
 const finishDeletions = (nowMs: number) =>
   forEachDoc(
     firestore().collection(deletions().path).where('dueAtMs', '<=', nowMs),

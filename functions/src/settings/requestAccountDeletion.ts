@@ -1,11 +1,11 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { refuse, succeed } from '@domain/result';
 import * as calls from '@domain/settings/calls';
+import { currentSignIn } from '../account/authUser';
 import { handle } from '../core/handle';
 import { logFailure } from '../core/logFailure';
 import { closeAccount } from './closeAccount';
-import { finishDeletion } from './finishDeletion';
 
+/** Erasing contacts and chats takes longer the more there are, so scheduled work does it. */
 export const requestAccountDeletion = handle(
   calls.requestAccountDeletion,
   async (_, context) => {
@@ -13,11 +13,9 @@ export const requestAccountDeletion = handle(
     if (!deletion) {
       return refuse('not_signed_in');
     }
-    // A sign-in before the cutoff would begin a session that is already over.
-    await sleep(deletion.cutoffMs - context.nowMs);
-    // The request is on record, so scheduled work finishes whatever fails here.
-    await finishDeletion(deletion, deletion.cutoffMs).catch(error =>
-      logFailure('finishDeletion', error),
+    // The request is on record, so scheduled work repeats this if it fails.
+    await currentSignIn(deletion.uid, deletion.cutoffMs).catch(error =>
+      logFailure('removeSignIn', error),
     );
     return succeed({});
   },

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { refuse, succeed } from '@domain/result';
 import { agents } from '@domain/support/collections';
 import { tidy } from '@domain/text';
-import { ignoring } from '../account/syncSignIn';
+import { ignoring } from '../account/authUser';
 import { auth, firestore } from '../core/admin';
 
 const grants = () => firestore().collection(agents().path);

@@ -2,9 +2,10 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { nanoid } from 'nanoid';
 import { useState } from 'react';
 import { askAssistant } from '@domain/assistant/calls';
-import { currentChat } from '@domain/assistant/chat';
+import { currentChat, isErased } from '@domain/assistant/chat';
 import { chats } from '@domain/assistant/collections';
 import type { Draft } from '@domain/support/calls';
+import { useUser } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useLiveList } from '../../hooks/useLive';
 import { askToNotify } from '../../hooks/useNotices';
@@ -29,7 +30,8 @@ export function useChat(line: string, chosenId: string | undefined) {
     orderBy: ['updatedAtMs', 'desc'],
     pageSize: RECENT_CHATS,
   });
-  const recent = live.data ?? [];
+  const user = useUser().data;
+  const recent = live.data?.filter(one => !isErased(one, user)) ?? [];
   const current = currentChat(recent, nowMs);
   const chat = recent.find(({ id }) => id === chosenId) ?? current;
   useReading(chat?.id);

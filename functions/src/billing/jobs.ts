@@ -1,4 +1,0 @@
-import { rollOverCycles } from './rollOverCycles';
-import { settlePayments } from './settlePayments';
-
-export const billingJobs = { settlePayments, rollOverCycles };
