@@ -74,7 +74,8 @@ function charactersIn(pdf) {
 }
 
 test('every letter of a name has its glyph, and a long bill runs over pages', async () => {
-  const name = "Ñandú O'Higgins-Müller Łukasz Nguyễn Şahin Дарья Ỹvytu";
+  const name =
+    "Ñandú O'Higgins-Müller Łukasz Nguyễn Şahin Дарья Ỹvytu 陈伟 たろう 김민준 דוד";
   const topUp = { line: '1155550101', amountCents: 10_000, atMs: 0 };
   const { bill } = await linkToBill();
   const pdf = await renderBill(
@@ -84,4 +85,14 @@ test('every letter of a name has its glyph, and a long bill runs over pages', as
 
   expect(charactersIn(pdf)).toEqual(expect.arrayContaining([...name]));
   expect(pdf.toString('latin1')).toContain('/Count 2');
+});
+
+test('a right-to-left name is drawn from its last letter, also after a Latin one', async () => {
+  const { bill } = await linkToBill();
+  const pdf = await renderBill(bill, { name: 'Levi שרה לוי', dni: '30111222' });
+
+  // A font's glyphs are embedded in the order in which they are first drawn.
+  expect(charactersIn(pdf).join('')).toContain(
+    [...'שרה לוי'].reverse().join(''),
+  );
 });

@@ -8,10 +8,12 @@ import type { ProductType } from '@domain/line/product';
 import { dayOf, startOfDayMs, wallClock, type Day } from '@domain/time';
 import { CENTS_PER_PESO } from '@domain/units';
 import { brand } from '../../../../src/config/brand';
+import { FONTS, linesByScript } from './fonts';
 
 type Pdf = typeof PdfKit;
 
 const MARGIN = 56;
+const FACT_WIDTH = 380;
 const INK = { text: '#333333', quiet: '#666666', line: '#e1e5e9' };
 
 const PRODUCT_NAMES: Record<ProductType, string> = {
@@ -36,21 +38,17 @@ const money = (cents: number) =>
 
 const date = (day: Day) => wallClock(startOfDayMs(day)).format('DD/MM/YYYY');
 
-// A PDF's built-in fonts lack most letters outside western Europe.
 const regular = (pdf: Pdf, size = 10, color = INK.text) =>
-  pdf
-    .font(require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf'), size)
-    .fillColor(color);
+  pdf.font(FONTS.regular, size).fillColor(color);
 
 const bold = (pdf: Pdf, size: number, color = INK.text) =>
-  pdf
-    .font(require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf'), size)
-    .fillColor(color);
+  pdf.font(FONTS.bold, size).fillColor(color);
 
 /** A label, and a value at the right margin that wraps within `valueWidth`. */
 function row(pdf: Pdf, label: string, value: string, valueWidth = 170) {
   const labelBox = { width: pdf.page.width - 2 * MARGIN - valueWidth };
-  const valueBox = { width: valueWidth, align: 'right' } as const;
+  // With no `features`, each word is laid out alone, which reverses a Hebrew or Arabic name.
+  const valueBox = { width: valueWidth, align: 'right' as const, features: [] };
   const height = Math.max(
     pdf.heightOfString(label, labelBox),
     pdf.heightOfString(value, valueBox),
@@ -63,6 +61,14 @@ function row(pdf: Pdf, label: string, value: string, valueWidth = 170) {
   pdf.text(value, MARGIN + labelBox.width, top, valueBox);
   pdf.x = MARGIN;
   pdf.y = top + height + 8;
+}
+
+function holderRows(pdf: Pdf, name: string) {
+  pdf.text('Titular').moveUp();
+  for (const { text, font } of linesByScript(name)) {
+    row(pdf.font(font), '', text, FACT_WIDTH);
+  }
+  regular(pdf);
 }
 
 function rule(pdf: Pdf) {
@@ -87,12 +93,13 @@ export async function renderBill(
     lang: 'es-AR',
     info: { Title: `Factura ${bill.id}`, Author: brand.name },
   });
-  const fact = (label: string, value: string) => row(pdf, label, value, 380);
+  const fact = (label: string, value: string) =>
+    row(pdf, label, value, FACT_WIDTH);
 
   row(bold(pdf, 22, brand.colors.light.brand), brand.name, 'Factura');
   rule(regular(pdf));
   fact('Número', bill.id);
-  fact('Titular', holder.name.normalize());
+  holderRows(pdf, holder.name);
   fact('DNI', holder.dni);
   fact(
     'Servicio',
