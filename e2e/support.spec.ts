@@ -3,6 +3,7 @@ import { revokeAgent } from '../functions/src/support/agentAccounts';
 import { answerCase } from '../functions/src/support/workOnCase';
 import { seedAgent } from '../test/agents';
 import { newId, PASSWORD, readAll, seedCustomer } from '../test/customers';
+import { openCaseAs } from '../test/support';
 import { DESKTOP, openInQueue, send, signInToConsole } from './console';
 import { button, expect, field, signIn, tab, test, text } from './support';
 
@@ -97,6 +98,28 @@ test('a photo is scaled down, and a reply that came while the app was closed is 
   await page.goto('/help/cases');
   await expect(button(page, /Cancel a service.*Which day/)).toBeVisible();
   expect(await notice.count()).toBe(0);
+});
+
+test('earlier messages appear above the one being read, which stays in view', async ({
+  page,
+}) => {
+  const [customer, agent] = await Promise.all([seedCustomer(), seedAgent()]);
+  const { id: caseId, uid } = (await openCaseAs(customer)).supportCase;
+  for (let step = 1; step <= 50; step++) {
+    const reply = { id: newId(), uid, caseId, text: `Step ${step}.` };
+    await answerCase.invoke(reply, agent.at());
+  }
+  await signIn(page, customer);
+  await button(page, 'Support').click();
+  await button(page, /No service/).click();
+  await expect(text(page, 'Step 50.')).toBeInViewport();
+
+  const earlier = button(page, 'Show earlier messages');
+  await earlier.scrollIntoViewIfNeeded();
+  await expect(text(page, 'Step 21.')).toBeInViewport();
+  await earlier.click();
+  await expect(text(page, 'Step 1.')).toBeAttached();
+  await expect(text(page, 'Step 21.')).toBeInViewport();
 });
 
 test('the console admits only agents, beside the app, and only until they are revoked', async ({

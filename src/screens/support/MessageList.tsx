@@ -1,4 +1,4 @@
-import { Fragment, useRef, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Collection } from '@domain/collection';
@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Stack } from '../../components/Stack';
 import { useLiveList } from '../../hooks/useLive';
 import { space } from '../../theme/tokens';
+import { useThreadScroll } from './useThreadScroll';
 
 const PAGE_SIZE = 30;
 
@@ -31,31 +32,25 @@ export function MessageList<Item extends { id: string; position: number }>({
     orderBy: ['position', 'desc'],
     pageSize: PAGE_SIZE,
   });
-  const list = useRef<ScrollView>(null);
-  const shownEnd = useRef<string>(undefined);
-  const end = `${live.data?.[0]?.id} ${!!closing}`;
-  const showEnd = () => list.current?.scrollToEnd({ animated: false });
+  const scroll = useThreadScroll(`${live.data?.[0]?.id} ${!!closing}`);
+
+  function showEarlier() {
+    scroll.keepPlace();
+    live.loadMore();
+  }
 
   return (
     <ScrollView
-      ref={list}
+      ref={scroll.ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      // As when the keyboard opens.
-      onLayout={showEnd}
-      onContentSizeChange={() => {
-        // An earlier page must not throw the reader back to the foot.
-        if (shownEnd.current !== end) {
-          shownEnd.current = end;
-          showEnd();
-        }
-      }}
+      {...scroll.props}
     >
       {opening}
       {messages && (!live.data || live.failed) && <Awaiting live={live} />}
       {live.data?.at(-1)?.position ? (
-        <Button variant="link" label={t('earlier')} onPress={live.loadMore} />
+        <Button variant="link" label={t('earlier')} onPress={showEarlier} />
       ) : null}
       <Stack role="log" aria-live="polite">
         {live.data
