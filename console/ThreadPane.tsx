@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import type { Thread } from '@domain/support/thread';
 import { Banner } from '../src/components/Banner';
 import { Row, Stack } from '../src/components/Stack';
@@ -26,7 +27,7 @@ export function ThreadPane({ thread, refusal, draft, over, ...props }: Props) {
   const styles = useStyles();
   return (
     <>
-      <Stack style={styles.head}>
+      <ScrollView style={styles.head} contentContainerStyle={styles.inHead}>
         <Row wrap justify="space-between">
           <Stack gap="none" style={styles.part}>
             <Text variant="title" role="heading">
@@ -39,7 +40,7 @@ export function ThreadPane({ thread, refusal, draft, over, ...props }: Props) {
           <Stack style={styles.part}>{props.control}</Stack>
         </Row>
         {refusal && <Banner tone="bad" text={explain(refusal)} />}
-      </Stack>
+      </ScrollView>
       {props.children}
       <Stack gap="sm" style={styles.foot}>
         {over && <Banner tone="quiet" icon="lock" text={over} />}
@@ -51,10 +52,17 @@ export function ThreadPane({ thread, refusal, draft, over, ...props }: Props) {
 
 const useStyles = themedStyles(colors => ({
   head: {
-    paddingHorizontal: space.xl,
-    paddingVertical: space.md,
+    flexGrow: 0,
+    flexShrink: 0,
+    // Large text in a small window would leave the messages no room.
+    maxHeight: '40%',
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
+  },
+  inHead: {
+    paddingHorizontal: space.xl,
+    paddingVertical: space.md,
+    gap: space.md,
   },
   part: { maxWidth: '100%' },
   foot: { paddingHorizontal: space.xl, paddingVertical: space.md },

@@ -1,6 +1,10 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { askAssistant } from '../functions/src';
 import { tabRootedAt } from '../src/navigation/tabs';
+import { seedAgent } from '../test/agents';
+import { newId } from '../test/customers';
 import { seedTour } from '../test/tour';
+import { DESKTOP, signInToConsole } from './console';
 import { expectUnclipped } from './layout';
 import {
   button,
@@ -79,4 +83,34 @@ test("every customer's screen is accessible", async ({ page }) => {
 test("every visitor's screen is accessible", async ({ newDevice }) => {
   const { params } = await seedTour();
   await checkRoutes(await newDevice({ locale: 'es-AR' }), true, params);
+});
+
+test("every screen of the agents' console is accessible", async ({
+  newDevice,
+}) => {
+  const { customer, params } = await seedTour();
+  const { uid, number: line } = customer;
+  const chatId = newId();
+  await askAssistant.invoke(
+    { id: newId(), chatId, line, text: 'An agent, please', handOff: true },
+    customer.at(),
+  );
+  const desk = await newDevice(DESKTOP);
+  await desk.goto('/console/');
+  await check(desk);
+
+  await signInToConsole(desk, await seedAgent());
+  for (const query of [
+    `queue=cases&uid=${uid}&id=${params.CaseDetail.id}`,
+    `queue=chats&uid=${uid}&id=${chatId}`,
+    'queue=orders',
+  ]) {
+    await desk.goto(`/console/?${query}`);
+    await check(desk);
+  }
+  await button(desk, /Received/)
+    .first()
+    .click();
+  await expect(text(desk, 'Reference')).toBeVisible();
+  await check(desk);
 });
