@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { payments } from '@domain/billing/collections';
-import { callId } from '@domain/contract';
 import { Awaiting } from '../../components/Awaiting';
 import { Card } from '../../components/Card';
 import { Circle } from '../../components/Circle';
@@ -9,7 +8,7 @@ import { Fact } from '../../components/Fact';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useLiveDoc } from '../../hooks/useLive';
+import { useLinkedDoc } from '../../hooks/useLinkedDoc';
 import { formatMoney, formatReference } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useUid } from '../../stores/session';
@@ -19,10 +18,8 @@ import { ReceiptActions } from './ReceiptActions';
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
   const { t } = useTranslation('billing');
   const { id, forPackageId } = route.params;
-  const uid = useUid();
-  const isId = callId.safeParse(id).success;
-  const live = useLiveDoc(isId ? payments(uid).doc(id) : null);
-  const payment = isId ? live.data : null;
+  const live = useLinkedDoc(payments(useUid()), id);
+  const payment = live.data;
   if (!payment) {
     return (
       <Screen title={t('receipt.title')}>

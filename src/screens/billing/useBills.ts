@@ -1,6 +1,7 @@
-import { billId, OPEN_BILL_STATUSES, type Bill } from '@domain/billing/bill';
+import { OPEN_BILL_STATUSES, type Bill } from '@domain/billing/bill';
 import { bills } from '@domain/billing/collections';
-import { useLiveDoc, useLiveList, type Live } from '../../hooks/useLive';
+import { useLinkedDoc } from '../../hooks/useLinkedDoc';
+import { useLiveList, type Live } from '../../hooks/useLive';
 import { useUid } from '../../stores/session';
 
 /** What is still owed, in the order in which it falls due. */
@@ -27,13 +28,11 @@ export function useBills(): Live<Bill[]> {
 
 /** One bill. Until the server answers it comes from the stored list, so it opens offline. */
 export function useBill(id: string): Live<Bill | null> {
-  const uid = useUid();
   const list = useBills();
-  const isId = billId.safeParse(id).success;
-  const live = useLiveDoc(isId ? bills(uid).doc(id) : null);
+  const live = useLinkedDoc(bills(useUid()), id);
   if (live.data !== undefined) {
     return live;
   }
   const listed = list.data?.find(bill => bill.id === id);
-  return { ...live, data: isId ? listed : null, updatedAtMs: list.updatedAtMs };
+  return { ...live, data: listed, updatedAtMs: list.updatedAtMs };
 }

@@ -5,21 +5,18 @@ import {
   quoteTopUp,
   type Quote,
 } from '@domain/billing/quote';
-import { catalogueId, packages } from '@domain/plan/collections';
+import { packages } from '@domain/plan/collections';
 import { refuse, succeed } from '@domain/result';
 import { useSelectedProduct } from '../../hooks/useAccount';
-import { useLiveDoc } from '../../hooks/useLive';
+import { useLinkedDoc } from '../../hooks/useLinkedDoc';
 import type { BillingParams } from './feature';
 import { useOpenBills } from './useBills';
 
 type Params = NonNullable<BillingParams['Payment']>;
 
 /** Its data is null when no package is named. */
-export function usePackage(id: string | undefined) {
-  const { data: validId } = catalogueId.safeParse(id);
-  const live = useLiveDoc(validId ? packages().doc(validId) : null);
-  return validId ? live : { ...live, data: null };
-}
+export const usePackage = (id: string | undefined) =>
+  useLinkedDoc(packages(), id);
 
 function useCurrentQuote({ billId, line, packageId, amountCents }: Params) {
   const { live: products, product: selected } = useSelectedProduct();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { devices, deviceSchema } from '@domain/prospect/collections';
+import { devices } from '@domain/prospect/collections';
 import { Awaiting } from '../../components/Awaiting';
 import { Button } from '../../components/Button';
 import { Circle } from '../../components/Circle';
@@ -8,7 +8,7 @@ import { LastUpdated } from '../../components/LastUpdated';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useLiveDoc } from '../../hooks/useLive';
+import { useLinkedDoc } from '../../hooks/useLinkedDoc';
 import { formatMoney } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,14 +16,13 @@ import { DeviceSpecs } from './DeviceSpecs';
 import { useDevices } from './useDevices';
 
 /** From the list when it is there, so that it shows at once and offline. Null if there is none. */
-function useDevice(param: string | undefined) {
-  const id = deviceSchema.shape.id.safeParse(param).data;
+function useDevice(id: string | undefined) {
   const list = useDevices();
   const listed = list.data?.find(device => device.id === id);
-  const single = useLiveDoc(id && !listed ? devices().doc(id) : null);
+  const single = useLinkedDoc(listed ? null : devices(), id);
   return listed
     ? { live: list, device: listed }
-    : { live: single, device: id ? single.data : null };
+    : { live: single, device: single.data };
 }
 
 export function DeviceDetailScreen({ route }: ScreenProps<'DeviceDetail'>) {
