@@ -6,13 +6,17 @@
 /** The things that it can be asked about. */
 export const TOPICS = {
   data: `datos dato gigas giga gb gbs megas mega mb internet 4g 5g navegar navegacion
-    data gigs gig gigabytes gigabyte megabytes`,
-  allowance: `minutos sms mensajes plan abono renueva renuevan renovacion ciclo
-    minutes texts allowance renew renews renewal reset resets cycle`,
+    saldo_de_datos saldo_de_gigas saldo_de_internet
+    data gigs gig gigabytes gigabyte megabytes data_balance`,
+  allowance: `minutos sms mensajes plan abono renueva renuevan renovacion ciclo mensajes_de_texto
+    reinicia reinician
+    minutes texts text_messages allowance renew renews renewal reset resets cycle`,
   usage: `consumo consumos consumi consumido consumidos consumiendo mi_uso usage consumption`,
-  balance: `saldo credito cuanta_plata cuanta_guita balance credit airtime how_much_money`,
+  balance: `saldo credito cuanta_plata cuanta_guita cuanto_dinero
+    balance credit airtime how_much_money`,
   bill: `factura facturas fatura boleta boletas deuda debo_algo lo_que_debo adeudo vencimiento
-    bill bills invoice invoices owe due overdue debt`,
+    facturacion estoy_al_dia cuanto_me_vino cuando_me_cobran cuanto_me_cobran
+    bill bills billing billed invoice invoices owe due overdue debt`,
   topUp: `recarga recargas recargar recargo recargarle recargame cargar_el_celular cargar_el_celu
     top_up topup top_ups topping_up recharge refill reload`,
   package: `pack packs paquete paquetes bono bonos combo package packages bundle bundles add_on`,
@@ -21,7 +25,9 @@ export const TOPICS = {
   fault: `reclamo reclamos reclamar queja problema problemas falla lento lenta corta corto
     caido soporte tecnico de_baja la_baja cancelar cobraron_de_mas cobraron_mal mal
     robaron perdi cambiar_de_plan cambiar_el_plan cambiar_mi_plan no_puedo_llamar no_puedo_hacer_llamadas
-    lost stolen change_my_plan change_plan cant_call cant_make_calls
+    no_puedo_navegar no_puedo_recibir no_me_llegan no_me_entran se_cae cortan cortaron lentisimo roto
+    lost stolen change_my_plan change_plan cant_call cant_make_calls cant_receive dropping drops
+    disconnecting stopped_working
     complaint problem issue fault slow down outage broken support cancel overcharged wrong`,
   agent: `agente operador operadora asesor asesora representante humano atencion_al_cliente
     agent operator representative human advisor real_person customer_service`,
@@ -38,19 +44,22 @@ export const CUES = {
   lasts: `alcanza alcanzan alcanzar alcanzara alcanzaran dura duran durar durara duraran rinden
     acaba acaban acabar acabara acabaran termina terminan terminar terminaran agota agotan agotar
     quedo_sin quedar_sin quedare_sin quedarme_sin llego tiran aguantan
-    last lasts run_out runs_out running_out enough`,
-  ranOut: `quede_sin acabaron terminaron agotaron acabo ran_out out_of`,
+    last lasts use_up ends run_out runs_out running_out enough`,
+  ranOut: `quede_sin acabaron terminaron agotaron acabo no_tengo_mas no_me_quedan estoy_sin
+    ran_out out_of`,
   share: `compartir comparto compartirle comparte comparten share sharing`,
   give: `pasar paso pasarle pasarles mandar mando mandarle enviar envio enviarle regalar regalo
     regalarle transferir transfiero transferirle prestar presto prestarle dar darle doy pedir pido
-    pedirle solicitar send give gift transfer lend borrow request ask`,
+    pedirle solicitar recibir recibo donar convidar
+    send give gift transfer lend borrow request ask receive donate`,
   buy: `comprar compro contratar contrato activar activo agregar agrego sumar sumo conseguir consigo
-    cargar cargo carga cargarle poner pongo ponerle buy purchase activate add load put`,
+    cargar cargo carga cargarle poner pongo ponerle meter meto meterle adquirir
+    buy purchase activate add load put`,
   more: `mas extra adicional adicionales more additional`,
   money: `plata guita pesos money`,
   until: `hasta_cuando until_when`,
   must: `debo debiendo`,
-  pay: `pagar pago pague abonar pay paid payment`,
+  pay: `pagar pago paga pague pagada pagarla abonar fecha_limite_de_pago pay paid payment`,
   line: `linea numero celular celu cel telefono chip line number phone mobile sim`,
   not: `no sin not isnt doesnt dont cant cannot wont`,
   works: `anda andan funciona funcionan conecta senal conexion wifi tono servicio modem router
@@ -59,7 +68,8 @@ export const CUES = {
   talk: `hablar chatear comunicarme comunicame pasame atienda contactar talk speak chat contact`,
   person: `persona alguien person someone somebody`,
   /** Gives a topic's word another sense: "actualizar mis datos". */
-  otherSense: `actualizar modificar un_credito in_a update`,
+  otherSense: `actualizar modificar un_credito saldo_de_mi_tarjeta saldo_de_la_tarjeta
+    in_a update card_balance`,
   greeting: `hola holis buenas buen_dia buenos_dias buenas_tardes buenas_noches ayuda
     que_podes_hacer hello hi hey good_morning good_afternoon good_evening help what_can_you_do`,
   thanks: `gracias genial perfecto listo dale chau ok thanks thank_you thx great bye`,
@@ -83,7 +93,10 @@ export const FILLERS = `a a_mi a_un a_una to_my ese esa that
   debito ritmo asi bien detalle estado que_paso tal amigo amiga mama papa hijo hija hermano hermana
   novio novia esposo esposa vieja viejo familiar contacto abrir llamadas prepago re super
   mandame enviame figura aparece ayer enero febrero marzo abril mayo junio julio agosto septiembre
-  octubre noviembre diciembre
+  octubre noviembre diciembre incluye incluyen incluidos trae traen tienen ofrecen venden barato
+  baratos barata economico mejor urgente rapido pronto recien siempre nunca nada solo tambien pero
+  entonces igual exactamente aproximadamente antes despues dos tres horas anoche manana gustaria
+  conocer averiguar informar indicar controlar mirar miro fijarme entiendo sabes posible limite
   i im ive id me you we it its is are am was be been do does did have has got get can could will
   would should want need like know see check show tell view what whats which how hows where why to
   for from at by and or so far there any some still yet now today until till before end month week
@@ -91,4 +104,6 @@ export const FILLERS = `a a_mi a_un a_una to_my ese esa that
   outstanding unpaid cost download card credit_card debit account home landline fibre fiber
   broadband another other friend mom mum dad son daughter brother sister wife husband family rate
   pace make report open calls prepaid free january february march april may june july august
-  september october november december`;
+  september october november december anything something over under limit include includes included
+  offer sell cheap cheapest best soon already just also but keeps always never again exactly roughly
+  right currently two three hours yesterday tomorrow predict estimate find look wondering possible`;
