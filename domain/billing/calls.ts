@@ -35,6 +35,7 @@ export const pay = defineCall({
     'payment_in_progress',
     'next_bill_unavailable',
     'package_unavailable',
+    'too_many_packages',
     'line_suspended',
     'payments_unavailable',
     'not_found',

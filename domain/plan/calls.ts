@@ -18,6 +18,7 @@ export const activatePackage = defineCall({
     'not_your_line',
     'line_suspended',
     'package_unavailable',
+    'too_many_packages',
     'price_changed',
     'payment_required',
     'not_enough_balance',

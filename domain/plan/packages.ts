@@ -4,6 +4,9 @@ import { refuse, succeed } from '../result';
 import { DAY_MS } from '../time';
 import type { Package } from './collections';
 
+/** Each is a part in the line's document, which must stay small. */
+export const MOST_HELD_PACKAGES = 100;
+
 export const isOfferedTo = ({ type }: Pick<Product, 'type'>, pack: Package) =>
   pack.lineTypes.some(offered => offered === type);
 
@@ -12,7 +15,11 @@ export function checkPackage(line: Product, pack: Package) {
   if (!isOfferedTo(line, pack)) {
     return 'package_unavailable';
   }
-  return line.status === 'suspended' ? 'line_suspended' : null;
+  if (line.status === 'suspended') {
+    return 'line_suspended';
+  }
+  const held = line.parts.filter(part => part.kind === 'package');
+  return held.length < MOST_HELD_PACKAGES ? null : 'too_many_packages';
 }
 
 export const packageEndMs = (pack: Package, startMs: number) =>

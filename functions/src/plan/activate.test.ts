@@ -3,6 +3,7 @@ import { products } from '@domain/line/collections';
 import { lineAt } from '@domain/line/lineAt';
 import { metersOf } from '@domain/line/meters';
 import { activations } from '@domain/plan/collections';
+import { MOST_HELD_PACKAGES } from '@domain/plan/packages';
 import { DAY_MS, startOfDayMs } from '@domain/time';
 import { MB_PER_GB } from '@domain/units';
 import { seedPackage } from '../../../test/catalogue';
@@ -103,6 +104,21 @@ describe('a prepaid package', () => {
     });
     expect(await readLine(customer.number)).toEqual(before);
     expect(await readAll(activations(customer.uid))).toEqual([]);
+  });
+
+  test('a line holds no more unused packages than the limit', async () => {
+    const parts = Array.from({ length: MOST_HELD_PACKAGES - 1 }, (_, at) => ({
+      kind: 'package',
+      remainingMB: 1,
+      expiresAtMs: NOW_MS + DAY_MS + at,
+    }));
+    const [customer, pack] = await Promise.all([
+      seedLine({ parts }),
+      seedPackage(),
+    ]);
+
+    expect((await buy(customer, pack)).ok).toBe(true);
+    expect((await buy(customer, pack)).reason).toBe('too_many_packages');
   });
 
   test('racing activations never overdraw the balance', async () => {

@@ -150,6 +150,8 @@ export const billing = defineMessages({
       next_bill_unavailable:
         'No podemos cargarlo a tu próxima factura. Elegí otro medio de pago.',
       package_unavailable: 'Ese pack no es para esta línea. Elegí otro.',
+      too_many_packages:
+        'Esa línea tiene demasiados packs sin usar. Usá alguno y volvé a comprar.',
       payments_unavailable:
         'Por ahora no podemos cobrar con tarjeta ni billetera. Escribinos desde Ayuda.',
       not_owed: 'No tenés nada por pagar de esa factura',
@@ -306,6 +308,8 @@ export const billing = defineMessages({
       next_bill_unavailable:
         "We can't put this on your next bill. Choose another way to pay.",
       package_unavailable: "That package isn't for this line. Choose another.",
+      too_many_packages:
+        'That line has too many unused packages. Use one, then buy again.',
       payments_unavailable:
         "We can't take cards or wallets for now. Write to us from Help.",
       not_owed: 'You owe nothing on that bill',

@@ -118,6 +118,8 @@ export const plan = defineMessages({
     reasons: {
       ...common.es.reasons,
       package_unavailable: 'Ese pack ya no está disponible. Elegí otro.',
+      too_many_packages:
+        'Tenés demasiados packs sin usar. Usá alguno antes de activar otro.',
       price_changed:
         'El precio cambió y no te cobramos nada. Revisalo y confirmá de nuevo.',
       payment_required:
@@ -245,6 +247,8 @@ export const plan = defineMessages({
     reasons: {
       ...common.en.reasons,
       package_unavailable: 'That package is no longer on sale. Choose another.',
+      too_many_packages:
+        'You have too many unused packages. Use one before activating another.',
       price_changed:
         'The price changed, and nothing was charged. Check it and confirm again.',
       payment_required:
