@@ -22,8 +22,9 @@ import type { Doc } from '@domain/collection';
 import { lines } from '@domain/line/collections';
 import { packages } from '@domain/plan/collections';
 import { refuse, succeed } from '@domain/result';
+import { readAsCustomer } from '../account/readAsCustomer';
 import { firestore } from '../core/admin';
-import { sessionIsOpen, type Context } from '../core/handle';
+import type { Context } from '../core/handle';
 import { countUse, rateWindowDoc } from '../core/rateLimit';
 import type { Tx } from '../core/transact';
 import { ownLine } from '../line/lineStore';
@@ -124,10 +125,11 @@ export async function createPayment(tx: Tx, order: Order, context: Context) {
 
   const alongside = [call.doc, userDoc, rateWindowDoc(limit)];
   const quote = await readQuote(tx, order, context, alongside);
-  const [earlier, user] = await tx.read(call.doc, userDoc);
-  if (!user || !sessionIsOpen(user, caller)) {
-    return refuse('not_signed_in');
+  const found = await readAsCustomer(tx, context, call.doc);
+  if (!found.ok) {
+    return found;
   }
+  const [earlier] = found.docs;
   if (earlier) {
     const payment = await call.replay(tx, earlier);
     return payment ? succeed({ payment, isNew: false }) : refuse('id_conflict');

@@ -6,8 +6,9 @@ import {
   newDeletion,
   type Deletion,
 } from '@domain/settings/deletion';
+import { readAsCustomer } from '../account/readAsCustomer';
 import { firestore } from '../core/admin';
-import { sessionIsOpen, type Context } from '../core/handle';
+import type { Context } from '../core/handle';
 import { transact, type Tx } from '../core/transact';
 import { putLine } from '../line/lineStore';
 import { cancelOpenRequests } from '../share/closeRequests';
@@ -33,15 +34,19 @@ async function closeLine(tx: Tx, number: string, deletion: Deletion) {
  * In one commit: records the request, ends every session, cancels open GB
  * requests and resets the lines' settings. Null if the caller's session is over.
  */
-export const closeAccount = ({ caller, nowMs }: Context) =>
+export const closeAccount = (context: Context) =>
   transact(async tx => {
-    const { uid } = caller;
-    const [user] = await tx.read(users().doc(uid));
-    if (!user || !sessionIsOpen(user, caller)) {
+    const found = await readAsCustomer(tx, context);
+    if (!found.ok) {
       return null;
     }
+    const { user } = found;
+    const { uid } = context.caller;
     const numbers = await readOwnNumbers(tx, uid);
-    const deletion = newDeletion({ uid, dni: user.dni, numbers }, nowMs);
+    const deletion = newDeletion(
+      { uid, dni: user.dni, numbers },
+      context.nowMs,
+    );
     for (const number of numbers) {
       await closeLine(tx, number, deletion);
     }
