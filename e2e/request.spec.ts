@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@domain/time';
 import { seedCustomer } from '../test/customers';
 import { ask, send } from '../test/sharing';
 import { compose, expectDataLeft, shown, transfer } from './sharing';
-import { button, expect, signIn, tab, test, text } from './support';
+import { button, expect, field, signIn, tab, test, text } from './support';
 
 const pair = (nowMs = Date.now()) =>
   Promise.all([
@@ -25,6 +25,11 @@ test('each answer to a request is seen live on the other side', async ({
     await button(asker, 'Done').click();
     await expect(tab(asked, 'Share')).toBeVisible();
   }
+
+  await test.step('a line with no GB to send opens on Request', async () => {
+    await button(asker, 'Share GB').click();
+    await expect(field(asker, 'Request from')).toBeVisible();
+  });
 
   await test.step('accepted in 2 taps from Home', async () => {
     await transfer(asker, 'Request', lucia, 2);

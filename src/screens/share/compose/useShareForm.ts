@@ -6,7 +6,7 @@ import type { Product } from '@domain/line/product';
 import { refuse, succeed } from '@domain/result';
 import { parseWholeGB } from '@domain/share/amount';
 import { previewGbSend } from '@domain/share/calls';
-import { checkAsking, checkGiving } from '@domain/share/limits';
+import { checkAsking, checkGiving, headroomOf } from '@domain/share/limits';
 import { sharePolicy } from '@domain/share/policy';
 import { useCall } from '../../../hooks/useAction';
 import { go } from '../../../navigation/go';
@@ -20,7 +20,12 @@ interface Values {
   gb: string;
 }
 
-const BLANK: Values = { kind: 'send', to: '', name: undefined, gb: '1' };
+const blankFor = (line: Product): Values => ({
+  kind: headroomOf(line).heldGB > 0 ? 'send' : 'request',
+  to: '',
+  name: undefined,
+  gb: '1',
+});
 
 /** All that can be checked without asking the server. */
 function check(line: Product, values: Values) {
@@ -64,7 +69,7 @@ export function useShareForm(line: Product, prefill: ShareParams['Share']) {
     }
   }
 
-  const form = useFormik({ initialValues: BLANK, onSubmit: review });
+  const form = useFormik({ initialValues: blankFor(line), onSubmit: review });
 
   function change(values: Partial<Values>) {
     preview.clear();
