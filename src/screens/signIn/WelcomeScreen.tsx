@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Circle } from '../../components/Circle';
 import { Gradient } from '../../components/Gradient';
-import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { brand } from '../../config/brand';
 import { go } from '../../navigation/go';
 import { radius, space } from '../../theme/tokens';
+import { SharingPicture } from './SharingPicture';
 
 const PROMISES = [
   { key: 'usage', icon: 'pie-chart' },
@@ -33,7 +32,7 @@ export function WelcomeScreen() {
       }
     >
       <Gradient style={styles.hero}>
-        <Icon name={brand.logo} size={48} color="onGradient" />
+        <SharingPicture />
         <Text variant="heading" color="onGradient">
           {t('welcome.headline')}
         </Text>
