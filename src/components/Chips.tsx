@@ -14,11 +14,19 @@ export interface ChoiceProps<Value> {
   onChange(value: NoInfer<Value>): void;
 }
 
-/** Pills to choose one from. They wrap, or with `scroll` run to the screen's edges. */
+interface Props<Value> extends ChoiceProps<Value> {
+  /** Runs to the screen's edges instead of wrapping. */
+  scroll?: boolean;
+  /** Two of equal width to a row. */
+  inPairs?: boolean;
+}
+
+/** Pills to choose one from. */
 export function Chips<Value extends string | number>({
   scroll,
+  inPairs,
   ...props
-}: ChoiceProps<Value> & { scroll?: boolean }) {
+}: Props<Value>) {
   const styles = useStyles();
   const group = (
     <Row role="radiogroup" aria-label={props.label} gap="sm" wrap={!scroll}>
@@ -32,7 +40,11 @@ export function Chips<Value extends string | number>({
             aria-checked={chosen}
             aria-label={label}
             onPress={() => props.onChange(value)}
-            style={[styles.chip, chosen && styles.chosen]}
+            style={[
+              styles.chip,
+              inPairs && styles.half,
+              chosen && styles.chosen,
+            ]}
           >
             {icon && <Icon name={icon} size={14} color={ink} />}
             <Text variant="label" color={ink}>
@@ -70,6 +82,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  half: { flexBasis: '45%', flexGrow: 1, justifyContent: 'center' },
   chosen: { backgroundColor: colors.brand, borderColor: colors.brand },
   bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.xl },
   inset: { paddingHorizontal: space.xl },

@@ -11,7 +11,8 @@ export const brand = {
     gradient: ['#1765cc', '#0d3f85'],
     onGradient: '#ffffff',
   },
-  helpNumbers: { fromMobile: '*611', fromAnywhere: '0800 555 0100' },
+  /** No-break spaces keep a number on one line. */
+  helpNumbers: { fromMobile: '*611', fromAnywhere: '0800\u00a0555\u00a00100' },
   phoneSetup: {
     apn: 'internet.milinea.example',
     apnUser: 'milinea',

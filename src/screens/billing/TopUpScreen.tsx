@@ -66,6 +66,7 @@ export function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
         {t('topUp.howMuch')}
       </Text>
       <Chips
+        inPairs
         label={t('topUp.howMuch')}
         value={amountCents}
         onChange={choose}

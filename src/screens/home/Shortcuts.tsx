@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     columnGap: 0,
     padding: space.lg,
   },
-  tile: { minWidth: '33.3%', flexGrow: 1, alignItems: 'center', gap: space.xs },
+  tile: { minWidth: '33.3%', alignItems: 'center', gap: space.xs },
 });
