@@ -13,6 +13,7 @@ const userSchema = z.object({
   sessionsFromMs: z.number(),
   /** When the holder last had the account deleted. What is older belongs to that past. */
   erasedAtMs: z.number().optional(),
+  gainedLineAtMs: z.number().optional(),
   createdAtMs: z.number(),
 });
 export type User = z.infer<typeof userSchema>;

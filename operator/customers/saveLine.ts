@@ -22,12 +22,12 @@ async function takeFromOwner(tx: Tx, line: Line, nowMs: number) {
   return handoverOn(today, line, month);
 }
 
-/** Rewrites the account, so that its deletion and its gaining a line cannot miss each other. */
-async function giveToOwner(tx: Tx, line: Line) {
+/** Changes the account, so that its deletion and its gaining a line cannot miss each other. */
+async function giveToOwner(tx: Tx, line: Line, nowMs: number) {
   const doc = users().doc(line.owner.uid);
   const [user] = await tx.read(doc);
   if (user) {
-    tx.put(doc, user);
+    tx.put(doc, { ...user, gainedLineAtMs: nowMs });
   }
   putLine(tx, line);
 }
@@ -40,12 +40,16 @@ export async function saveLine(
 ) {
   const [stored] = await tx.read(lines().doc(row.number));
   if (!stored) {
-    await giveToOwner(tx, openedLine(row, owner, nowMs));
+    await giveToOwner(tx, openedLine(row, owner, nowMs), nowMs);
     return 'created';
   }
   if (stored.owner.uid !== owner.uid) {
     const handover = await takeFromOwner(tx, stored, nowMs);
-    await giveToOwner(tx, { ...openedLine(row, owner, nowMs), handover });
+    await giveToOwner(
+      tx,
+      { ...openedLine(row, owner, nowMs), handover },
+      nowMs,
+    );
     return 'moved';
   }
   const line = lineAt(stored, nowMs);

@@ -28,6 +28,7 @@ type Values<Docs> = {
 /**
  * Reads take no locks. The commit succeeds only if every document that was
  * both read and written is unchanged, so write what a decision depends on.
+ * A write that changes nothing is checked too, but makes no other commit fail.
  */
 export class Tx {
   private readonly seen = new Map<string, DocumentSnapshot>();
