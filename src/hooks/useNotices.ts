@@ -3,6 +3,14 @@ import { localPush } from '../services/notices/localPush';
 import { noticeDisplay } from '../services/notices/noticeDisplay';
 import type { Notice } from '../services/notices/PushService';
 import { usePreferences } from '../stores/preferences';
+import { useSession } from '../stores/session';
+
+// Not on unmount: that comes later, and would hide a toast that says why the session ended.
+useSession.subscribe(({ uid }, before) => {
+  if (before.uid && uid !== before.uid) {
+    noticeDisplay.clear();
+  }
+});
 
 export const announce = (notice: Notice) => localPush.emit(notice);
 
@@ -19,9 +27,6 @@ export function useNotices(onOpen: (target: Notice['target']) => void) {
         }
       }),
     ];
-    return () => {
-      stops.forEach(stop => stop());
-      noticeDisplay.clear();
-    };
+    return () => stops.forEach(stop => stop());
   }, [onOpen]);
 }

@@ -10,6 +10,9 @@ export async function launch() {
   render(<App />);
 }
 
+export const readStorage = async () =>
+  AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+
 /** Presses a control as soon as it is there and enabled. */
 export const press = async (name: string | RegExp, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));

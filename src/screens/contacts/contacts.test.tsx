@@ -1,4 +1,3 @@
-import notifee from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
@@ -15,7 +14,13 @@ import {
   readAll,
   seedCustomer,
 } from '../../../test/customers';
-import { launchAs, openScreen, press, type } from '../../../test/native/app';
+import {
+  launchAs,
+  openScreen,
+  press,
+  readStorage,
+  type,
+} from '../../../test/native/app';
 import { sendContactEdit } from '../../services/firebase/cloudContacts';
 import { signInWithPassword } from '../../services/firebase/signIn';
 import { devicePhoneBook } from '../../services/phoneBook/devicePhoneBook';
@@ -52,10 +57,6 @@ async function returnToApp() {
       await act(async () => listener('active'));
     }
   }
-}
-
-async function readStorage() {
-  return AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
 }
 
 beforeEach(() => Contacts.getAllWithoutPhotos.mockResolvedValue(PHONE_BOOK));
@@ -221,27 +222,4 @@ describe('after a session expires with an edit unsent', () => {
     await screen.findByText('No contacts yet');
     expect(await readContactNames(customer.uid)).toEqual(['Old']);
   });
-});
-
-test('Settings shows a system notification, and deleting the account empties the phone', async () => {
-  const customer = await seedCustomer();
-  await launchAs(customer);
-  await press('Menu', 'tab');
-  await press(/^\W*Settings$/);
-  notifee.requestPermission.mockResolvedValueOnce({ authorizationStatus: 0 });
-  await press('Send a test notification');
-  await screen.findByText(/Your phone blocks them/);
-  await press('Send a test notification');
-  await waitFor(() =>
-    expect(screen.queryByText(/Your phone blocks/)).toBeNull(),
-  );
-  expect(notifee.displayNotification).toHaveBeenCalledWith(
-    expect.objectContaining({ title: 'Test notification' }),
-  );
-
-  await press(/Delete account/);
-  await press('Delete my account');
-  await press('Yes, delete it');
-  await screen.findByText('Your app account is deleted');
-  expect(JSON.stringify(await readStorage())).not.toContain(customer.uid);
 });
