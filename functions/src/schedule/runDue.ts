@@ -2,9 +2,9 @@ import { rollOverCycles } from '../billing/rollOverCycles';
 import { settlePayments } from '../billing/settlePayments';
 import { logFailure } from '../core/logFailure';
 import { dropEndedRateWindows } from '../core/rateLimit';
-import { settingsJobs } from '../settings/jobs';
+import { finishDeletions } from '../settings/finishDeletion';
 import { expireRequests } from '../share/closeRequests';
-import { supportJobs } from '../support/jobs';
+import { closeResolvedCases } from '../support/closeResolvedCases';
 
 /** Writes down what is due at `nowMs`, and gives how many things it looked at. Safe to repeat. */
 export type Job = (nowMs: number) => Promise<number>;
@@ -12,8 +12,8 @@ export type Job = (nowMs: number) => Promise<number>;
 const jobs: Record<string, Job> = {
   settlePayments,
   expireRequests,
-  ...supportJobs,
-  ...settingsJobs,
+  closeResolvedCases,
+  finishDeletions,
   dropEndedRateWindows,
   // Last, because after midnight it can use up the time of many runs.
   rollOverCycles,

@@ -6,7 +6,7 @@ import {
 import { chatMessages, chats } from '@domain/assistant/collections';
 import { contacts } from '@domain/contacts/collections';
 import { deletions } from '@domain/settings/collections';
-import type { Deletion } from '@domain/settings/deletion';
+import { deletionSchema, type Deletion } from '@domain/settings/deletion';
 import { currentSignIn } from '../account/authUser';
 import { firestore } from '../core/admin';
 import { forEachDoc } from '../core/forEachDoc';
@@ -63,3 +63,9 @@ export async function finishDeletion(deletion: Deletion, nowMs: number) {
     }),
   );
 }
+
+export const finishDeletions = (nowMs: number) =>
+  forEachDoc(
+    firestore().collection(deletions().path).where('dueAtMs', '<=', nowMs),
+    doc => finishDeletion(deletionSchema.parse(doc.data()), nowMs),
+  );

@@ -15,14 +15,14 @@ import { askAssistant } from '../assistant/askAssistant';
 import { auth } from '../core/admin';
 import { requestGb, sendGb, setGbLimits } from '../share';
 import { closeAccount } from './closeAccount';
-import { settingsJobs } from './jobs';
+import { finishDeletions } from './finishDeletion';
 import { requestAccountDeletion } from './requestAccountDeletion';
 
 const NO_SIGN_IN = { code: 'auth/user-not-found' };
 
 const remove = customer =>
   requestAccountDeletion.invoke({}, customer.at(Date.now()));
-const runJob = () => settingsJobs.finishDeletions(Date.now() + MINUTE_MS);
+const runJob = () => finishDeletions(Date.now() + MINUTE_MS);
 const recordsOf = async ({ uid }) =>
   (await readAll(deletions())).filter(record => record.uid === uid);
 

@@ -8,7 +8,7 @@ import { firestore } from '../core/admin';
 import { settleCall } from '../once/settleCall';
 import { answerCase, answerChat, endChat, replyToCase, setCaseStatus } from '.';
 import { revokeAgent } from './agentAccounts';
-import { supportJobs } from './jobs';
+import { closeResolvedCases } from './closeResolvedCases';
 
 const nowMs = Date.parse('2027-03-10T15:00:00Z');
 const WEEK_MS = 7 * DAY_MS;
@@ -105,7 +105,7 @@ test('a reply within seven days reopens a resolved case for good', async () => {
   const { move, reply, status } = await seedCase();
   await move('resolved');
   await reply(nowMs + WEEK_MS - 1);
-  await supportJobs.closeResolvedCases(nowMs + 2 * WEEK_MS);
+  await closeResolvedCases(nowMs + 2 * WEEK_MS);
   expect(await status()).toBe('open');
 });
 
@@ -119,9 +119,9 @@ test('after seven days it is closed, even before scheduled work says so', async 
   expect((await move('in_progress', lateMs)).reason).toBe('case_closed');
   expect(await messages()).toEqual([]);
 
-  expect(await supportJobs.closeResolvedCases(lateMs)).toBe(1);
+  expect(await closeResolvedCases(lateMs)).toBe(1);
   expect(await status()).toBe('closed');
-  expect(await supportJobs.closeResolvedCases(lateMs)).toBe(0);
+  expect(await closeResolvedCases(lateMs)).toBe(0);
 });
 
 test('racing messages each get a place, and a repeat gets none', async () => {

@@ -4,7 +4,7 @@ import { forEachDoc } from '../core/forEachDoc';
 import { transact } from '../core/transact';
 
 /** Writes down what `caseAt` already tells every reader. */
-const closeResolvedCases = (nowMs: number) =>
+export const closeResolvedCases = (nowMs: number) =>
   forEachDoc(
     firestore().collectionGroup('cases').where('closesAtMs', '<=', nowMs),
     ({ ref: { path } }) =>
@@ -16,5 +16,3 @@ const closeResolvedCases = (nowMs: number) =>
         }
       }),
   );
-
-export const supportJobs = { closeResolvedCases };
