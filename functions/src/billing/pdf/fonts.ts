@@ -1,10 +1,9 @@
 // A PDF's built-in fonts lack most letters outside western Europe.
 export const FONTS = {
-  regular: require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf'),
-  bold: require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf'),
+  regular: 'dejavu-fonts-ttf/ttf/DejaVuSans.ttf',
+  bold: 'dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf',
   /** Coarse, but it has every living script, whatever its file's name says. */
-  anyScript:
-    require.resolve('@fontsource/unifont/files/unifont-latin-400-normal.woff'),
+  anyScript: '@fontsource/unifont/files/unifont-latin-400-normal.woff',
 };
 
 const BEYOND_DEJAVU =

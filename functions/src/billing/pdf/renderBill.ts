@@ -39,10 +39,10 @@ const money = (cents: number) =>
 const date = (day: Day) => wallClock(startOfDayMs(day)).format('DD/MM/YYYY');
 
 const regular = (pdf: Pdf, size = 10, color = INK.text) =>
-  pdf.font(FONTS.regular, size).fillColor(color);
+  pdf.font(require.resolve(FONTS.regular), size).fillColor(color);
 
 const bold = (pdf: Pdf, size: number, color = INK.text) =>
-  pdf.font(FONTS.bold, size).fillColor(color);
+  pdf.font(require.resolve(FONTS.bold), size).fillColor(color);
 
 /** A label, and a value at the right margin that wraps within `valueWidth`. */
 function row(pdf: Pdf, label: string, value: string, valueWidth = 170) {
@@ -66,7 +66,7 @@ function row(pdf: Pdf, label: string, value: string, valueWidth = 170) {
 function holderRows(pdf: Pdf, name: string) {
   pdf.text('Titular').moveUp();
   for (const { text, font } of linesByScript(name)) {
-    row(pdf.font(font), '', text, FACT_WIDTH);
+    row(pdf.font(require.resolve(font)), '', text, FACT_WIDTH);
   }
   regular(pdf);
 }
