@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { payments } from '@domain/billing/collections';
+import { callId } from '@domain/contract';
 import { Awaiting } from '../../components/Awaiting';
 import { Card } from '../../components/Card';
 import { Circle } from '../../components/Circle';
@@ -18,7 +19,7 @@ import { ReceiptActions } from './ReceiptActions';
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
   const { t } = useTranslation('billing');
   const { id, forPackageId } = route.params;
-  const live = useLinkedDoc(payments(useUid()), id);
+  const live = useLinkedDoc(payments(useUid()), callId, id);
   const payment = live.data;
   if (!payment) {
     return (

@@ -1,4 +1,4 @@
-import { OPEN_BILL_STATUSES, type Bill } from '@domain/billing/bill';
+import { billId, OPEN_BILL_STATUSES, type Bill } from '@domain/billing/bill';
 import { bills } from '@domain/billing/collections';
 import { useLinkedDoc } from '../../hooks/useLinkedDoc';
 import { useLiveList, type Live } from '../../hooks/useLive';
@@ -29,7 +29,7 @@ export function useBills(): Live<Bill[]> {
 /** One bill. Until the server answers it comes from the stored list, so it opens offline. */
 export function useBill(id: string): Live<Bill | null> {
   const list = useBills();
-  const live = useLinkedDoc(bills(useUid()), id);
+  const live = useLinkedDoc(bills(useUid()), billId, id);
   if (live.data !== undefined) {
     return live;
   }

@@ -5,7 +5,7 @@ import {
   quoteTopUp,
   type Quote,
 } from '@domain/billing/quote';
-import { packages } from '@domain/plan/collections';
+import { catalogueId, packages } from '@domain/plan/collections';
 import { refuse, succeed } from '@domain/result';
 import { useSelectedProduct } from '../../hooks/useAccount';
 import { useLinkedDoc } from '../../hooks/useLinkedDoc';
@@ -16,7 +16,7 @@ type Params = NonNullable<BillingParams['Payment']>;
 
 /** Its data is null when no package is named. */
 export const usePackage = (id: string | undefined) =>
-  useLinkedDoc(packages(), id);
+  useLinkedDoc(packages(), catalogueId, id);
 
 function useCurrentQuote({ billId, line, packageId, amountCents }: Params) {
   const { live: products, product: selected } = useSelectedProduct();

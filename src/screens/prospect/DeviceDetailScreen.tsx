@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { devices } from '@domain/prospect/collections';
+import { devices, deviceSchema } from '@domain/prospect/collections';
 import { Awaiting } from '../../components/Awaiting';
 import { Button } from '../../components/Button';
 import { Circle } from '../../components/Circle';
@@ -19,7 +19,11 @@ import { useDevices } from './useDevices';
 function useDevice(id: string | undefined) {
   const list = useDevices();
   const listed = list.data?.find(device => device.id === id);
-  const single = useLinkedDoc(listed ? null : devices(), id);
+  const single = useLinkedDoc(
+    listed ? null : devices(),
+    deviceSchema.shape.id,
+    id,
+  );
   return listed
     ? { live: list, device: listed }
     : { live: single, device: single.data };

@@ -1,4 +1,5 @@
 import type { Collection } from '@domain/collection';
+import { callId } from '@domain/contract';
 import { customerUid } from '@domain/support/calls';
 import { useLinkedDoc } from '../../hooks/useLinkedDoc';
 
@@ -8,4 +9,8 @@ export const useThread = <T>(
   uid: string,
   id: string,
 ) =>
-  useLinkedDoc(customerUid.safeParse(uid).success ? threadsOf(uid) : null, id);
+  useLinkedDoc(
+    customerUid.safeParse(uid).success ? threadsOf(uid) : null,
+    callId,
+    id,
+  );
