@@ -119,6 +119,7 @@ test('racing requests are recorded once', async () => {
     'not_signed_in',
     'ok',
   ]);
+  expect(await recordsOf(ana)).toHaveLength(1);
   expect(await runJob()).toBe(1);
 });
 
