@@ -1,11 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { logins, users, type User } from '@domain/account/collections';
-import { lines, products } from '@domain/line/collections';
 import { isMobile, type Line } from '@domain/line/product';
 import { newAccount, ownerOf } from '../../functions/src/account/newAccount';
-import { firestore } from '../../functions/src/core/admin';
 import type { Tx } from '../../functions/src/core/transact';
-import { putLine } from '../../functions/src/line/lineStore';
+import { putLine, readOwnedLines } from '../../functions/src/line/lineStore';
 import { OperatorError } from '../OperatorError';
 import type { Holder } from './readProducts';
 
@@ -37,12 +35,8 @@ async function claimMobile(tx: Tx, uid: string, choices: string[]) {
 
 /** Reaches the lines that the file does not list, too. */
 async function renameOwner(tx: Tx, { uid, initials }: Line['owner']) {
-  const owned = await firestore().collection(products(uid).path).select().get();
-  const stored = await tx.read(...owned.docs.map(({ id }) => lines().doc(id)));
-  for (const line of stored) {
-    if (line?.owner.uid === uid) {
-      putLine(tx, { ...line, owner: { ...line.owner, initials } });
-    }
+  for (const line of await readOwnedLines(tx, uid)) {
+    putLine(tx, { ...line, owner: { ...line.owner, initials } });
   }
 }
 

@@ -2,6 +2,7 @@ import { lines, products } from '@domain/line/collections';
 import { lineAt } from '@domain/line/lineAt';
 import { productSchema, type Line } from '@domain/line/product';
 import { startOfDayMs } from '@domain/time';
+import { firestore } from '../core/admin';
 import { sessionIsOpen, type Context } from '../core/handle';
 import type { Tx } from '../core/transact';
 
@@ -23,4 +24,10 @@ export function putLine(tx: Tx, line: Line) {
   });
   // Parsing drops the server's fields.
   tx.put(products(line.owner.uid).doc(line.number), productSchema.parse(line));
+}
+
+export async function readOwnedLines(tx: Tx, uid: string) {
+  const owned = await firestore().collection(products(uid).path).select().get();
+  const stored = await tx.read(...owned.docs.map(({ id }) => lines().doc(id)));
+  return stored.flatMap(line => (line?.owner.uid === uid ? line : []));
 }

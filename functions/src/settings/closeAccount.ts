@@ -1,5 +1,5 @@
 import { users } from '@domain/account/collections';
-import { lines, products } from '@domain/line/collections';
+import { lines } from '@domain/line/collections';
 import { deletions } from '@domain/settings/collections';
 import {
   lineAfter,
@@ -7,20 +7,10 @@ import {
   type Deletion,
 } from '@domain/settings/deletion';
 import { readAsCustomer } from '../account/readAsCustomer';
-import { firestore } from '../core/admin';
 import type { Context } from '../core/handle';
 import { transact, type Tx } from '../core/transact';
-import { putLine } from '../line/lineStore';
+import { putLine, readOwnedLines } from '../line/lineStore';
 import { cancelOpenRequests } from '../share/closeRequests';
-
-async function readOwnNumbers(tx: Tx, uid: string) {
-  const { docs } = await firestore()
-    .collection(products(uid).path)
-    .select()
-    .get();
-  const stored = await tx.read(...docs.map(({ id }) => lines().doc(id)));
-  return stored.flatMap(line => (line?.owner.uid === uid ? line.number : []));
-}
 
 async function closeLine(tx: Tx, number: string, deletion: Deletion) {
   await cancelOpenRequests(tx, number, deletion.requestedAtMs);
@@ -42,7 +32,7 @@ export const closeAccount = (context: Context) =>
     }
     const { user } = found;
     const { uid } = context.caller;
-    const numbers = await readOwnNumbers(tx, uid);
+    const numbers = (await readOwnedLines(tx, uid)).map(line => line.number);
     const deletion = newDeletion(
       { uid, dni: user.dni, numbers },
       context.nowMs,
