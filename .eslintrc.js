@@ -43,7 +43,8 @@ module.exports = {
         '**/operator/**',
       ],
     ),
-    layer(['src/**', 'console/**'], SERVER),
+    layer(['src/**'], SERVER),
+    layer(['console/**'], [...SERVER, '**/screens/**', '**/src/navigation/**']),
     layer(
       ['src/services/**'],
       [...SERVER, ...VIEWS, '**/hooks/**', '**/stores/**'],

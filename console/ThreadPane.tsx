@@ -4,10 +4,10 @@ import type { Thread } from '@domain/support/thread';
 import { Banner } from '../src/components/Banner';
 import { Row, Stack } from '../src/components/Stack';
 import { Text } from '../src/components/Text';
-import { productName } from '../src/screens/support/caseLooks';
-import { Composer } from '../src/screens/support/Composer';
-import { explain, type SupportReason } from '../src/screens/support/explain';
-import type { DraftState } from '../src/screens/support/useDraft';
+import { productName } from '../src/components/thread/caseLooks';
+import { Composer } from '../src/components/thread/Composer';
+import { explain, type SupportReason } from '../src/components/thread/explain';
+import type { DraftState } from '../src/components/thread/useDraft';
 import { space } from '../src/theme/tokens';
 import { themedStyles } from '../src/theme/useColors';
 

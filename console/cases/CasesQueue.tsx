@@ -9,7 +9,7 @@ import {
 import { Chips } from '../../src/components/Chips';
 import { useLiveList } from '../../src/hooks/useLive';
 import { useNow } from '../../src/hooks/useNow';
-import { statusBadge } from '../../src/screens/support/caseLooks';
+import { statusBadge } from '../../src/components/thread/caseLooks';
 import type { QueueProps } from '../SplitView';
 import { QUEUE_PAGE_SIZE, ThreadQueue } from '../ThreadQueue';
 

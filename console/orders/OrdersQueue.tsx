@@ -7,7 +7,7 @@ import { ListCard } from '../../src/components/ListCard';
 import { LiveList } from '../../src/components/LiveList';
 import { useLiveList } from '../../src/hooks/useLive';
 import { formatMoment } from '../../src/i18n/format';
-import { orderBadge } from '../../src/screens/prospect/orderBadge';
+import { orderBadge } from '../../src/components/orderBadge';
 import { OrderSheet } from './OrderSheet';
 
 const FILTERS = ['open', 'closed'] as const;

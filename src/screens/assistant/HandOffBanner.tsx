@@ -4,7 +4,7 @@ import type { Chat } from '@domain/assistant/chat';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useCall } from '../../hooks/useAction';
-import { explain } from '../support/explain';
+import { explain } from '../../components/thread/explain';
 
 /** Says that messages now go to an agent, with the way back to the assistant. */
 export function HandOffBanner({ chat }: { chat: Chat }) {

@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { FieldButton } from '../../components/FieldButton';
-import { Composer } from '../support/Composer';
-import type { DraftState } from '../support/useDraft';
+import { Composer } from '../../components/thread/Composer';
+import type { DraftState } from '../../components/thread/useDraft';
 import { useDictation } from './useDictation';
 
 /** The chat's composer: one line, sent with Return, and a microphone. */

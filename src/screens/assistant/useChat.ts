@@ -12,7 +12,7 @@ import { askToNotify } from '../../hooks/useNotices';
 import { useNow } from '../../hooks/useNow';
 import { call } from '../../stores/connection';
 import { useUid } from '../../stores/session';
-import { useDraft } from '../support/useDraft';
+import { useDraft } from '../../components/thread/useDraft';
 import { useReading } from '../support/useReading';
 
 const RECENT_CHATS = 10;

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Dictation } from '../../services/speech/Dictate';
 import { startDictation } from '../../services/speech/startDictation';
-import type { DraftState } from '../support/useDraft';
+import type { DraftState } from '../../components/thread/useDraft';
 
 /** Speech goes into the draft, after what it holds, for the customer to check and send. */
 export function useDictation(draft: DraftState, onUnavailable: () => void) {

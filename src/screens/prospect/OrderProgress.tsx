@@ -8,7 +8,7 @@ import { Fact } from '../../components/Fact';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatMoment } from '../../i18n/format';
-import { orderBadge } from './orderBadge';
+import { orderBadge } from '../../components/orderBadge';
 
 export function OrderProgress({ order }: { order: Tracking }) {
   const { t } = useTranslation('prospect');

@@ -11,7 +11,7 @@ import { formatMoment } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import { useTiles } from '../../navigation/useRoutes';
 import { radius, space } from '../../theme/tokens';
-import { orderBadge } from './orderBadge';
+import { orderBadge } from '../../components/orderBadge';
 import { useOwnOrders } from './useOwnOrders';
 
 export function ProspectHomeScreen() {

@@ -10,12 +10,12 @@ import { go } from '../../navigation/go';
 import type { ScreenProps } from '../../navigation/routes';
 import { call } from '../../stores/connection';
 import { useUid } from '../../stores/session';
-import { CaseThread } from './CaseThread';
-import { Composer } from './Composer';
-import { MissingThread } from './MissingThread';
-import { useDraft } from './useDraft';
+import { CaseThread } from '../../components/thread/CaseThread';
+import { Composer } from '../../components/thread/Composer';
+import { MissingThread } from '../../components/thread/MissingThread';
+import { useDraft } from '../../components/thread/useDraft';
 import { useReading } from './useReading';
-import { useThread } from './useThread';
+import { useThread } from '../../components/thread/useThread';
 
 export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>) {
   const { t } = useTranslation('support');

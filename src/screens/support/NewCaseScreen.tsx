@@ -14,8 +14,8 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useSelectedProduct } from '../../hooks/useAccount';
 import { useOnline } from '../../stores/connection';
-import { CATEGORY_ICONS } from './caseLooks';
-import { explain } from './explain';
+import { CATEGORY_ICONS } from '../../components/thread/caseLooks';
+import { explain } from '../../components/thread/explain';
 import { PhotoField } from './PhotoField';
 import { useNewCase } from './useNewCase';
 

@@ -3,8 +3,8 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { explain } from './explain';
-import { Photo } from './Photo';
+import { explain } from '../../components/thread/explain';
+import { Photo } from '../../components/thread/Photo';
 import type { usePhoto } from './usePhoto';
 
 export function PhotoField({ photo }: { photo: ReturnType<typeof usePhoto> }) {

@@ -13,7 +13,7 @@ import { useNow } from '../../hooks/useNow';
 import { formatMoment } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import { useUid } from '../../stores/session';
-import { CATEGORY_ICONS, statusBadge } from './caseLooks';
+import { CATEGORY_ICONS, statusBadge } from '../../components/thread/caseLooks';
 
 const startCase = () => go('NewCase');
 

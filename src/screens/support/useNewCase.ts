@@ -6,7 +6,7 @@ import { checkMessage } from '@domain/support/thread';
 import { useCallOnce } from '../../hooks/useAction';
 import { askToNotify } from '../../hooks/useNotices';
 import { useLeave } from '../../navigation/useLeave';
-import { explain } from './explain';
+import { explain } from '../../components/thread/explain';
 import { usePhoto } from './usePhoto';
 
 interface Values {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Message } from '@domain/support/thread';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
 import { formatMoment } from '../../i18n/format';
 import { radius, space } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useColors';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChatMessage } from '@domain/assistant/chat';
-import { Text } from '../../components/Text';
-import { Bubble, type Reader } from '../support/Bubble';
-import { productName } from '../support/caseLooks';
+import { Text } from '../Text';
+import { Bubble, type Reader } from './Bubble';
+import { productName } from './caseLooks';
 import { sentencesOf } from './sentencesOf';
 
 interface Props {

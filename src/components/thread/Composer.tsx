@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Field, type FieldProps } from '../../components/Field';
-import { NeedsConnection } from '../../components/NeedsConnection';
-import { RoundButton } from '../../components/RoundButton';
+import { Field, type FieldProps } from '../Field';
+import { NeedsConnection } from '../NeedsConnection';
+import { RoundButton } from '../RoundButton';
 import { useOnline } from '../../stores/connection';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';

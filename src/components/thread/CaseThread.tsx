@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { caseMessages } from '@domain/support/collections';
 import type { SupportCase } from '@domain/support/supportCase';
-import { Banner } from '../../components/Banner';
+import { Banner } from '../Banner';
 import { formatLastMoment } from '../../i18n/format';
 import { Bubble, type Reader } from './Bubble';
 import { CaseSummary } from './CaseSummary';

@@ -1,8 +1,8 @@
 import { formatPhone } from '@domain/identity/phone';
 import type { CaseCategory, CaseStatus } from '@domain/support/supportCase';
 import type { ProductRef } from '@domain/support/thread';
-import type { BadgeProps } from '../../components/Badge';
-import type { IconName } from '../../components/Icon';
+import type { BadgeProps } from '../Badge';
+import type { IconName } from '../Icon';
 import { i18n } from '../../i18n/i18n';
 import type { Tone } from '../../theme/palettes';
 

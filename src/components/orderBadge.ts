@@ -1,7 +1,7 @@
 import type { OrderStatus } from '@domain/prospect/collections';
-import type { BadgeProps } from '../../components/Badge';
-import { i18n } from '../../i18n/i18n';
-import type { Tone } from '../../theme/palettes';
+import type { BadgeProps } from './Badge';
+import { i18n } from '../i18n/i18n';
+import type { Tone } from '../theme/palettes';
 
 const TONES: Record<OrderStatus, Tone> = {
   received: 'caution',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Awaiting } from '../../components/Awaiting';
-import { EmptyState } from '../../components/EmptyState';
+import { Awaiting } from '../Awaiting';
+import { EmptyState } from '../EmptyState';
 import type { Live } from '../../hooks/useLive';
 
 /** Stands in for a case or a chat that is still loading, or does not exist. */
