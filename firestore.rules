@@ -32,6 +32,10 @@ service cloud.firestore {
       allow read: if catalogue in ['packages', 'stores', 'devices', 'benefits'];
     }
 
+    match /carrier/{id} {
+      allow read: if true;
+    }
+
     match /agents/{uid} {
       allow get: if hasRole('agent') && request.auth.uid == uid;
     }

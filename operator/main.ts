@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { addAgentCommands } from './agents/commands';
 import { addBillingCommands } from './billing/commands';
+import { addCarrierCommands } from './carrier/commands';
 import { addCatalogueCommands } from './catalogue/commands';
 import { connect } from './connect';
 import { addCustomerCommands } from './customers/commands';
@@ -24,6 +25,7 @@ const commands = {
 addCustomerCommands(commands);
 addBillingCommands(commands);
 addCatalogueCommands(commands);
+addCarrierCommands(commands);
 addAgentCommands(commands);
 addProspectCommands(commands);
 addSettingsCommands(commands);

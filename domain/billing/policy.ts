@@ -9,8 +9,6 @@ export const billingPolicy = {
     minCents: pesos(100),
     maxCents: pesos(50_000),
   },
-  /** The most that one customer can have waiting for a bill. */
-  nextBillLimitCents: pesos(50_000),
   /** Keeps an account from being used to try out stolen cards. */
   paymentsPerCustomer: { most: 60, windowMs: HOUR_MS },
   /**

@@ -1,5 +1,7 @@
+import type { CarrierSettings } from '../carrier/settings';
 import type { Product } from '../line/product';
 import { refuse } from '../result';
+import { CENTS_PER_PESO } from '../units';
 import { isPastDue, totalCents, type Bill, type TopUpCharge } from './bill';
 import { parsePesos } from './money';
 import { billingPolicy } from './policy';
@@ -34,16 +36,21 @@ interface Debts {
   waiting: readonly TopUpCharge[];
 }
 
+/** The most that one customer can have waiting for a bill. */
+export const nextBillCeilingCents = ({ nextBill }: CarrierSettings) =>
+  nextBill.ceilingPesos * CENTS_PER_PESO;
+
 /** Why a customer cannot put this top-up on the next bill of a line that offers it. */
 export function nextBillObstacle(
   { openBills, waiting }: Debts,
   amountCents: number,
+  settings: CarrierSettings,
   nowMs: number,
 ): 'overdue' | 'limit' | null {
   if (openBills.some(bill => isPastDue(bill, nowMs))) {
     return 'overdue';
   }
-  return totalCents(waiting) + amountCents > billingPolicy.nextBillLimitCents
+  return totalCents(waiting) + amountCents > nextBillCeilingCents(settings)
     ? 'limit'
     : null;
 }

@@ -23,6 +23,7 @@ import { lines } from '@domain/line/collections';
 import { packages } from '@domain/plan/collections';
 import { refuse, succeed } from '@domain/result';
 import { readAsCustomer } from '../account/readAsCustomer';
+import { readSettings } from '../carrier/carrierSettings';
 import { firestore } from '../core/admin';
 import type { Context } from '../core/handle';
 import { countUse, rateWindowDoc } from '../core/rateLimit';
@@ -56,9 +57,9 @@ async function readQuote(
 
 async function mayChargeNextBill(tx: Tx, quote: Quote, context: Context) {
   const { uid } = context.caller;
-  const [{ waiting } = EMPTY_LEDGER] = await tx.read(
-    charges(uid).doc(LEDGER_ID),
-  );
+  const ledgerDoc = charges(uid).doc(LEDGER_ID);
+  const settings = await readSettings(tx, ledgerDoc);
+  const [{ waiting } = EMPTY_LEDGER] = await tx.read(ledgerDoc);
   const oldest = await firestore()
     .collection(bills(uid).path)
     .where('status', 'in', OPEN_BILL_STATUSES)
@@ -69,6 +70,7 @@ async function mayChargeNextBill(tx: Tx, quote: Quote, context: Context) {
   return !nextBillObstacle(
     { openBills, waiting },
     quote.amountCents,
+    settings,
     context.nowMs,
   );
 }

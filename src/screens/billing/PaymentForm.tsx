@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { MethodKind } from '@domain/billing/payment';
-import { billingPolicy } from '@domain/billing/policy';
 import type { Quote } from '@domain/billing/quote';
+import { nextBillCeilingCents } from '@domain/billing/topUp';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,6 +11,7 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import type { IconName } from '../../components/Icon';
 import { NeedsConnection } from '../../components/NeedsConnection';
 import { Screen } from '../../components/Screen';
+import { useCarrierSettings } from '../../hooks/useCarrierSettings';
 import { formatMoney } from '../../i18n/format';
 import { useLeave } from '../../navigation/useLeave';
 import { useOnline } from '../../stores/connection';
@@ -33,6 +34,7 @@ interface Props {
 
 export function PaymentForm({ quote, forPackageId }: Props) {
   const { t } = useTranslation(['billing', 'common']);
+  const settings = useCarrierSettings();
   const online = useOnline();
   const leave = useLeave();
   const { form, kind, busy, ...payment } = usePaymentForm(quote, id =>
@@ -93,7 +95,7 @@ export function PaymentForm({ quote, forPackageId }: Props) {
         <Banner
           tone="quiet"
           text={t(`payment.obstacles.${payment.obstacle}`, {
-            limit: formatMoney(billingPolicy.nextBillLimitCents),
+            limit: formatMoney(nextBillCeilingCents(settings)),
           })}
         />
       )}

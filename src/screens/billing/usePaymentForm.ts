@@ -9,6 +9,7 @@ import type { Quote } from '@domain/billing/quote';
 import { nextBillObstacle } from '@domain/billing/topUp';
 import { useUser } from '../../hooks/useAccount';
 import { useCallOnce } from '../../hooks/useAction';
+import { useCarrierSettings } from '../../hooks/useCarrierSettings';
 import { useLiveDoc } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
 import { useUid } from '../../stores/session';
@@ -20,8 +21,9 @@ function useNextBillObstacle({ methods, amountCents }: Quote, nowMs: number) {
   const ledgerDoc = charges(useUid()).doc(LEDGER_ID);
   const waiting = useLiveDoc(offered ? ledgerDoc : null).data?.waiting ?? [];
   const openBills = useOpenBills().data ?? [];
+  const settings = useCarrierSettings();
   return offered
-    ? nextBillObstacle({ openBills, waiting }, amountCents, nowMs)
+    ? nextBillObstacle({ openBills, waiting }, amountCents, settings, nowMs)
     : null;
 }
 

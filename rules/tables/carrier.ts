@@ -1,0 +1,3 @@
+import { everyoneReads, type AccessTable } from '../access';
+
+export const table: AccessTable = { carrier: everyoneReads };
