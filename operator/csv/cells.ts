@@ -150,6 +150,20 @@ export const pesosCell = inFull<number>(text => {
     : refuse('is not a clear amount of pesos: write it as 18450 or 18450.50');
 });
 
+/** Also reads "-1.250", "$ -1.250", and the accountant's "(1.250)" and "1.250-". */
+export const signed = (cell: Cell<number>): Cell<number> => ({
+  read(text, dialect) {
+    const typed = tidy(text);
+    const unsigned = typed
+      .replace(/^([^\d(]*)\((.*)\)$/, '-$1$2')
+      .replace(/^([^\d-]*)-|(?<=\d) ?-$/, '$1');
+    const reading = cell.read(unsigned.replace(/^\+/, '').trim(), dialect);
+    return reading.ok && unsigned !== typed
+      ? succeed({ value: 0 - reading.value })
+      : reading;
+  },
+});
+
 /** For digits that name something, which a spreadsheet takes for a quantity. */
 const identifierCell = (read: (text: string) => Reading<string>) =>
   inFull(text =>

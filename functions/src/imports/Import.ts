@@ -1,0 +1,16 @@
+import type { Verdict } from '@domain/imports/verdict';
+
+export interface Run {
+  nowMs: number;
+  /** Decide everything, and write nothing. */
+  isRehearsal?: boolean;
+}
+
+/**
+ * Takes records that their contract has parsed, and gives a verdict on each, in
+ * order. A refused record stops no other, and a repeat changes nothing.
+ */
+export type Import<R, Outcome extends string> = (
+  records: readonly R[],
+  run: Run,
+) => Promise<Verdict<Outcome>[]>;
