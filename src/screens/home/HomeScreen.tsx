@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { givenNameOf, initialsOf } from '@domain/text';
-import { Banner } from '../../components/Banner';
 import { LastUpdated } from '../../components/LastUpdated';
 import { NoProduct } from '../../components/NoProduct';
 import { ProductSwitcher } from '../../components/ProductSwitcher';
@@ -8,12 +7,11 @@ import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { brand } from '../../config/brand';
 import { useSelectedProduct, useUser } from '../../hooks/useAccount';
 import { go } from '../../navigation/go';
 import { MoneyCard } from '../billing/MoneyCard';
 import { ShareNews } from '../share/news/ShareNews';
-import { PendingCalls } from './PendingCalls';
+import { Alerts } from './Alerts';
 import { PlanCard } from './PlanCard';
 import { Shortcuts } from './Shortcuts';
 
@@ -21,7 +19,6 @@ export function HomeScreen() {
   const { t } = useTranslation('home');
   const user = useUser().data;
   const { live, choices, product } = useSelectedProduct();
-  const help = brand.helpNumbers.fromAnywhere;
 
   return (
     <Screen
@@ -41,15 +38,12 @@ export function HomeScreen() {
           <Text variant="heading">{givenNameOf(user.name)}</Text>
         </Stack>
       )}
-      <PendingCalls />
+      <Alerts product={product} />
       <ShareNews />
       {!product && <NoProduct live={live} />}
       {product && (
         <>
           <ProductSwitcher choices={choices} product={product} />
-          {product.status === 'suspended' && (
-            <Banner tone="caution" text={t('suspended', { help })} />
-          )}
           <PlanCard product={product} />
           <Shortcuts product={product} />
           <MoneyCard product={product} />
