@@ -1,4 +1,4 @@
-import { sharingAt } from '../share/sharing';
+import { sharingAt } from './sharing';
 import { dayOf } from '../time';
 import { partsAt, type Part } from './allowance';
 import { renew } from './cycle';

@@ -1,4 +1,4 @@
-import { newSharing } from '../share/sharing';
+import { newSharing } from './sharing';
 import { dayOf, startOfDayMs } from '../time';
 import { partsAt } from './allowance';
 import { cycleOn, cyclePart } from './cycle';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { sharingSchema, sharingSecretsSchema } from '../share/sharing';
+import { sharingSchema, sharingSecretsSchema } from './sharing';
 import { partSchema } from './allowance';
 
 export const PRODUCT_TYPES = [

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Line } from '../line/product';
 import { withSharing } from '../share/change';
-import { newSharing } from '../share/sharing';
+import { newSharing } from '../line/sharing';
 import { SECOND_MS } from '../time';
 
 export const deletionSchema = z.object({

@@ -1,6 +1,6 @@
 import type { Line } from '../line/product';
 import { succeed } from '../result';
-import type { Sharing, TransferRole } from './sharing';
+import type { Sharing, TransferRole } from '../line/sharing';
 import type { HistoryFilter, Transfer } from './transfer';
 
 export type Pair = Record<TransferRole, Line>;

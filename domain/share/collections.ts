@@ -1,5 +1,5 @@
 import { collection } from '../collection';
-import type { TransferRole } from './sharing';
+import type { TransferRole } from '../line/sharing';
 import { transferSchema } from './transfer';
 
 /** By `{id}.{role}`: both parties may be lines of one customer. */

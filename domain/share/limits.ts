@@ -2,7 +2,7 @@ import { totalMB } from '../line/allowance';
 import { isMobile, type Product } from '../line/product';
 import { wholeGB } from '../units';
 import { sharePolicy } from './policy';
-import type { TransferRole } from './sharing';
+import type { TransferRole } from '../line/sharing';
 
 // Each check gives the reason to refuse, or null. Lines come through `lineAt`.
 

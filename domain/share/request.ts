@@ -4,7 +4,7 @@ import { changed, otherSide, repeated, withSharing, type Pair } from './change';
 import { checkAsking, checkInbox, checkLine } from './limits';
 import { moveData } from './moveData';
 import { sharePolicy } from './policy';
-import type { TransferRole } from './sharing';
+import type { TransferRole } from '../line/sharing';
 import type { Transfer } from './transfer';
 
 // Lines come through `lineAt` and transfers through `transferAt`.

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { roleSchema } from './sharing';
+import { roleSchema } from '../line/sharing';
 
 export const giftPartSchema = z.object({
   dataMB: z.number(),

@@ -6,7 +6,7 @@ import { pairOf, type Change, type Pair } from '@domain/share/change';
 import { transfers } from '@domain/share/collections';
 import { accept, dismiss } from '@domain/share/request';
 import { undo } from '@domain/share/send';
-import type { TransferRole } from '@domain/share/sharing';
+import type { TransferRole } from '@domain/line/sharing';
 import { transferAt, type Transfer } from '@domain/share/transfer';
 import { handle, type Context } from '../core/handle';
 import { transact } from '../core/transact';

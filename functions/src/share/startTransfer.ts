@@ -7,7 +7,7 @@ import type { Change } from '@domain/share/change';
 import { checkAsking, checkGiving } from '@domain/share/limits';
 import { request } from '@domain/share/request';
 import { send } from '@domain/share/send';
-import type { TransferRole } from '@domain/share/sharing';
+import type { TransferRole } from '@domain/line/sharing';
 import type { Transfer } from '@domain/share/transfer';
 import { handle, type Context } from '../core/handle';
 import { transact } from '../core/transact';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { TransferRole } from '@domain/share/sharing';
+import type { TransferRole } from '@domain/line/sharing';
 import type { GiftPart } from '@domain/share/transfer';
 import { Fact } from '../../components/Fact';
 import { useNow } from '../../hooks/useNow';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '@domain/identity/phone';
-import type { TransferRole } from '@domain/share/sharing';
+import type { TransferRole } from '@domain/line/sharing';
 import { Circle } from '../../components/Circle';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';

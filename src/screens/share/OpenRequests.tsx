@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isMobile } from '@domain/line/product';
 import { answerGbRequest } from '@domain/share/calls';
 import { openRequestsAs } from '@domain/share/limits';
-import type { OpenRequest, TransferRole } from '@domain/share/sharing';
+import type { OpenRequest, TransferRole } from '@domain/line/sharing';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';

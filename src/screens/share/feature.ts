@@ -1,6 +1,6 @@
 import { isMobile } from '@domain/line/product';
 import { requestGb, sendGb } from '@domain/share/calls';
-import type { TransferRole } from '@domain/share/sharing';
+import type { TransferRole } from '@domain/line/sharing';
 import type { Transfer } from '@domain/share/transfer';
 import { i18n } from '../../i18n/i18n';
 import type { Feature } from '../../navigation/feature';
