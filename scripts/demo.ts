@@ -6,9 +6,10 @@ import { runDue } from '../functions/src/schedule/runDue';
 import { connect } from '../operator/connect';
 import { loadDemo } from './demo/loadDemo';
 import { welcomeText } from './demo/welcomeText';
-import { savedDataIn, startEmulators } from './lib/emulators';
+import { startEmulators } from './lib/emulators';
 import { claimPorts, DEMO_PORTS } from './lib/ports';
 import { beforeExit, script } from './lib/programs';
+import { savedDataIn } from './lib/savedData';
 import { serveWeb } from './lib/web';
 
 const FOLDER = '.run/demo';

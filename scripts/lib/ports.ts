@@ -10,6 +10,7 @@ const NAMES = [
   'auth',
   'firestore',
   'functions',
+  'functionsPool',
   'websocket',
   'hub',
   'logging',
