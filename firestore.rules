@@ -29,11 +29,16 @@ service cloud.firestore {
     }
 
     match /{catalogue}/{id} {
-      allow read: if catalogue in ['packages', 'stores', 'devices', 'benefits'];
+      allow read: if catalogue in ['packages', 'stores', 'devices'];
     }
 
     match /carrier/{id} {
       allow read: if true;
+    }
+
+    // Their codes are for customers.
+    match /benefits/{id} {
+      allow read: if request.auth != null && isOwner(request.auth.uid);
     }
 
     match /agents/{uid} {
@@ -79,9 +84,15 @@ service cloud.firestore {
 
       // Deleting sets a flag, so that an older edit cannot bring a contact back.
       match /contacts/{id} {
+        function areDates(editedAt, latest) {
+          return editedAt.keys().hasOnly(['name', 'phone'])
+            && editedAt.name is int && editedAt.name <= latest
+            && editedAt.phone is int && editedAt.phone <= latest;
+        }
+
         function isOwnContact(contact) {
           return isOwner(uid)
-            && contact.keys().hasOnly(['id', 'userId', 'name', 'phone', 'updatedAt', 'deleted', 'syncedAt'])
+            && contact.keys().hasOnly(['id', 'userId', 'name', 'phone', 'updatedAt', 'editedAt', 'deleted', 'syncedAt'])
             && contact.id == id && id.size() <= 64
             && contact.userId == uid
             && contact.name is string && contact.name.size() <= 80
@@ -89,6 +100,7 @@ service cloud.firestore {
             && contact.deleted is bool
             // An edit dated far ahead would beat every later one.
             && contact.updatedAt is int && contact.updatedAt <= request.time.toMillis() + 300000
+            && (!('editedAt' in contact) || areDates(contact.editedAt, contact.updatedAt))
             && contact.syncedAt == request.time;
         }
 

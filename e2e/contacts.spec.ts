@@ -153,3 +153,23 @@ test("two tabs that edit offline keep each other's edits", async ({
     .poll(() => readContactNames(customer.uid))
     .toEqual(['Ana', 'Beto']);
 });
+
+test('a name changed offline and a number corrected elsewhere both stay', async ({
+  page,
+  newDevice,
+}) => {
+  const customer = await seedCustomer();
+  await seedContacts(customer.uid, [{ name: 'Ana' }]);
+  const other = await newDevice();
+  await Promise.all([page, other].map(one => openContacts(one, customer)));
+  await edit(page, 'Ana');
+  await page.context().setOffline(true);
+  await edit(other, 'Ana');
+  await save(other, 'Ana', '351 555-0103');
+  await save(page, 'Anita');
+
+  await page.context().setOffline(false);
+  for (const device of [page, other]) {
+    await expect(row(device, 'Anita')).toContainText('351 555-0103');
+  }
+});

@@ -40,6 +40,7 @@ describe.each([
       'that name in emoji': { name: '😀'.repeat(nameLength / 2) },
       'the longest number': { phone: '1'.repeat(phoneLength) },
       'no text, once deleted': { name: '', phone: '', deleted: true },
+      'a date for each field': { editedAt: { name: 0, phone: STORED_AT_MS } },
       'a date within the slack': { updatedAt: Date.now() + clockSlackMs },
     }),
   )('may have %s', async (__, fields) => {
@@ -61,6 +62,12 @@ describe.each([
       'text for a date': { updatedAt: String(Date.now()) },
       'a fraction for a date': { updatedAt: Date.now() + 0.5 },
       'a date an hour ahead': { updatedAt: Date.now() + HOUR_MS },
+      "a field's date after its own": {
+        editedAt: { name: 0, phone: Date.now() + HOUR_MS },
+      },
+      "text for a field's date": { editedAt: { name: '0', phone: 0 } },
+      'a date for one field only': { editedAt: { name: 0 } },
+      'a date for no field': { editedAt: { name: 0, phone: 0, role: 0 } },
       'a sync time of its own': { syncedAt: Timestamp.fromMillis(1) },
     }),
   )('may not have %s', async (__, fields) => {

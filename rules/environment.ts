@@ -39,6 +39,7 @@ export function withRules() {
   beforeEach(() =>
     Promise.all([
       seed('users/owner', { sessionsFromMs: 0 }),
+      seed('users/another', { sessionsFromMs: 0 }),
       seed('agents/agent', {}),
     ]),
   );

@@ -11,13 +11,28 @@ export const contactSchema = z.object({
   phone: z.string(),
   /** When it was edited, in milliseconds by the server's clock. */
   updatedAt: z.number(),
+  /** When each field was. Without it, both date from `updatedAt`. */
+  editedAt: z.object({ name: z.number(), phone: z.number() }).optional(),
   deleted: z.boolean(),
 });
 export type Contact = z.infer<typeof contactSchema>;
 
-export type ContactChange = Omit<Contact, 'updatedAt'>;
+export const PERSON_FIELDS = ['name', 'phone'] as const;
+export type PersonField = (typeof PERSON_FIELDS)[number];
+export type Person = Pick<Contact, PersonField>;
 
-export type Person = Pick<Contact, 'name' | 'phone'>;
+export interface ContactChange extends Omit<Contact, 'updatedAt' | 'editedAt'> {
+  /** The fields that the customer left as they were. */
+  untouched?: readonly PersonField[];
+}
+
+export const byField = <T>(valueOf: (field: PersonField) => T) => ({
+  name: valueOf('name'),
+  phone: valueOf('phone'),
+});
+
+export const editedAtOf = (contact: Contact, field: PersonField) =>
+  contact.editedAt?.[field] ?? contact.updatedAt;
 
 export function parseContactName(typed: string) {
   const name = typed.replace(/\s+/g, ' ').trim();
@@ -63,16 +78,39 @@ export const beats = (version: Contact, other: Contact | undefined) =>
     ? tieBreaker(version) > tieBreaker(other)
     : version.updatedAt > other.updatedAt);
 
-/** The contacts that are left once the winning `versions` are applied. */
+const newestOf = (standing: Contact | undefined, version: Contact) =>
+  standing && !beats(version, standing) ? standing : version;
+
+/**
+ * The next version, with the newest of each field. It is `standing` itself if
+ * the edit has nothing to add.
+ */
+export function applyEdit(standing: Contact | undefined, edit: Contact) {
+  if (!standing || standing.deleted || edit.deleted) {
+    return newestOf(standing, edit);
+  }
+  const wins = (field: PersonField) =>
+    editedAtOf(edit, field) > editedAtOf(standing, field);
+  const sourceOf = (field: PersonField) => (wins(field) ? edit : standing);
+  return PERSON_FIELDS.some(wins)
+    ? {
+        ...edit,
+        ...byField(field => sourceOf(field)[field]),
+        editedAt: byField(field => editedAtOf(sourceOf(field), field)),
+        updatedAt: Math.max(edit.updatedAt, standing.updatedAt + 1),
+      }
+    : standing;
+}
+
+/** The contacts that are left once `versions` are applied. */
 export function mergeContacts(
   contacts: readonly Contact[],
   versions: readonly Contact[],
+  apply = newestOf,
 ): Contact[] {
   const byId = new Map(contacts.map(contact => [contact.id, contact]));
   for (const version of versions) {
-    if (beats(version, byId.get(version.id))) {
-      byId.set(version.id, version);
-    }
+    byId.set(version.id, apply(byId.get(version.id), version));
   }
   return [...byId.values()].filter(contact => !contact.deleted);
 }

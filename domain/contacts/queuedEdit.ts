@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { contactSchema, type Contact, type ContactChange } from './contact';
+import {
+  byField,
+  contactSchema,
+  editedAtOf,
+  type Contact,
+  type ContactChange,
+} from './contact';
 import { contactsPolicy } from './policy';
 
 export const queuedEditSchema = z.object({
@@ -11,6 +17,9 @@ export const queuedEditSchema = z.object({
 });
 export type QueuedEdit = z.infer<typeof queuedEditSchema>;
 
+/** The date of a field that an edit only carries along: it beats nothing. */
+const UNTOUCHED = 0;
+
 export interface ServerClock {
   nowMs: number;
   /** The server's time less the device's. Zero until it has been measured. */
@@ -19,14 +28,19 @@ export interface ServerClock {
 
 /** Dates a change so that it beats every version that this device has seen. */
 export function queueEdit(
-  change: ContactChange,
+  { untouched = [], ...change }: ContactChange,
   seen: { synced?: Contact; queued?: Contact },
   { nowMs, offsetMs }: ServerClock,
 ): QueuedEdit {
   const after = (version?: Contact) => (version?.updatedAt ?? 0) + 1;
   const earliestMs = after(seen.synced);
   const updatedAt = Math.max(nowMs, earliestMs, after(seen.queued));
-  return { contact: { ...change, updatedAt }, offsetMs, earliestMs };
+  const { queued } = seen;
+  const editedAt = byField(field => {
+    const earlierAt = queued ? editedAtOf(queued, field) : UNTOUCHED;
+    return untouched.includes(field) ? earlierAt : updatedAt;
+  });
+  return { contact: { ...change, updatedAt, editedAt }, offsetMs, earliestMs };
 }
 
 /**
@@ -43,7 +57,11 @@ export function redate(
   if (edit.offsetMs !== 0 && !isAhead) {
     return edit;
   }
-  const correctedMs = contact.updatedAt - edit.offsetMs + offsetMs;
-  const updatedAt = Math.max(earliestMs, Math.min(correctedMs, nowMs));
-  return { contact: { ...contact, updatedAt }, offsetMs, earliestMs };
+  const corrected = (atMs: number) =>
+    atMs === UNTOUCHED
+      ? atMs
+      : Math.max(earliestMs, Math.min(atMs - edit.offsetMs + offsetMs, nowMs));
+  const updatedAt = corrected(contact.updatedAt);
+  const editedAt = byField(field => corrected(editedAtOf(contact, field)));
+  return { contact: { ...contact, updatedAt, editedAt }, offsetMs, earliestMs };
 }

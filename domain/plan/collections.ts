@@ -32,7 +32,7 @@ const benefitSchema = z.object({
 });
 export type Benefit = z.infer<typeof benefitSchema>;
 
-/** Public. */
+/** Customers read them. */
 export const benefits = () => collection('benefits', benefitSchema);
 
 const grantSchema = z.object({

@@ -1,8 +1,8 @@
-import { everyoneReads, ownerReads, type AccessTable } from '../access';
+import { everyoneReads, ownerReads, READ, type AccessTable } from '../access';
 
 export const table: AccessTable = {
   packages: everyoneReads,
-  benefits: everyoneReads,
+  benefits: { allowed: { owner: READ, 'another customer': READ } },
   'users/owner/activations': ownerReads,
   'users/owner/redemptions': ownerReads,
 };

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   parseContactName,
   parseContactPhone,
+  PERSON_FIELDS,
   type Person,
 } from '@domain/contacts/contact';
 import { contactsPolicy } from '@domain/contacts/policy';
@@ -57,15 +58,14 @@ export function useContactForm(person: Person, savedId?: string) {
         return;
       }
       const edited = { name: name.name, phone: phone.phone };
-      // Saving an untouched form must not undo another device's edit.
-      if (
-        savedId &&
-        edited.name === person.name &&
-        edited.phone === person.phone
-      ) {
+      // What was left alone must not undo another device's edit.
+      const untouched = PERSON_FIELDS.filter(
+        field => savedId && edited[field] === person[field],
+      );
+      if (untouched.length === PERSON_FIELDS.length) {
         setFinished(true);
       } else {
-        await commit(() => saveContact(id, edited), t('form.saved'));
+        await commit(() => saveContact(id, edited, untouched), t('form.saved'));
       }
     },
   });

@@ -9,7 +9,7 @@ import {
   where,
 } from 'firebase/firestore';
 import { contacts } from '@domain/contacts/collections';
-import { beats, type Contact } from '@domain/contacts/contact';
+import { applyEdit, type Contact } from '@domain/contacts/contact';
 import { firestore } from './firestore';
 import { toSynced, type SyncedContact } from './syncedContact';
 
@@ -44,7 +44,7 @@ export const watchContactChanges = (
   );
 
 /**
- * Writes an edit unless it has lost, and gives the version that stands. Null
+ * Writes what an edit has not lost, and gives the version that stands. Null
  * means "try again", also after a denial: the rules deny a write that another
  * device overtook in the last instant, and that must not end the session.
  */
@@ -53,9 +53,9 @@ export const sendContactEdit = (uid: string, edit: Contact) =>
     const ref = doc(contactsOf(uid), edit.id);
     const stored = (await tx.get(ref)).data();
     const standing = stored && toSynced(stored).contact;
-    if (standing && !beats(edit, standing)) {
-      return standing;
+    const next = applyEdit(standing, edit);
+    if (next !== standing) {
+      tx.set(ref, { ...next, userId: uid, syncedAt: serverTimestamp() });
     }
-    tx.set(ref, { ...edit, userId: uid, syncedAt: serverTimestamp() });
-    return edit;
+    return next;
   }).catch(() => null);

@@ -9,9 +9,16 @@ export interface SyncedContact {
 
 // The rules have checked every field.
 export function toSynced(data: DocumentData): SyncedContact {
-  const { id, name, phone, updatedAt, deleted } = data as Contact;
+  const { id, name, phone, updatedAt, editedAt, deleted } = data as Contact;
   return {
-    contact: { id, name, phone, updatedAt, deleted },
+    contact: {
+      id,
+      name,
+      phone,
+      updatedAt,
+      deleted,
+      ...(editedAt && { editedAt }),
+    },
     syncedAtMs: Math.ceil((data.syncedAt as Timestamp).toMillis()),
   };
 }

@@ -1,9 +1,11 @@
 import {
+  applyEdit,
   contactsByPhone,
   deletionOf,
   mergeContacts,
   type Contact,
   type Person,
+  type PersonField,
 } from '@domain/contacts/contact';
 import { contactsPolicy } from '@domain/contacts/policy';
 import { refuse } from '@domain/result';
@@ -21,7 +23,7 @@ export interface ContactBook {
 
 function compile(): ContactBook {
   const unsent = unsentEdits().map(edit => edit.contact);
-  const contacts = mergeContacts(contactCopy.all(), unsent);
+  const contacts = mergeContacts(contactCopy.all(), unsent, applyEdit);
   const byPhone = contactsByPhone(contacts);
   return {
     contacts,
@@ -52,12 +54,16 @@ export const contactBook = {
   },
 };
 
-export async function saveContact(id: string, person: Person) {
+export async function saveContact(
+  id: string,
+  person: Person,
+  untouched?: readonly PersonField[],
+) {
   const { contacts } = contactBook.getState();
   const isFull = contacts.length >= contactsPolicy.mostContacts;
   return isFull && !contacts.some(contact => contact.id === id)
     ? refuse('too_many_contacts')
-    : queueChange({ id, ...person, deleted: false });
+    : queueChange({ id, ...person, deleted: false, untouched });
 }
 
 export const deleteContact = (id: string) => queueChange(deletionOf(id));

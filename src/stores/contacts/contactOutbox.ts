@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import {
-  beats,
+  applyEdit,
   type Contact,
   type ContactChange,
 } from '@domain/contacts/contact';
@@ -63,9 +63,10 @@ export const redateEdits = () =>
 /** Forgets the edits that the server's `versions` show to have arrived, or to have lost. */
 export function dropSettledEdits(versions: readonly Contact[]) {
   const byId = new Map(versions.map(version => [version.id, version]));
-  const edits = unsentEdits().filter(({ contact }) =>
-    beats(contact, byId.get(contact.id)),
-  );
+  const edits = unsentEdits().filter(({ contact }) => {
+    const version = byId.get(contact.id);
+    return applyEdit(version, contact) !== version;
+  });
   if (edits.length < unsentEdits().length) {
     useContactOutbox.save({ edits });
   }
