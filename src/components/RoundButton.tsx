@@ -5,11 +5,23 @@ interface Props extends CircleProps {
   label: string;
   onPress(): void;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
-export function RoundButton({ label, onPress, disabled, ...circle }: Props) {
+export function RoundButton({
+  label,
+  onPress,
+  disabled,
+  repeats,
+  ...circle
+}: Props) {
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()}>
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      repeats={repeats}
+      onPress={() => onPress()}
+    >
       <Circle {...circle} />
     </Touchable>
   );

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, radius, space } from '../theme/tokens';
 import { themedStyles } from '../theme/useColors';
 import { Button } from './Button';
+import { useTapGuard } from './tapGuard/useTapGuard';
 import { Text } from './Text';
 
 interface Props {
@@ -19,6 +20,7 @@ export function Sheet({ title, onClose, closeLabel, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const pressOutside = useTapGuard(onClose);
   return (
     <Modal
       transparent
@@ -30,7 +32,7 @@ export function Sheet({ title, onClose, closeLabel, children }: Props) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={pressOutside}
           style={styles.outside}
         />
         <View style={[styles.sheet, { paddingBottom: bottom }]}>

@@ -5,6 +5,7 @@ import { themedStyles } from '../theme/useColors';
 import { Circle } from './Circle';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { TOP_BAR_HEIGHT } from './TopBar';
 import { Touchable } from './Touchable';
 
 /** Confirms that something was done. */
@@ -48,9 +49,10 @@ const render = (toast: ToastConfigParams<unknown>) =>
   toast.isVisible && <ToastCard {...toast} />;
 const CONFIG = { success: render, info: render };
 
+/** Toasts hang under the top bar, so that Back stays in reach. */
 export function Toasts() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={CONFIG} topOffset={top + space.sm} />;
+  return <Toast config={CONFIG} topOffset={top + TOP_BAR_HEIGHT + space.xs} />;
 }
 
 const useStyles = themedStyles(colors => ({

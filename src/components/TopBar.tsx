@@ -14,6 +14,8 @@ import { RoundButton } from './RoundButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
+export const TOP_BAR_HEIGHT = TOUCH_SIZE + 2 * space.sm;
+
 export interface TopBarProps {
   /** Without one, the bar shows the logo. */
   title?: string;

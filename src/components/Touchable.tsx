@@ -6,17 +6,28 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_SIZE } from '../theme/tokens';
+import { useTapGuard } from './tapGuard/useTapGuard';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Each of several quick taps counts, as on a stepper. */
+  repeats?: boolean;
 }
 
-/** The base of every control: large enough for a thumb, and it shows a press. */
-export function Touchable({ style, disabled, ...rest }: Props) {
+/** The base of every control: large enough for a thumb, it shows a press, and a double tap counts once. */
+export function Touchable({
+  style,
+  disabled,
+  repeats,
+  onPress,
+  ...rest
+}: Props) {
+  const pressOnce = useTapGuard(onPress, rest['aria-busy']);
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={repeats ? onPress : pressOnce}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -29,6 +29,7 @@ export function GbStepper({ label, value, error, ...props }: Props) {
     <Stack gap="xs">
       <Row role="group" gap="none" justify="space-between">
         <RoundButton
+          repeats
           icon="minus"
           label={t('amount.less')}
           disabled={gb <= 1}
@@ -49,6 +50,7 @@ export function GbStepper({ label, value, error, ...props }: Props) {
           <Text variant="display">GB</Text>
         </Row>
         <RoundButton
+          repeats
           icon="plus"
           label={t('amount.more')}
           disabled={gb >= props.mostGB}
