@@ -1,4 +1,4 @@
-import { fold, givenNameOf, initialsOf } from './text';
+import { fold, givenNameOf, initialsOf, tidy } from './text';
 
 test.each([
   ['Lucía del Valle Fernández', 'Lucía', 'LF'],
@@ -11,4 +11,8 @@ test.each([
 
 test('searching ignores accents, case and stray spaces', () => {
   expect(fold(' CÓRDOBA\u00a0 Capital')).toBe('cordoba capital');
+});
+
+test('tidying drops a stray joiner, but not the one that holds an emoji together', () => {
+  expect(tidy('\u200dAna\u200d 👩\u200d🔧')).toBe('Ana 👩\u200d🔧');
 });

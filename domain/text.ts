@@ -1,11 +1,16 @@
 /** For codes that people read out: Crockford's base 32 has no letters that look like digits. */
 export const READABLE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
-/** Text as typed or pasted, without direction marks and with plain spaces and hyphens. */
+/** Text as typed or pasted, without invisible marks and with plain spaces and hyphens. */
 export const tidy = (text: string) =>
   text
     .normalize('NFKC')
-    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
+    .replace(
+      /[\u00ad\u061c\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f\ufeff]/g,
+      '',
+    )
+    // Joiners do their work inside an emoji or a word of another script.
+    .replace(/(^|[ -~])[\u200c-\u200d]+/g, '$1')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ')
     .trim();

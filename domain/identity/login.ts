@@ -2,7 +2,7 @@ import { refuse, succeed, type Result } from '../result';
 import { parseDni } from './dni';
 import { parsePhone } from './phone';
 
-/** What the sign-in field holds: a DNI or a phone number. Their lengths never overlap. */
+/** What the sign-in field holds: a DNI, a CUIT or a phone number. None can be taken for another. */
 export function parseLogin(
   input: string,
 ): Result<{ login: string }, 'invalid_login' | 'missing_area_code'> {
