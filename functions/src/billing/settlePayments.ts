@@ -1,12 +1,14 @@
 import type { Payment } from '@domain/billing/payment';
 import { firestore } from '../core/admin';
-import { forEachDoc } from '../core/forEachDoc';
+import { defineJob } from '../core/job';
 import { advancePayment } from './advancePayment';
 
 /** Asks the gateway about every payment that a time-out or a crash left unfinished. */
-export const settlePayments = (nowMs: number) =>
-  forEachDoc(
+export const settlePayments = defineJob({
+  among: () =>
     firestore().collectionGroup('payments').where('awaitsGateway', '==', true),
-    doc =>
-      advancePayment(doc.ref.parent.parent!.id, doc.data() as Payment, nowMs),
-  );
+  async visit(ref, nowMs) {
+    const payment = (await ref.get()).data() as Payment;
+    await advancePayment(ref.parent.parent!.id, payment, nowMs);
+  },
+});

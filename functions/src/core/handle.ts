@@ -5,10 +5,12 @@ import {
   type CallableRequest,
 } from 'firebase-functions/https';
 import type { z } from 'zod';
-import { REGION, type Contract, type ReplyOf } from '@domain/contract';
+import type { Contract, ReplyOf } from '@domain/contract';
 import { refuse } from '@domain/result';
 import { SECOND_MS } from '@domain/time';
 import { logFailure } from './logFailure';
+import { refusingDeepInput } from './refusingDeepInput';
+import { RUNTIME } from './runtime';
 import { BusyError } from './transact';
 
 export interface Caller {
@@ -76,11 +78,11 @@ export function handle<C extends Contract>(
     }
   }
 
-  const callable = onCall({ region: REGION, ...options }, request =>
+  const callable = onCall({ ...RUNTIME, ...options }, request =>
     invoke(request.data, contextOf(request)).catch(error => {
       logFailure(contract.name, error);
       throw new HttpsError('internal', 'internal');
     }),
   );
-  return Object.assign(callable, { invoke });
+  return Object.assign(refusingDeepInput(callable), { invoke });
 }

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { rateWindows } from '@domain/account/collections';
 import { firestore } from './admin';
-import { forEachDoc } from './forEachDoc';
+import { defineJob } from './job';
 import { transact, type Tx } from './transact';
 
 export interface RateLimit {
@@ -35,15 +35,15 @@ export async function countUse(tx: Tx, limits: RateLimit[], nowMs: number) {
 export const withinLimits = (limits: RateLimit[], nowMs: number) =>
   transact(tx => countUse(tx, limits, nowMs));
 
-export const dropEndedRateWindows = (nowMs: number) =>
-  forEachDoc(
-    firestore().collection(rateWindows().path).where('endsAtMs', '<=', nowMs),
-    ({ id }) =>
-      transact(async tx => {
-        const doc = rateWindows().doc(id);
-        const [window] = await tx.read(doc);
-        if (window && window.endsAtMs <= nowMs) {
-          tx.remove(doc);
-        }
-      }),
-  );
+export const dropEndedRateWindows = defineJob({
+  among: () => firestore().collection(rateWindows().path),
+  dueFrom: 'endsAtMs',
+  visit: ({ id }, nowMs) =>
+    transact(async tx => {
+      const doc = rateWindows().doc(id);
+      const [window] = await tx.read(doc);
+      if (window && window.endsAtMs <= nowMs) {
+        tx.remove(doc);
+      }
+    }),
+});

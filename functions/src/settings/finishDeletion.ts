@@ -10,6 +10,7 @@ import { deletionSchema, type Deletion } from '@domain/settings/deletion';
 import { currentSignIn } from '../account/authUser';
 import { firestore } from '../core/admin';
 import { forEachDoc } from '../core/forEachDoc';
+import { defineJob } from '../core/job';
 import { transact } from '../core/transact';
 
 const PAGE_SIZE = 500;
@@ -64,8 +65,9 @@ export async function finishDeletion(deletion: Deletion, nowMs: number) {
   );
 }
 
-export const finishDeletions = (nowMs: number) =>
-  forEachDoc(
-    firestore().collection(deletions().path).where('dueAtMs', '<=', nowMs),
-    doc => finishDeletion(deletionSchema.parse(doc.data()), nowMs),
-  );
+export const finishDeletions = defineJob({
+  among: () => firestore().collection(deletions().path),
+  dueFrom: 'dueAtMs',
+  visit: async (ref, nowMs) =>
+    finishDeletion(deletionSchema.parse((await ref.get()).data()), nowMs),
+});

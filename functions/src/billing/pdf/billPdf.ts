@@ -2,9 +2,9 @@ import { onRequest } from 'firebase-functions/https';
 import { users } from '@domain/account/collections';
 import { pdfNameOf } from '@domain/billing/bill';
 import { bills } from '@domain/billing/collections';
-import { REGION } from '@domain/contract';
 import { sessionIsOpen } from '../../core/handle';
 import { logFailure } from '../../core/logFailure';
+import { RUNTIME } from '../../core/runtime';
 import { transact } from '../../core/transact';
 import { linkKeyDoc, readGrant } from './linkToken';
 import { renderBill } from './renderBill';
@@ -26,7 +26,8 @@ export const followLink = (token: string, nowMs: number) =>
   });
 
 export const billPdf = onRequest(
-  { region: REGION, cors: true },
+  // Each bill being drawn holds its own copy of the fonts.
+  { ...RUNTIME, concurrency: 10, cors: true },
   async ({ query: { token } }, response) => {
     response.set('Cache-Control', 'private, no-store');
     try {

@@ -1,0 +1,3 @@
+import { serverOnly, type AccessTable } from '../access';
+
+export const table: AccessTable = { shifts: serverOnly };
