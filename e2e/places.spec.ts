@@ -43,6 +43,10 @@ test('acceptance 10: without location, Stores has a search box and goes by name'
   await field(page, 'Search for a store').fill('cordoba');
   await firstRows(page, 3).toEqual(['Córdoba Centro']);
 
+  await field(page, 'Search for a store').fill('Quilmes');
+  await expect(text(page, 'Nearest to Quilmes, Buenos Aires')).toBeVisible();
+  await firstRows(page, 1).toEqual([expect.stringMatching(/^Buenos Aires/)]);
+
   // Other tests expect the bundled stores, so the carrier's list keeps them.
   const word = newId().slice(0, 8);
   const opened = { ...bundledStores[0], id: 'new', name: `Zárate ${word}` };
@@ -85,6 +89,8 @@ test('Coverage draws the overlay, and "cordoba" finds Córdoba', async ({
 
   await field(page, 'Search for a place').fill('la quiaca');
   await expect(button(page, /La Quiaca/)).toContainText('No 4G');
+  await field(page, 'Search for a place').fill('Guaymallén');
+  await expect(button(page, /Villa Nueva Guaymallén, Mendoza/)).toBeVisible();
   await field(page, 'Search for a place').fill('cordoba');
   await button(page, /Córdoba/)
     .first()

@@ -1,35 +1,40 @@
-import { fold } from '../text';
 import { distanceKm, type Point } from './geometry';
+import { asWritten, respelled } from './spellings';
 
 export interface Place extends Point {
   name: string;
   /** A store's street, or a town's province. */
   address: string;
+  /** A town's partido or departamento, where that has another name. */
+  district?: string;
+  neighbourhoods?: readonly string[];
 }
 
 export const fullNameOf = ({ name, address }: Place) => `${name}, ${address}`;
 
-const wordsOf = (text: string) => fold(text).match(/[a-z0-9]+/g) ?? [];
-
-/** Every word has a space before it, so that a search can ask for a word's start. */
-const spaced = (words: string[]) => ` ${words.join(' ')}`;
+export const whereaboutsOf = ({ district, address }: Place) =>
+  district ? `${district}, ${address}` : address;
 
 /**
  * Sorts places by distance, or by name when `here` is unknown, and gives a
  * function that searches them. Places named as typed come before those that
- * match only by their address.
+ * match only by where they are.
  */
 export function searchOver<T extends Place>(
   places: readonly T[],
   here?: Point | null,
 ) {
   const entries = places
-    .map(place => ({
-      place,
-      name: spaced(wordsOf(place.name)),
-      address: spaced(wordsOf(place.address)),
-      awayKm: here ? distanceKm(here, place) : 0,
-    }))
+    .map(place => {
+      const whole = `${place.name} ${whereaboutsOf(place)}`;
+      return {
+        place,
+        name: respelled(place.name),
+        words: asWritten(whole) + respelled(whole),
+        parts: place.neighbourhoods?.map(respelled).join() ?? '',
+        awayKm: here ? distanceKm(here, place) : 0,
+      };
+    })
     .sort(
       (a, b) =>
         a.awayKm - b.awayKm ||
@@ -37,13 +42,15 @@ export function searchOver<T extends Place>(
     );
 
   return (query: string): T[] => {
-    const words = wordsOf(query);
-    const phrase = spaced(words);
+    const phrase = respelled(query);
+    const typed = phrase.match(/ \w+/g) ?? [];
     const fit = ({ name }: { name: string }) =>
-      Number(name === phrase) + Number(name.includes(phrase));
+      Number(`${phrase} `.startsWith(`${name} `)) +
+      Number(name.includes(phrase));
     return entries
-      .filter(({ name, address }) =>
-        words.every(word => (name + address).includes(` ${word}`)),
+      .filter(
+        ({ words, parts }) =>
+          typed.every(word => words.includes(word)) || parts.includes(phrase),
       )
       .sort((a, b) => fit(b) - fit(a))
       .map(({ place }) => place);

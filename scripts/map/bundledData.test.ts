@@ -1,7 +1,9 @@
 import { readdirSync } from 'node:fs';
 import { storeSchema } from '@domain/places/collections';
+import { fullNameOf } from '@domain/places/search';
 import { bundledTiles, tileName } from '@domain/places/tiles';
 import stores from '../../src/assets/places/stores.json';
+import { findTown } from '../../src/screens/places/towns';
 import { packCoverage } from './bundledData';
 import { zonesOf } from './geoJson';
 
@@ -27,6 +29,26 @@ test('the committed tiles are exactly those that the map asks for', () => {
 
 test('the bundled stores are complete', () => {
   expect(storeSchema.array().parse(stores)).toEqual(stores);
+});
+
+test.each([
+  ['CABA', 'Buenos Aires, Ciudad de Buenos Aires'],
+  ['C.A.B.A.', 'Buenos Aires, Ciudad de Buenos Aires'],
+  ['Capital Federal', 'Buenos Aires, Ciudad de Buenos Aires'],
+  ['Ciudad Autónoma de Bs. As.', 'Buenos Aires, Ciudad de Buenos Aires'],
+  ['villa crespo', 'Buenos Aires, Ciudad de Buenos Aires'],
+  ['Palermo, CABA', 'Palermo, Ciudad de Buenos Aires'],
+  ['La Matanza', 'Isidro Casanova, Buenos Aires'],
+  ['Florencio Varela', 'San Juan Bautista, Buenos Aires'],
+  ['Villa Nueva, Guaymallén', 'Villa Nueva, Mendoza'],
+  ['Quilmes', 'Quilmes, Buenos Aires'],
+  ['Avellaneda, Pcia. de Bs. As.', 'Avellaneda, Buenos Aires'],
+  ['Córdoba capital', 'Córdoba, Córdoba'],
+  ['Gral. Rodríguez', 'General Rodríguez, Buenos Aires'],
+  ['Sgo. del Estero', 'Santiago del Estero, Santiago del Estero'],
+  ['9 de Julio, bs as', 'Nueve de Julio, Buenos Aires'],
+])('the first town for %j is %s', (query, town) => {
+  expect(fullNameOf(findTown(query))).toBe(town);
 });
 
 test("a carrier's GeoJSON becomes the overlay", () => {

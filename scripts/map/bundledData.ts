@@ -30,6 +30,7 @@ export function packTowns(towns: Place[]) {
   return {
     provinces,
     names: towns.map(town => town.name),
+    districts: towns.map(town => town.district ?? ''),
     provinceIndexes: towns.map(town => provinces.indexOf(town.address)),
     points: packPoints(towns),
   };

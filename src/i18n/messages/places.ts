@@ -6,6 +6,7 @@ export const places = defineMessages({
     noMatchHint: 'Probá con una ciudad cercana o con la provincia.',
     order: {
       byDistance: 'Más cerca de vos',
+      near: 'Más cerca de {{place}}',
       byName: 'Por nombre',
       noLocation: 'Por nombre, porque no tenemos tu ubicación',
     },
@@ -40,6 +41,7 @@ export const places = defineMessages({
     noMatchHint: 'Try a nearby city, or the province.',
     order: {
       byDistance: 'Nearest to you',
+      near: 'Nearest to {{place}}',
       byName: 'By name',
       noLocation: "By name, as we don't have your location",
     },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { fullNameOf } from '@domain/places/search';
+import { fullNameOf, whereaboutsOf } from '@domain/places/search';
 import { viewAround } from '@domain/places/views';
 import { Screen } from '../../components/Screen';
 import { go } from '../../navigation/go';
@@ -26,7 +26,7 @@ export function CoverageScreen() {
           <CoverageCard
             point={town}
             title={town.name}
-            subtitle={[town.address, formatDistance(here, town)]
+            subtitle={[whereaboutsOf(town), formatDistance(here, town)]
               .filter(Boolean)
               .join(' · ')}
             onPress={() => go('TownCoverage', { town: fullNameOf(town) })}

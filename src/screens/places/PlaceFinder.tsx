@@ -1,15 +1,20 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Point } from '@domain/places/geometry';
-import { searchOver, type Place } from '@domain/places/search';
+import { fullNameOf, searchOver, type Place } from '@domain/places/search';
 import { EmptyState } from '../../components/EmptyState';
-import { List, type ListProps } from '../../components/List';
+import { List } from '../../components/List';
 import { SearchBox } from '../../components/SearchBox';
 import { Text } from '../../components/Text';
 
-interface Props<T> extends Pick<ListProps<T>, 'keyOf' | 'renderItem'> {
+interface Props<T> {
   places: readonly T[];
   here: Point | null | undefined;
+  keyOf(place: T): string;
+  /** `from` is where distances are measured from. */
+  renderItem(place: T, from: Point | null | undefined): ReactElement;
+  /** Finds what was typed when none of `places` matches it, to list those nearest. */
+  locate?(query: string): Place | undefined;
   searchLabel: string;
   /** Heads the list, during a search too. */
   notice: ReactNode;
@@ -24,12 +29,18 @@ export function PlaceFinder<T extends Place>({
   searchLabel,
   notice,
   children,
-  ...rows
+  keyOf,
+  renderItem,
+  locate,
 }: Props<T>) {
   const { t } = useTranslation('places');
   const [query, setQuery] = useState('');
   const search = useMemo(() => searchOver(places, here), [places, here]);
-  const found = useMemo(() => search(query), [search, query]);
+  const { found, near } = useMemo(() => {
+    const matches = search(query);
+    const town = matches.length === 0 ? locate?.(query) : undefined;
+    return { found: town ? searchOver(places, town)('') : matches, near: town };
+  }, [search, query, locate, places]);
   const searching = query.trim() !== '';
   const byName = here === null ? 'order.noLocation' : 'order.byName';
 
@@ -39,11 +50,17 @@ export function PlaceFinder<T extends Place>({
       <List
         // New results start at the top.
         key={query.trim()}
-        {...rows}
+        keyOf={keyOf}
+        renderItem={place => renderItem(place, near ?? here)}
         items={found}
         header={
           <>
             {notice}
+            {near && (
+              <Text variant="label" color="quiet" role="status">
+                {t('order.near', { place: fullNameOf(near) })}
+              </Text>
+            )}
             {!searching && (
               <>
                 {children}

@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { formatDistance } from './formatDistance';
 import { PlaceFinder } from './PlaceFinder';
 import { StoreSheet } from './StoreSheet';
-import { towns } from './towns';
+import { findTown, towns } from './towns';
 import { useHere } from './useHere';
 import { useStores } from './useStores';
 
@@ -28,6 +28,7 @@ export function StoresScreen() {
       <PlaceFinder
         places={stores}
         here={here}
+        locate={findTown}
         searchLabel={t('stores.search')}
         notice={
           stores.some(store => store.sample) && (
@@ -35,12 +36,12 @@ export function StoresScreen() {
           )
         }
         keyOf={store => store.id}
-        renderItem={store => (
+        renderItem={(store, from) => (
           <ListCard
             icon="map-pin"
             title={store.name}
             subtitle={store.address}
-            value={formatDistance(here, store)}
+            value={formatDistance(from, store)}
             onPress={() => choose(store)}
           />
         )}

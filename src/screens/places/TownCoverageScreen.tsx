@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { fullNameOf } from '@domain/places/search';
+import { fullNameOf, whereaboutsOf } from '@domain/places/search';
 import { viewAround } from '@domain/places/views';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -24,7 +24,7 @@ export function TownCoverageScreen({ route }: ScreenProps<'TownCoverage'>) {
           <CoverageCard
             point={town}
             title={town.name}
-            subtitle={town.address}
+            subtitle={whereaboutsOf(town)}
           />
           <CoverageMap
             view={viewAround(town)}
