@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { offerSubscriptions, simOrders } from '@domain/prospect/collections';
+import { moveSimOrder } from '../functions/src/prospect';
 import { seedAgent } from '../test/agents';
 import { readAll, readDoc, seedCustomer } from '../test/customers';
 import { orderInput, seedDevice } from '../test/prospects';
@@ -118,6 +119,36 @@ test('the device finds an order whose reply was lost before a restart', async ({
   await page.goto('/join');
   await button(page, /New line.*Received/).click();
   await expect(text(page, 'We have your order')).toBeVisible();
+});
+
+test('a corrected refusal clears, and Prospect Home shows a rejection that came meanwhile', async ({
+  page,
+}) => {
+  const order = orderInput();
+  const { number: ours } = await seedCustomer();
+  await fillOrder(page, { ...order, address: 'San Martín', portNumber: ours });
+  await page.getByRole('radio', { name: 'Claro' }).click();
+  await button(page, 'Order my SIM').click();
+  await expect(text(page, 'the number and the town')).toBeInViewport();
+  await field(page, 'Delivery address').fill(order.address);
+  await button(page, 'Order my SIM').click();
+  await expect(text(page, 'already with us')).toBeVisible();
+  await field(page, 'Current number').fill(order.portNumber);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await button(page, 'Order my SIM').click();
+  await expect(text(page, 'We have your order')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /Number porting.*Received/)).toBeVisible();
+  const [{ id }] = await ordersOf(order);
+  await moveSimOrder.invoke(
+    { id, status: 'cancelled', cancelReason: 'debt' },
+    (await seedAgent()).at(),
+  );
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );
+  await expect(button(page, /Number porting.*Cancelled/)).toBeVisible();
 });
 
 test('Devices lists a phone, and its detail has specs and price', async ({

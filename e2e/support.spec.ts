@@ -141,3 +141,20 @@ test('the console admits only agents, beside the app, and only until they are re
   await page.goto('/help/cases');
   await expect(button(page, 'Open your first case')).toBeVisible();
 });
+
+test('on a small phone, a refused form scrolls to its first error each time', async ({
+  newDevice,
+}) => {
+  const page = await newDevice({ viewport: { width: 360, height: 640 } });
+  await signIn(page, await seedCustomer());
+  await page.goto('/help/new-case');
+  await field(page, 'Description').fill('No signal');
+  const error = text(page, 'Choose a category.');
+  for (let attempt = 0; attempt < 2; attempt++) {
+    await button(page, 'Choose photo').scrollIntoViewIfNeeded();
+    await expect(radio(page, 'No service')).not.toBeInViewport();
+    await button(page, 'Open case').click();
+    await expect(radio(page, 'No service')).toBeInViewport({ ratio: 1 });
+    await expect(error).toBeInViewport({ ratio: 1 });
+  }
+});

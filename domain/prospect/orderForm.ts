@@ -3,6 +3,7 @@ import { typedNumber } from '../contract';
 import { parseDni } from '../identity/dni';
 import { parsePhone, PHONE_REASONS } from '../identity/phone';
 import { tidy } from '../text';
+import { isWholeAddress } from './isWholeAddress';
 import { prospectPolicy } from './policy';
 
 const most = prospectPolicy.mostCharacters;
@@ -52,7 +53,7 @@ export function readOrderForm({ port, ...form }: OrderForm) {
   if (!terms.dni) {
     problems.push({ field: 'dni', reason: 'invalid_dni' });
   }
-  if (!hasTwoWords(terms.address)) {
+  if (!isWholeAddress(terms.address)) {
     problems.push({ field: 'address', reason: 'address_incomplete' });
   }
   if (port && !phone.ok) {

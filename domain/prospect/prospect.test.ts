@@ -35,6 +35,12 @@ test.each([
   ['fullName', 'Ana', 'name_incomplete'],
   ['dni', '1234', 'invalid_dni'],
   ['address', 'Mitre 300', 'address_incomplete'],
+  ['address', 'San Martín', 'address_incomplete'],
+  ['address', 'San Martín 300', 'address_incomplete'],
+  ['address', 'San Martín, Mendoza', 'address_incomplete'],
+  ['address', 'Av. 9 de Julio, Salta', 'address_incomplete'],
+  ['address', 'Calle 7, La Plata', 'address_incomplete'],
+  ['address', 'San Martín 300, piso 2 depto. B', 'address_incomplete'],
   ['portNumber', ' ', 'port_number_required'],
   ['portNumber', '5555-0103', 'missing_area_code'],
   ['portNumber', 'none', 'invalid_number'],
@@ -43,6 +49,20 @@ test.each([
   expect(readOrderForm({ ...FORM, [field]: value }).problems).toEqual([
     { field, reason },
   ]);
+});
+
+test.each([
+  'san martin 300 mendoza',
+  '9 de Julio 1450, Salta',
+  'Mitre 20, 25 de Mayo',
+  'Calle 7 nº 1234 e/ 57 y 58, La Plata',
+  '7 1234 La Plata',
+  'Ruta 8 km 52, Pilar',
+  'Rosario, Córdoba 1200',
+  'Av. Corrientes 1234 5° B, CABA',
+  'Barrio Unimev, manzana 4 casa 12, Guaymallén',
+])('%j is a whole address', address => {
+  expect(readOrderForm({ ...FORM, address }).problems).toEqual([]);
 });
 
 test.each([

@@ -3,15 +3,10 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { noteActivity } from '../stores/idle';
 import { radius, space, typeScale } from '../theme/tokens';
 import { themedStyles, useColors } from '../theme/useColors';
-import { Row, Stack } from './Stack';
-import { Text } from './Text';
+import { Labelled, type LabelProps } from './Labelled';
+import { Row } from './Stack';
 
-export interface FieldProps extends Omit<TextInputProps, 'style'> {
-  label: string;
-  /** For a search box or a composer, whose placeholder says what it is for. */
-  hideLabel?: boolean;
-  hint?: string;
-  error?: string | null;
+export interface FieldProps extends LabelProps, Omit<TextInputProps, 'style'> {
   /** A button or an icon inside the box, after the text. */
   end?: ReactNode;
   ref?: Ref<TextInput>;
@@ -22,20 +17,15 @@ export function Field({
   hideLabel,
   hint,
   error,
+  attempt,
   end,
   ...input
 }: FieldProps) {
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
-  const note = error || hint;
   return (
-    <Stack gap="xs">
-      {!hideLabel && (
-        <Text variant="label" aria-hidden>
-          {label}
-        </Text>
-      )}
+    <Labelled {...{ label, hideLabel, hint, error, attempt }}>
       <Row
         gap="none"
         style={[styles.box, focused && styles.focused, !!error && styles.wrong]}
@@ -64,17 +54,7 @@ export function Field({
         />
         {end}
       </Row>
-      {!!note && (
-        <Text
-          variant="small"
-          color={error ? 'bad' : 'quiet'}
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-        >
-          {note}
-        </Text>
-      )}
-    </Stack>
+    </Labelled>
   );
 }
 

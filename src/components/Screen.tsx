@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../theme/tokens';
 import { themedStyles } from '../theme/useColors';
 import { TopBar, type TopBarProps } from './TopBar';
+import { RevealContext, useReveal } from './useReveal';
 
 interface Props extends TopBarProps {
   children: ReactNode;
@@ -31,11 +32,13 @@ export function Screen({
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const { reveal, scrolling } = useReveal();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <TopBar {...bar} />
       {scroll ? (
         <ScrollView
+          {...scrolling}
           // A page with no control in it must still scroll from a keyboard.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -46,7 +49,7 @@ export function Screen({
             )
           }
         >
-          {children}
+          <RevealContext value={reveal}>{children}</RevealContext>
         </ScrollView>
       ) : (
         <View style={styles.page}>{children}</View>

@@ -9,6 +9,7 @@ export function bindField<Values extends FormikValues>(
   return {
     value: value as string,
     error: form.submitCount > 0 ? error : undefined,
+    attempt: form.submitCount,
     onChangeText: (text: string) => {
       form.setFieldValue(name, text);
     },

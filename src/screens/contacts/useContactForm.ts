@@ -12,6 +12,7 @@ import { contactsPolicy } from '@domain/contacts/policy';
 import { formatPhone } from '@domain/identity/phone';
 import { showDone } from '../../components/Toasts';
 import { useAction } from '../../hooks/useAction';
+import { useClearOnEdit } from '../../hooks/useClearOnEdit';
 import { useContacts } from '../../hooks/useContacts';
 import { useLeave } from '../../navigation/useLeave';
 import { deleteContact, saveContact } from '../../stores/contacts/contactBook';
@@ -69,6 +70,7 @@ export function useContactForm(person: Person, savedId?: string) {
       }
     },
   });
+  useClearOnEdit(form, writing);
 
   const typed = parseContactPhone(form.values.phone);
   return {

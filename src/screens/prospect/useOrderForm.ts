@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readOrderForm } from '@domain/prospect/orderForm';
 import { useAction } from '../../hooks/useAction';
+import { useClearOnEdit } from '../../hooks/useClearOnEdit';
 import { useLeave } from '../../navigation/useLeave';
 import { placeOrder } from '../../stores/simOrders';
 
@@ -18,7 +19,7 @@ const BLANK = {
 export function useOrderForm() {
   const { t } = useTranslation('prospect');
   const leave = useLeave();
-  const { run, busy, reason } = useAction(placeOrder);
+  const placing = useAction(placeOrder);
   const [earlierId, setEarlierId] = useState<string | null>(null);
 
   const form = useFormik({
@@ -32,7 +33,7 @@ export function useOrderForm() {
       ),
     async onSubmit(values) {
       setEarlierId(null);
-      const reply = await run(values);
+      const reply = await placing.run(values);
       if (reply?.ok) {
         leave.replace('OrderStatus', { id: reply.id });
       } else if (reply?.reason === 'id_conflict') {
@@ -40,12 +41,14 @@ export function useOrderForm() {
       }
     },
   });
+  useClearOnEdit(form, placing);
 
-  // The field at fault may have scrolled out of sight.
+  // No edit takes back an order that has arrived.
+  const reason = earlierId ? 'id_conflict' : placing.reason;
   const incomplete = form.submitCount > 0 && !form.isValid;
   return {
     form,
-    busy,
+    busy: placing.busy,
     error: incomplete
       ? t('order.incomplete')
       : reason && t(`reasons.${reason}`),

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
 import { nextStepOf } from '@domain/prospect/order';
 import { refreshOrder, useSimOrders } from '../../stores/simOrders';
+import { useAskAgain } from './useAskAgain';
 
 function refresh() {
   const { orders, unconfirmedId } = useSimOrders.getState();
@@ -12,6 +12,6 @@ function refresh() {
 
 /** This device's orders, including one whose reply never came. */
 export function useOwnOrders() {
-  useEffect(refresh, []);
+  useAskAgain(refresh);
   return { orders: useSimOrders(state => state.orders), refresh };
 }

@@ -1,10 +1,9 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { parseReference } from '@domain/prospect/reference';
-import { onForeground } from '../../services/deviceEvents';
 import { useOnline } from '../../stores/connection';
 import { refreshOrder, useSimOrders } from '../../stores/simOrders';
+import { useAskAgain } from './useAskAgain';
 
-/** No client may listen to an order, so this asks on opening, on reconnecting and on returning to the app. */
 export function useTrackedOrder(reference = '') {
   const id = parseReference(reference);
   const online = useOnline();
@@ -18,13 +17,7 @@ export function useTrackedOrder(reference = '') {
       setReason(reply.ok ? null : reply.reason);
     }
   }, [id]);
-
-  useEffect(() => {
-    if (online) {
-      refresh();
-      return onForeground(refresh);
-    }
-  }, [online, refresh]);
+  useAskAgain(refresh);
 
   return {
     order,

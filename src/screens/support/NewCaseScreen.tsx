@@ -6,12 +6,11 @@ import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Field } from '../../components/Field';
+import { Labelled } from '../../components/Labelled';
 import { NeedsConnection } from '../../components/NeedsConnection';
 import { NoProduct } from '../../components/NoProduct';
 import { ProductSwitcher } from '../../components/ProductSwitcher';
 import { Screen } from '../../components/Screen';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { useSelectedProduct } from '../../hooks/useAccount';
 import { useOnline } from '../../stores/connection';
 import { CATEGORY_ICONS } from '../../components/thread/caseLooks';
@@ -24,7 +23,6 @@ export function NewCaseScreen() {
   const online = useOnline();
   const { live, choices, product } = useSelectedProduct();
   const { form, photo, opening } = useNewCase(product);
-  const categoryError = bindField(form, 'category').error;
 
   if (!product) {
     return (
@@ -54,12 +52,10 @@ export function NewCaseScreen() {
         </>
       }
     >
-      <Stack gap="sm">
-        <Text variant="label">{t('form.product')}</Text>
+      <Labelled label={t('form.product')}>
         <ProductSwitcher choices={choices} product={product} />
-      </Stack>
-      <Stack gap="sm">
-        <Text variant="label">{t('form.category')}</Text>
+      </Labelled>
+      <Labelled label={t('form.category')} {...bindField(form, 'category')}>
         <Chips
           label={t('form.category')}
           value={form.values.category}
@@ -70,12 +66,7 @@ export function NewCaseScreen() {
             icon: CATEGORY_ICONS[value],
           }))}
         />
-        {!!categoryError && (
-          <Text variant="small" color="bad" role="alert">
-            {categoryError}
-          </Text>
-        )}
-      </Stack>
+      </Labelled>
       <Field
         multiline
         label={t('form.description')}

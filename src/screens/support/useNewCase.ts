@@ -4,6 +4,7 @@ import { openCase } from '@domain/support/calls';
 import type { CaseCategory } from '@domain/support/supportCase';
 import { checkMessage } from '@domain/support/thread';
 import { useCallOnce } from '../../hooks/useAction';
+import { useClearOnEdit } from '../../hooks/useClearOnEdit';
 import { askToNotify } from '../../hooks/useNotices';
 import { useLeave } from '../../navigation/useLeave';
 import { explain } from '../../components/thread/explain';
@@ -45,5 +46,6 @@ export function useNewCase(product: Product | undefined) {
       }
     },
   });
+  useClearOnEdit(form, opening);
   return { form, photo, opening };
 }
