@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { StatusBar, View } from 'react-native';
 import {
   initialWindowMetrics,
@@ -9,6 +9,7 @@ import { Toasts } from './src/components/Toasts';
 import { startI18n } from './src/i18n/i18n';
 import { Navigation } from './src/navigation/Navigation';
 import { CrashScreen } from './src/screens/crash/CrashScreen';
+import { UpdateGate } from './src/screens/update/UpdateGate';
 import { reportError } from './src/services/crashReports/crashReports';
 import { noteActivity } from './src/stores/idle';
 import { restoreFromDevice, watchDevice } from './src/stores/launch';
@@ -36,6 +37,9 @@ export default function App() {
   }, []);
   useEffect(() => (restored ? watchDevice() : undefined), [restored]);
 
+  // A visitor's page does without Firestore, and hears of an update from its calls.
+  const Gate = uid ? UpdateGate : Fragment;
+
   function noteCrash(error: unknown) {
     reportError(error);
     setCrashed(true);
@@ -52,11 +56,13 @@ export default function App() {
       <View style={styles.column} onStartShouldSetResponderCapture={seeTouch}>
         {restored && (
           <ErrorBoundary key={uid} onError={noteCrash} Fallback={CrashScreen}>
-            <Navigation
-              signedIn={!!uid}
-              sessionExpired={expired}
-              atStart={crashed}
-            />
+            <Gate>
+              <Navigation
+                signedIn={!!uid}
+                sessionExpired={expired}
+                atStart={crashed}
+              />
+            </Gate>
           </ErrorBoundary>
         )}
         <Toasts />

@@ -11,6 +11,7 @@ export const COMMON_REASONS = [
   'not_signed_in',
   'rate_limited',
   'busy',
+  'update_required',
 ] as const;
 export type CommonReason = (typeof COMMON_REASONS)[number];
 

@@ -25,7 +25,8 @@ const EVENTS = {
 export const lastEventOf = ({ role, status }: Transfer) => EVENTS[role][status];
 
 export const otherPartyActedLast = (transfer: Transfer) =>
-  lastEventOf(transfer).startsWith('they');
+  // A newer server's status has no event here.
+  /^they/.test(lastEventOf(transfer));
 
 /** How it began and, if it has, how it ended. */
 export function timelineOf(transfer: Transfer) {

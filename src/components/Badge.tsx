@@ -6,10 +6,11 @@ import { Text } from './Text';
 
 export interface BadgeProps {
   label: string;
-  tone: Tone;
+  /** Undefined when it was looked up by a status that this version does not know. */
+  tone: Tone | undefined;
 }
 
-export function Badge({ label, tone }: BadgeProps) {
+export function Badge({ label, tone = 'quiet' }: BadgeProps) {
   const backgroundColor = useColors()[`${tone}Tint`];
   return (
     <View style={[styles.pill, { backgroundColor }]}>

@@ -6,13 +6,18 @@ import { useColors } from '../theme/useColors';
 export type IconName = keyof typeof glyphs;
 
 interface Props {
-  name: IconName;
+  /** Undefined when it was looked up by a kind that this version does not know. */
+  name: IconName | undefined;
   size?: number;
   color?: ColorRole;
 }
 
 /** Always decoration: the control around it carries the label. */
-export function Icon({ name, size = 20, color = 'brand' }: Props) {
+export function Icon({
+  name = 'help-circle',
+  size = 20,
+  color = 'brand',
+}: Props) {
   const look = {
     fontFamily: 'Feather',
     fontSize: size,

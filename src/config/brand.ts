@@ -13,6 +13,11 @@ export const brand = {
   },
   /** No-break spaces keep a number on one line. */
   helpNumbers: { fromMobile: '*611', fromAnywhere: '0800\u00a0555\u00a00100' },
+  /** Where "Update" leads. App Store Connect gives the app's own address. */
+  storePages: {
+    android: 'https://play.google.com/store/apps/details?id=ar.milinea.app',
+    ios: 'https://apps.apple.com/ar',
+  },
   phoneSetup: {
     apn: 'internet.milinea.example',
     apnUser: 'milinea',

@@ -23,12 +23,25 @@ const textsIn = (language: (typeof LANGUAGES)[number]) =>
 
 export const i18n = createInstance();
 
+/** Types rule out a missing key, except one made from a newer server's reason, kind or status. */
+function textForUnknown(key: string): string {
+  if (/\b(reasons|causes)\./.test(key)) {
+    return i18n.t('unknown.reason');
+  }
+  return i18n.t(
+    /(status|kind|type|categor|method)\w*\.[^.]*$/i.test(key)
+      ? 'unknown.label'
+      : 'unknown.sentence',
+  );
+}
+
 export function startI18n() {
   i18n.use(initReactI18next).init({
     lng: chosenLanguage(),
     resources: { es: textsIn('es'), en: textsIn('en') },
     defaultNS: 'common',
     initAsync: false,
+    parseMissingKeyHandler: textForUnknown,
     // React already keeps text from becoming markup.
     interpolation: { escapeValue: false },
   });

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Schema } from '@domain/collection';
+import { parseTolerantly } from '@domain/parseTolerantly';
 import { onWriteInOtherTab } from './otherTabs';
 
 /**
@@ -35,7 +36,7 @@ export const followOtherTabs = (listener: (key: string) => void) =>
 /** Undefined when nothing is stored, or what is stored is damaged. */
 export function readStored<T>(key: string, schema: Schema<T>): T | undefined {
   try {
-    return schema.parse(JSON.parse(texts.get(key) ?? ''));
+    return parseTolerantly(schema, JSON.parse(texts.get(key) ?? ''));
   } catch {
     return undefined;
   }

@@ -2,6 +2,7 @@ import { customAlphabet } from 'nanoid';
 import { z } from 'zod';
 import type { Contract, InputOf, ReplyOf } from '@domain/contract';
 import { settleCall } from '@domain/once/calls';
+import { parseTolerantly } from '@domain/parseTolerantly';
 import { refuse, succeed, type Refusal } from '@domain/result';
 import { READABLE_ALPHABET } from '@domain/text';
 import { SECOND_MS } from '@domain/time';
@@ -93,7 +94,7 @@ export async function callOnce<C extends Contract>(
     }
     const settled = await settle(pending, session);
     if (settled?.outcome === 'done') {
-      return succeed(contract.output.parse(settled));
+      return succeed(parseTolerantly(contract.output, settled));
     }
     return refuse(settled ? 'not_sent' : 'not_signed_in');
   } finally {

@@ -9,8 +9,8 @@ export const usePreferences = createStored(
   'preferences',
   z.object({
     /** Null follows the device. */
-    language: z.enum(LANGUAGES).nullable(),
-    theme: z.enum(THEMES),
+    language: z.enum(LANGUAGES).nullable().catch(null),
+    theme: z.enum(THEMES).catch('system'),
     notifications: z.boolean(),
   }),
   { language: null, theme: 'system', notifications: true },

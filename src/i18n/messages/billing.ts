@@ -105,6 +105,7 @@ export const billing = defineMessages({
         pending: 'Pago pendiente',
         succeeded: 'Pago aprobado',
         failed: 'El pago no se hizo',
+        unknown: 'Hay novedades de este pago',
       },
       pendingHint:
         'Estamos esperando la confirmación del pago. No hace falta que pagues de nuevo.',
@@ -127,6 +128,7 @@ export const billing = defineMessages({
         pending: 'Pendiente',
         succeeded: 'Aprobado',
         failed: 'No se hizo',
+        unknown: common.es.unknown.label,
       },
     },
     causes: {
@@ -262,6 +264,7 @@ export const billing = defineMessages({
         pending: 'Payment pending',
         succeeded: 'Payment succeeded',
         failed: 'Payment failed',
+        unknown: 'There is news of this payment',
       },
       pendingHint:
         "We're waiting for the payment to be confirmed. No need to pay again.",
@@ -284,6 +287,7 @@ export const billing = defineMessages({
         pending: 'Pending',
         succeeded: 'Succeeded',
         failed: 'Failed',
+        unknown: common.en.unknown.label,
       },
     },
     causes: {

@@ -56,6 +56,18 @@ export const common = defineMessages({
       done: 'Recibimos tu última operación.',
       voided: 'Tu última operación no se hizo: no se movió ni se cobró nada.',
     },
+    update: {
+      title: 'Actualizá {{brand}} para seguir',
+      hint: 'Esta versión ya no funciona. Tus líneas, tus datos y tu saldo siguen igual. Si no podés actualizar, llamanos al {{help}}.',
+      action: 'Actualizar',
+      noStore: 'Buscá {{brand}} en la tienda de aplicaciones de tu teléfono.',
+    },
+    unknown: {
+      reason:
+        'No se pudo completar. Actualizá la app o escribinos desde Ayuda.',
+      label: 'Sin detalle',
+      sentence: 'Actualizá la app para ver este detalle.',
+    },
     format: {
       locale: 'es-AR',
       money: '$\u00a0{{amount}}',
@@ -77,6 +89,8 @@ export const common = defineMessages({
       id_conflict: 'No pudimos registrar la operación. Empezala de nuevo.',
       rate_limited: 'Hubo demasiados intentos. Probá de nuevo más tarde.',
       busy: 'Hay mucha actividad en tu cuenta. Probá de nuevo en un momento.',
+      update_required:
+        'Esta versión de la app ya no funciona. Actualizala para seguir.',
       unreachable: 'No pudimos conectarnos. Probá de nuevo.',
       not_sent:
         'Se cortó la conexión y la operación no se hizo. Podés probar de nuevo.',
@@ -139,6 +153,17 @@ export const common = defineMessages({
       voided:
         "Your last request didn't go through: nothing was moved or charged.",
     },
+    update: {
+      title: 'Update {{brand}} to continue',
+      hint: "This version no longer works. Your lines, data and balance are as they were. If you can't update, call {{help}}.",
+      action: 'Update',
+      noStore: "Look for {{brand}} in your phone's app store.",
+    },
+    unknown: {
+      reason: "It didn't go through. Update the app, or write to us from Help.",
+      label: 'No details',
+      sentence: 'Update the app to see this detail.',
+    },
     format: {
       locale: 'en-US',
       money: 'ARS\u00a0{{amount}}',
@@ -162,6 +187,8 @@ export const common = defineMessages({
       id_conflict: "We couldn't record this. Start it again.",
       rate_limited: 'Too many attempts. Try again later.',
       busy: 'Your account is very busy. Try again in a moment.',
+      update_required:
+        'This version of the app no longer works. Update it to continue.',
       unreachable: "We couldn't connect. Please try again.",
       not_sent:
         "The connection dropped and it didn't go through. You can try again.",

@@ -17,7 +17,7 @@ import { describePurchase, fullMoment, methodLabel, outcomeOf } from './labels';
 import { ReceiptActions } from './ReceiptActions';
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
-  const { t } = useTranslation('billing');
+  const { t } = useTranslation(['billing', 'common']);
   const { id, forPackageId } = route.params;
   const live = useLinkedDoc(payments(useUid()), callId, id);
   const payment = live.data;
@@ -36,10 +36,12 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
   const { target, cause } = payment;
   const outcome = outcomeOf(payment);
   const { title, service } = describePurchase(target);
-  const hint =
-    outcome.name === 'pending'
-      ? t('receipt.pendingHint')
-      : t(cause ? `causes.${cause}` : `receipt.delivered.${target.kind}`);
+  const hint = {
+    pending: t('receipt.pendingHint'),
+    succeeded: t(`receipt.delivered.${target.kind}`),
+    failed: cause && t(`causes.${cause}`),
+    unknown: t('common:unknown.sentence'),
+  }[outcome.name];
   return (
     <Screen
       title={t('receipt.title')}

@@ -63,6 +63,8 @@ export function describePurchase(target: Purchase): {
       };
     case 'package':
       return { icon: 'package', title: target.pack.name, service };
+    default:
+      return { icon: 'credit-card', title: i18n.t('unknown.label'), service };
   }
 }
 
@@ -75,13 +77,17 @@ const OUTCOMES = {
   pending: { name: 'pending', icon: 'clock', tone: 'caution' },
   succeeded: { name: 'succeeded', icon: 'check', tone: 'good' },
   failed: { name: 'failed', icon: 'x', tone: 'bad' },
+  unknown: { name: 'unknown', icon: 'help-circle', tone: 'quiet' },
 } as const;
 
 export function outcomeOf(payment: Payment) {
   if (isPending(payment)) {
     return OUTCOMES.pending;
   }
-  return payment.status === 'failed' ? OUTCOMES.failed : OUTCOMES.succeeded;
+  const { status } = payment;
+  return status === 'failed' || status === 'succeeded'
+    ? OUTCOMES[status]
+    : OUTCOMES.unknown;
 }
 
 export const topUpRange = () => ({

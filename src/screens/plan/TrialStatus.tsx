@@ -106,11 +106,13 @@ const STATES = {
   unavailable: { tone: 'caution', Details: Unavailable },
 } as const;
 
+const UNKNOWN_STATE = { tone: 'quiet', Details: () => null } as const;
+
 export function TrialStatus({ line }: Props) {
   const { t } = useTranslation('plan');
   const status =
     line.trial?.status ?? (checkTrial(line) ? 'unavailable' : 'eligible');
-  const { tone, Details } = STATES[status];
+  const { tone, Details } = STATES[status] ?? UNKNOWN_STATE;
   return (
     <Card>
       <Row wrap gap="xs" justify="space-between">

@@ -5,14 +5,15 @@ import {
 } from 'firebase/functions';
 import { z } from 'zod';
 import {
-  COMMON_REASONS,
   REGION,
   type Contract,
   type InputOf,
   type ReplyOf,
 } from '@domain/contract';
-import { refuse, type Refusal } from '@domain/result';
+import { parseTolerantly } from '@domain/parseTolerantly';
+import { refuse, succeed, type Refusal } from '@domain/result';
 import { SECOND_MS } from '@domain/time';
+import { APP_VERSION } from '../../config/appVersion';
 import { emulators } from '../../config/backend';
 import { app } from './app';
 
@@ -30,14 +31,13 @@ if (emulators) {
 /** After `unreachable` the call may or may not have taken effect. */
 export type Outcome<C extends Contract> = ReplyOf<C> | Refusal<'unreachable'>;
 
-const replySchema = ({ output, reasons }: Contract) =>
-  z.union([
-    z.object({ ok: z.literal(true) }).and(output),
-    z.object({
-      ok: z.literal(false),
-      reason: z.enum([...COMMON_REASONS, ...reasons]),
-    }),
-  ]);
+// Any reason passes: one that this version does not know gets a general sentence.
+const refusalSchema = z.object({ ok: z.literal(false), reason: z.string() });
+
+const readReply = ({ output }: Contract, data: unknown) =>
+  (data as { ok?: unknown }).ok === true
+    ? succeed(parseTolerantly(output, data))
+    : refusalSchema.parse(data);
 
 export async function callFunction<C extends Contract>(
   contract: C,
@@ -46,8 +46,8 @@ export async function callFunction<C extends Contract>(
   try {
     const { data } = await httpsCallable(functions, contract.name, {
       timeout: TIMEOUT_MS,
-    })(input);
-    return replySchema(contract).parse(data);
+    })({ ...input, appVersion: APP_VERSION });
+    return readReply(contract, data);
   } catch {
     // The SDK reports a lost connection and a crashed function alike.
     return refuse('unreachable');
