@@ -64,7 +64,7 @@ service cloud.firestore {
       match /{owned}/{id} {
         allow read: if isOwner(uid) && owned in [
           'products', 'usage', 'transfers', 'contacts', 'bills', 'payments',
-          'charges', 'activations', 'redemptions', 'cases', 'chats'
+          'charges', 'refunds', 'activations', 'redemptions', 'cases', 'chats'
         ];
       }
 

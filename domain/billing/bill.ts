@@ -30,9 +30,11 @@ export const billSchema = z.object({
   /** The service and the top-ups, IVA included. */
   amountCents: z.number().int(),
   /** Read it through `billStatusAt`. */
-  status: z.enum(['unpaid', 'pending', 'paid']),
+  status: z.enum(['unpaid', 'pending', 'paid', 'credit', 'void']),
   /** The payment under way, or the one that paid it. Null if it was paid elsewhere. */
   paymentId: z.string().nullable(),
+  /** The carrier's latest word is that a payment for it came back. */
+  reversed: z.boolean().optional(),
 });
 export type Bill = z.infer<typeof billSchema>;
 export type BillStatus = Bill['status'] | 'overdue';
@@ -41,7 +43,7 @@ export const OPEN_BILL_STATUSES: Bill['status'][] = ['unpaid', 'pending'];
 
 /** Still true while a late payment is pending, since that may yet fail. */
 export const isPastDue = (bill: Bill, nowMs: number) =>
-  bill.status !== 'paid' && bill.dueOn < dayOf(nowMs);
+  OPEN_BILL_STATUSES.includes(bill.status) && bill.dueOn < dayOf(nowMs);
 
 export const billStatusAt = (bill: Bill, nowMs: number): BillStatus =>
   bill.status === 'unpaid' && isPastDue(bill, nowMs) ? 'overdue' : bill.status;

@@ -1,4 +1,4 @@
-import type { Product } from '../line/product';
+import { isPrepaid, type Product } from '../line/product';
 import { addDays, dayOf, daysBetween } from '../time';
 import { totalCents, type Bill, type TopUpCharge } from './bill';
 import { billingPolicy } from './policy';
@@ -17,6 +17,9 @@ export type Period = Pick<Bill, 'periodStart' | 'periodEnd'>;
 
 export const LONGEST_PERIOD_DAYS = 366;
 
+export const getsBills = (product: Pick<Product, 'type' | 'status'>) =>
+  !isPrepaid(product) && ['active', 'suspended'].includes(product.status);
+
 function holdsMiddleOf(outer: Period, { periodStart, periodEnd }: Period) {
   const halfDays = Math.floor(daysBetween(periodStart, periodEnd) / 2);
   const middle = addDays(periodStart, halfDays);
@@ -24,7 +27,7 @@ function holdsMiddleOf(outer: Period, { periodStart, periodEnd }: Period) {
 }
 
 /** A carrier's own periods rarely match a line's cycles to the day. */
-const isSamePeriod = (a: Period, b: Period) =>
+export const isSamePeriod = (a: Period, b: Period) =>
   holdsMiddleOf(a, b) || holdsMiddleOf(b, a);
 
 export const periodOf = (cycle: Product['unbilled'][number]): Period => ({
@@ -34,23 +37,37 @@ export const periodOf = (cycle: Product['unbilled'][number]): Period => ({
 
 type Heading = Omit<Bill, 'topUps' | 'amountCents' | 'paymentId'>;
 
-function billOf(heading: Heading, topUps: TopUpCharge[]): Bill {
+export function billOf(heading: Heading, topUps: TopUpCharge[]): Bill {
   const amountCents = heading.serviceCents + totalCents(topUps);
-  const status = amountCents === 0 ? 'paid' : heading.status;
+  const nothingToPay = amountCents < 0 ? 'credit' : 'paid';
+  const status =
+    amountCents > 0 || heading.status === 'void'
+      ? heading.status
+      : nothingToPay;
   return { ...heading, topUps, amountCents, status, paymentId: null };
 }
 
 /** By when they were made, so that a bill written late is the same bill. */
-const topUpsDue = (book: BillBook, { periodEnd }: Period) =>
+export const topUpsDue = (
+  book: BillBook,
+  { periodEnd }: Period,
+  isLast = false,
+) =>
   book.waiting.filter(
     ({ line, atMs }) =>
-      dayOf(atMs) <= periodEnd && !book.billedElsewhere.includes(line),
+      (isLast || dayOf(atMs) <= periodEnd) &&
+      !book.billedElsewhere.includes(line),
   );
 
-const topUpsOf = (bills: Bill[]) => bills.flatMap(({ topUps }) => topUps);
+export const topUpsOf = (bills: Bill[]) =>
+  bills.flatMap(({ topUps }) => topUps);
 
 /** Any top-up that the new bill does not carry waits for the next. */
-const withBill = (book: BillBook, bill: Bill, replaced: Bill[] = []) => ({
+export const withBill = (
+  book: BillBook,
+  bill: Bill,
+  replaced: Bill[] = [],
+) => ({
   ...book,
   bills: [...book.bills.filter(other => !replaced.includes(other)), bill],
   waiting: [...topUpsOf(replaced), ...book.waiting].filter(
@@ -63,6 +80,7 @@ export function withCycleBill(
   book: BillBook,
   { id, number, productType }: Pick<Bill, 'id' | 'number' | 'productType'>,
   cycle: Product['unbilled'][number],
+  { isLast }: { isLast: boolean },
 ): BillBook {
   const period = periodOf(cycle);
   const bill = billOf(
@@ -77,62 +95,33 @@ export function withCycleBill(
       serviceCents: cycle.plan.priceCents,
       status: 'unpaid',
     },
-    topUpsDue(book, period),
+    topUpsDue(book, period, isLast),
   );
-  const taken = book.bills.some(other => isSamePeriod(other, period));
+  const taken = book.bills.some(
+    other =>
+      other.id === id ||
+      (other.source === 'import' && isSamePeriod(other, period)),
+  );
   return taken || bill.amountCents === 0 ? book : withBill(book, bill);
 }
 
-export type ImportedBill = Omit<Heading, 'source' | 'planName'>;
-
-export type ImportOutcome =
-  | { outcome: 'added' | 'updated' | 'unchanged' }
-  /** `kept`: it is paid, or being paid. `clash`: it is another imported bill. */
-  | { outcome: 'kept' | 'clash'; other: Bill };
-
-const says = (bill: Bill, row: ImportedBill) =>
-  (['periodStart', 'periodEnd', 'dueOn', 'serviceCents'] as const).every(
-    field => bill[field] === row[field],
-  ) &&
-  (row.status !== 'paid' || bill.status === 'paid');
-
-/** The book with one of the carrier's own bills, in place of its period's unpaid one. */
-export function withImportedBill(
-  book: BillBook,
-  row: ImportedBill,
-): ImportOutcome & { book: BillBook } {
-  const own = book.bills.find(({ id }) => id === row.id);
-  if (own && says(own, row)) {
-    return { book, outcome: 'unchanged' };
-  }
-  const replaced = book.bills.filter(
-    bill => bill === own || isSamePeriod(bill, row),
-  );
-  const rival = replaced.find(bill => bill !== own && bill.source === 'import');
-  const settled = replaced.find(
-    bill => bill.status !== 'unpaid' && bill.amountCents > 0,
-  );
-  if (rival) {
-    return { book, outcome: 'clash', other: rival };
-  }
-  if (settled) {
-    return { book, outcome: 'kept', other: settled };
-  }
-  // A bill that arrives paid cannot have covered top-ups that it never showed.
-  const topUps =
-    row.status === 'paid'
-      ? (own?.topUps ?? [])
-      : [...topUpsOf(replaced), ...(own ? [] : topUpsDue(book, row))];
-  const bill = billOf(
-    {
-      ...row,
-      source: own?.source ?? 'import',
-      planName: replaced[0]?.planName ?? null,
-    },
-    topUps,
-  );
+/** A bill of top-ups alone, paid if it names a payment. */
+export function topUpsBill(
+  heading: Pick<Bill, 'id' | 'number' | 'productType' | 'paymentId'>,
+  topUps: TopUpCharge[],
+  nowMs: number,
+): Bill {
+  const today = dayOf(nowMs);
   return {
-    book: withBill(book, bill, replaced),
-    outcome: own ? 'updated' : 'added',
+    ...heading,
+    source: 'cycle',
+    periodStart: dayOf(Math.min(...topUps.map(({ atMs }) => atMs))),
+    periodEnd: today,
+    dueOn: addDays(today, billingPolicy.daysToPay),
+    planName: null,
+    serviceCents: 0,
+    topUps,
+    amountCents: totalCents(topUps),
+    status: heading.paymentId ? 'paid' : 'unpaid',
   };
 }

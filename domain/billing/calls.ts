@@ -32,6 +32,7 @@ export const pay = defineCall({
     'amount_out_of_range',
     'invalid_card',
     'already_paid',
+    'not_owed',
     'payment_in_progress',
     'next_bill_unavailable',
     'package_unavailable',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { collection } from '../collection';
 import { billSchema, topUpChargeSchema } from './bill';
 import { chargeStateSchema, paymentSchema } from './payment';
+import { refundSchema } from './refund';
 
 export const bills = (uid: string) =>
   collection(`users/${uid}/bills`, billSchema);
@@ -9,6 +10,9 @@ export const bills = (uid: string) =>
 /** By the id of the call that made them. */
 export const payments = (uid: string) =>
   collection(`users/${uid}/payments`, paymentSchema);
+
+export const refunds = (uid: string) =>
+  collection(`users/${uid}/refunds`, refundSchema);
 
 const ledgerSchema = z.object({
   /** Next-bill top-ups that no bill carries yet. */

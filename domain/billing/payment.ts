@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { PRODUCT_TYPES } from '../line/product';
 import { packages } from '../plan/collections';
+import type { Bill } from './bill';
 import { billingPolicy } from './policy';
+import { refundSchema } from './refund';
 
 export const chargeStateSchema = z.enum([
   'pending',
@@ -21,6 +23,8 @@ const purchaseSchema = z.discriminatedUnion('kind', [
     line: z.string(),
     productType: z.enum(PRODUCT_TYPES),
     billId: z.string(),
+    /** The next-bill top-ups that the bill carried. */
+    topUpIds: z.array(z.string()).optional(),
   }),
   z.object({ kind: z.literal('topup'), line: z.string() }),
   z.object({
@@ -32,6 +36,15 @@ const purchaseSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 export type Purchase = z.infer<typeof purchaseSchema>;
+export type BillPurchase = Extract<Purchase, { kind: 'bill' }>;
+
+export const purchaseOf = (bill: Bill): BillPurchase => ({
+  kind: 'bill',
+  line: bill.number,
+  productType: bill.productType,
+  billId: bill.id,
+  topUpIds: bill.topUps.map(({ paymentId }) => paymentId),
+});
 
 export const paymentSchema = z.object({
   id: z.string(),
@@ -49,6 +62,10 @@ export const paymentSchema = z.object({
     .nullable(),
   /** The gateway has yet to answer, or to void a failed payment's charge. */
   awaitsGateway: z.boolean(),
+  /** Set when it succeeded and the carrier later reported a chargeback. */
+  reversedAtMs: z.number().optional(),
+  /** Set when it succeeded and its bill was not owed after all. */
+  refund: refundSchema.pick({ amountCents: true, cause: true }).optional(),
   createdAtMs: z.number(),
   changedAtMs: z.number(),
 });
@@ -104,4 +121,20 @@ export function paymentAfter(
         ? abandoned(payment, 'timed_out')
         : payment;
   }
+}
+
+/** A bill once a payment for it has reached its status. Null if the carrier has since settled or voided it. */
+export function billAfter(bill: Bill, payment: Payment): Bill | null {
+  const { id, status, amountCents } = payment;
+  const isOwed = bill.status === 'unpaid' && bill.amountCents === amountCents;
+  if (bill.paymentId !== id && !isOwed) {
+    return null;
+  }
+  return status === 'failed'
+    ? { ...bill, status: 'unpaid', paymentId: null }
+    : {
+        ...bill,
+        status: isPending(payment) ? 'pending' : 'paid',
+        paymentId: id,
+      };
 }

@@ -3,7 +3,7 @@ import type { Package } from '../plan/collections';
 import { checkPackage } from '../plan/packages';
 import { refuse, succeed } from '../result';
 import type { Bill } from './bill';
-import type { MethodKind, Purchase } from './payment';
+import { purchaseOf, type MethodKind, type Purchase } from './payment';
 import { isTopUpAmount } from './topUp';
 
 /** Something that can be paid for: its price, and the ways to pay. */
@@ -22,14 +22,16 @@ export function quoteBill(bill: Found<Bill>) {
   if (!bill) {
     return refuse('not_found');
   }
-  const { id, number, productType, status, amountCents } = bill;
-  if (status !== 'unpaid') {
-    return refuse(status === 'paid' ? 'already_paid' : 'payment_in_progress');
+  switch (bill.status) {
+    case 'unpaid':
+      return quote(purchaseOf(bill), bill.amountCents);
+    case 'pending':
+      return refuse('payment_in_progress');
+    case 'paid':
+      return refuse('already_paid');
+    default:
+      return refuse('not_owed');
   }
-  return quote(
-    { kind: 'bill', billId: id, line: number, productType },
-    amountCents,
-  );
 }
 
 export function quoteTopUp(line: Found<Product>, amountCents: number) {

@@ -1,15 +1,16 @@
 import type { AddCommands } from '../AddCommands';
 import { asArgument, dayCell } from '../csv/cells';
-import { printResult } from '../output';
-import { readText } from '../readText';
+import { addImport } from '../imports/addImport';
 import { exportMovements } from './exportMovements';
 import { importBills } from './importBills';
 
 export const addBillingCommands: AddCommands = ({ imports, exports }) => {
-  imports
-    .command('bills <file>')
-    .description("the carrier's own bills, and those paid elsewhere (CSV)")
-    .action(async file => printResult(await importBills(await readText(file))));
+  addImport(
+    imports,
+    'bills',
+    "the carrier's own bills, and news of them (CSV)",
+    importBills,
+  );
 
   exports
     .command('movements')

@@ -1,6 +1,7 @@
 import type { Writable } from 'node:stream';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { Payment } from '@domain/billing/payment';
+import type { Refund } from '@domain/billing/refund';
 import type { Activation, Redemption } from '@domain/plan/collections';
 import { transferAt, type Transfer } from '@domain/share/transfer';
 import { startOfDayMs, wallClock, type Day } from '@domain/time';
@@ -50,7 +51,7 @@ const ofTransfer = (transfer: Transfer): Movement => ({
 const ofPayment = ({ target, ...payment }: Payment): Movement => ({
   id: `payment:${payment.id}`,
   kind: `${target.kind}_payment`,
-  status: payment.status,
+  status: payment.reversedAtMs ? 'reversed' : payment.status,
   ...times(payment.createdAtMs, payment.changedAtMs),
   number: target.line,
   amount: pesos(payment.amountCents),
@@ -84,6 +85,16 @@ const ofRedemption = (redemption: Redemption): Movement => ({
   item: redemption.benefitId,
 });
 
+const ofRefund = (refund: Refund): Movement => ({
+  id: `refund:${refund.id}`,
+  kind: 'refund_due',
+  status: 'due',
+  ...times(refund.createdAtMs),
+  number: refund.number,
+  amount: pesos(refund.amountCents),
+  item: refund.cause,
+});
+
 async function* rowsOf<T>(query: Query, toRow: (stored: T) => Movement) {
   for await (const doc of query.stream() as AsyncIterable<unknown>) {
     yield toRow((doc as QueryDocumentSnapshot).data() as T);
@@ -100,6 +111,7 @@ async function* movementsSince(day: Day, nowMs: number) {
   yield* rowsOf(since('payments', 'changedAtMs'), ofPayment);
   yield* rowsOf(since('activations', 'createdAtMs'), ofActivation);
   yield* rowsOf(since('redemptions', 'createdAtMs'), ofRedemption);
+  yield* rowsOf(since('refunds', 'createdAtMs'), ofRefund);
 }
 
 /** Whatever was made or changed from that day on, as it now stands. */

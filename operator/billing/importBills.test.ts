@@ -6,7 +6,7 @@ import { billOrder, card, topUpOrder } from '../../test/bills';
 import { editLine, readAll, readDoc, seedCustomer } from '../../test/customers';
 import { importProducts } from '../customers/importProducts';
 import { printNote } from '../output';
-import { importBills } from './importBills';
+import { importBills as importFile } from './importBills';
 
 jest.mock('../output', () => ({
   printNote: jest.fn(),
@@ -15,6 +15,8 @@ jest.mock('../output', () => ({
 
 const NOW_MS = Date.parse('2030-01-10T12:00:00-03:00');
 const RENEWAL_MS = Date.parse('2030-02-05T00:00:00-03:00');
+
+const importBills = text => importFile(text, NOW_MS);
 
 const file = (...rows) =>
   ['id,number,period_start,period_end,amount,due_date,status', ...rows].join(
@@ -169,4 +171,39 @@ test('a file with bad rows names each one and writes nothing', async () => {
     'row 8, column id',
   ]);
   expect(await ana.bills()).toEqual([]);
+});
+
+test('a bounced debit is owed again', async () => {
+  const ana = await newCustomer();
+  await importBills(file(ana.january('18450', 'paid')));
+  await importBills(file(ana.january('18450', 'unpaid')));
+  expect(printNote).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^row 2: .* stays paid.*"reversed"/),
+  );
+
+  await importBills(file(ana.january('18450', 'reversed')));
+  expect(await ana.bills()).toMatchObject([{ status: 'unpaid' }]);
+});
+
+test('a bill that is voided and reissued is owed once', async () => {
+  const ana = await newCustomer();
+  await importBills(file(ana.january('28450')));
+  await importBills(
+    file(ana.january('28450', 'void'), `R${ana.january('18450')}`),
+  );
+
+  expect(await ana.bills()).toMatchObject([
+    { status: 'void' },
+    { status: 'unpaid', amountCents: 1_845_000 },
+  ]);
+});
+
+test('a credit balance loads beside the other bills', async () => {
+  const [ana, beto] = [await newCustomer(), await newCustomer()];
+  await importBills(file(ana.january('-1250.00'), beto.january('18450')));
+
+  expect(await ana.bills()).toMatchObject([
+    { status: 'credit', amountCents: -125_000 },
+  ]);
+  expect(await beto.bills()).toMatchObject([{ status: 'unpaid' }]);
 });

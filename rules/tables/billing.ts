@@ -4,6 +4,7 @@ export const table: AccessTable = {
   'users/owner/bills': ownerReads,
   'users/owner/payments': ownerReads,
   'users/owner/charges': ownerReads,
+  'users/owner/refunds': ownerReads,
   'users/owner/billPeriods': serverOnly,
   billOwners: serverOnly,
   sandboxCharges: serverOnly,

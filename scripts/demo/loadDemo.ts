@@ -142,7 +142,7 @@ export async function loadDemo(nowMs: number) {
   await importCatalogue(await readText('operator/catalogue/sample.json'));
   await importProducts(productsFile(today), nowMs - OPENED_DAYS_AGO * DAY_MS);
   await Promise.all(Object.values(CUSTOMERS).map(setPassword));
-  await importBills(billsFile(today, PAID_IN_APP));
+  await importBills(billsFile(today, PAID_IN_APP), nowMs);
   // A line's clock only moves forward, so these go oldest first.
   await loadPayments(nowMs);
   await loadShareHistory(nowMs);

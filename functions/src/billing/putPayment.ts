@@ -5,13 +5,7 @@ import { lineAt } from '@domain/line/lineAt';
 import type { Tx } from '../core/transact';
 import { putLine } from '../line/lineStore';
 import { deliverPackage } from '../plan/deliverPackage';
-
-const BILL_STATUS = {
-  created: 'pending',
-  authorised: 'pending',
-  succeeded: 'paid',
-  failed: 'unpaid',
-} as const;
+import { applyToBill } from './applyToBill';
 
 /** What `putPayment` may read, for the caller's batched read. */
 export const targetDocOf = (uid: string, { target }: Payment) =>
@@ -19,24 +13,21 @@ export const targetDocOf = (uid: string, { target }: Payment) =>
     ? bills(uid).doc(target.billId)
     : lines().doc(target.line);
 
-/** False if the line has left the customer since they paid. */
+/** Gives the payment as it must be written. */
 async function applyToTarget(
   tx: Tx,
   uid: string,
-  { id, target, amountCents, status }: Payment,
+  payment: Payment,
   nowMs: number,
 ) {
+  const { id, target, amountCents, status } = payment;
   if (target.kind === 'bill') {
-    const doc = bills(uid).doc(target.billId);
-    const [bill] = await tx.read(doc);
-    const paymentId = status === 'failed' ? null : id;
-    if (bill && bill.status !== BILL_STATUS[status]) {
-      tx.put(doc, { ...bill, status: BILL_STATUS[status], paymentId });
-    }
-  } else if (status === 'succeeded') {
+    return applyToBill(tx, { uid, payment, target }, nowMs);
+  }
+  if (status === 'succeeded') {
     const [stored] = await tx.read(lines().doc(target.line));
     if (stored?.owner.uid !== uid) {
-      return false;
+      return abandoned(payment, 'undeliverable');
     }
     const line = lineAt(stored, nowMs);
     if (target.kind === 'topup') {
@@ -46,7 +37,7 @@ async function applyToTarget(
       deliverPackage(tx, { id, line, pack, paidWith: 'payment' }, nowMs);
     }
   }
-  return true;
+  return payment;
 }
 
 /** Writes a payment that has just reached its status, with what that does to its bill or line. */
@@ -57,10 +48,7 @@ export async function putPayment(
   nowMs: number,
 ) {
   const applied = await applyToTarget(tx, uid, reached, nowMs);
-  const payment: Payment = {
-    ...(applied ? reached : abandoned(reached, 'undeliverable')),
-    changedAtMs: nowMs,
-  };
+  const payment: Payment = { ...applied, changedAtMs: nowMs };
   tx.put(payments(uid).doc(payment.id), payment);
   return payment;
 }

@@ -27,6 +27,8 @@ export const billing = defineMessages({
         pending: 'Pendiente',
         paid: 'Pagada',
         overdue: 'Vencida',
+        credit: 'A favor',
+        void: 'Anulada',
       },
     },
     bill: {
@@ -187,6 +189,8 @@ export const billing = defineMessages({
         pending: 'Pending',
         paid: 'Paid',
         overdue: 'Overdue',
+        credit: 'Credit',
+        void: 'Void',
       },
     },
     bill: {

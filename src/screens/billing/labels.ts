@@ -18,6 +18,8 @@ const BILL_TONES: Record<BillStatus, Tone> = {
   pending: 'caution',
   paid: 'good',
   overdue: 'bad',
+  credit: 'good',
+  void: 'quiet',
 };
 
 export function billBadge(bill: Bill, nowMs: number) {

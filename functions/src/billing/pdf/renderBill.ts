@@ -28,6 +28,8 @@ const STATUS_NAMES: Record<Bill['status'], string> = {
   unpaid: 'Impaga',
   pending: 'Pago pendiente de confirmación',
   paid: 'Pagada',
+  credit: 'Saldo a favor',
+  void: 'Anulada',
 };
 
 const money = (cents: number) =>
