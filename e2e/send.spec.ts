@@ -1,6 +1,7 @@
 import { NO_USAGE, withUsage } from '@domain/line/usage';
 import { dayOf } from '@domain/time';
-import { editLine, newNumber, seedCustomer } from '../test/customers';
+import { seedContacts } from '../test/contacts';
+import { editLine, newNumber, readLine, seedCustomer } from '../test/customers';
 import { heldGB, historyOf, statusesOf } from '../test/sharing';
 import { compose, expectDataLeft, shown, transfer } from './sharing';
 import { button, expect, field, signIn, tab, test, text } from './support';
@@ -126,4 +127,49 @@ test("the owner's limits show before they are hit", async ({ page }) => {
   ).toBeVisible();
   await compose(page, 'Send', tomas, 5);
   await expect(page.getByRole('alert')).toContainText('a limit you set');
+});
+
+test('changing line in Limits asks about what is not saved', async ({
+  page,
+}) => {
+  const lucia = await seedCustomer({
+    products: [{}, { type: 'mobile_prepaid' }],
+  });
+  const takesRequests = page.getByRole('switch', { name: 'Take requests' });
+  const otherLine = page.getByRole('radio', {
+    name: shown({ number: lucia.numbers[1] }),
+  });
+  await signIn(page, lucia);
+  await page.goto('/share/limits');
+  await takesRequests.click();
+  await otherLine.click();
+  await button(page, 'Keep editing').click();
+  await expect(takesRequests).not.toBeChecked();
+
+  await otherLine.click();
+  await button(page, 'Save and change line').click();
+  await expect(otherLine).toBeChecked();
+  await expect(takesRequests).toBeChecked();
+  const { settings } = (await readLine(lucia.number)).sharing;
+  expect(settings.takesRequests).toBe(false);
+});
+
+test('a contact saved with no area code keeps their name throughout', async ({
+  page,
+}) => {
+  const [lucia, tomas] = await pair();
+  await seedContacts(lucia.uid, [
+    { name: 'Abuela', phone: `15 ${tomas.number.slice(2)}` },
+  ]);
+  await signIn(page, lucia);
+  await tab(page, 'Share').click();
+  await button(page, 'Choose a contact').click();
+  await button(page, /^Abuela/).click();
+  await button(page, 'Continue').click();
+  await button(page, `Use ${shown(tomas)}`).click();
+  await button(page, 'Continue').click();
+  await button(page, 'Send 1 GB').click();
+  await expect(text(page, 'You sent 1 GB to Abuela')).toBeVisible();
+  await page.goto('/share/transfers');
+  await expect(text(page, 'To Abuela')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { radius, space } from '../theme/tokens';
+import { radius, space, TOUCH_SIZE } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -23,6 +23,8 @@ interface Props {
   disabled?: boolean;
   /** Shares a wrapping row with its siblings. */
   grow?: boolean;
+  /** For a row inside a card. */
+  small?: boolean;
 }
 
 export function Button({ variant = 'primary', busy, ...props }: Props) {
@@ -37,12 +39,17 @@ export function Button({ variant = 'primary', busy, ...props }: Props) {
       style={[
         styles.button,
         ground && [styles.filled, { backgroundColor: colors[ground] }],
+        props.small && styles.small,
         props.grow && styles.grow,
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {!busy && props.icon && <Icon name={props.icon} size={18} color={ink} />}
-      <Text variant={ground ? 'strong' : 'label'} color={ink} align="center">
+      <Text
+        variant={ground && !props.small ? 'strong' : 'label'}
+        color={ink}
+        align="center"
+      >
         {props.label}
       </Text>
     </Touchable>
@@ -62,5 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
   },
+  small: { minHeight: TOUCH_SIZE, paddingHorizontal: space.md },
   grow: { flexGrow: 1, minWidth: '40%' },
 });

@@ -16,10 +16,16 @@ export const PRODUCT_ICONS: Record<ProductType, IconName> = {
 interface Props {
   choices: readonly Product[];
   product: Product | undefined;
+  /** Without it, the choice holds across screens. */
+  onChange?(number: string): void;
 }
 
-/** Takes what `useSelectedProduct` gives. The choice holds across screens. */
-export function ProductSwitcher({ choices, product }: Props) {
+/** Takes what `useSelectedProduct` gives. */
+export function ProductSwitcher({
+  choices,
+  product,
+  onChange = selectProduct,
+}: Props) {
   const { t } = useTranslation();
 
   function labelOf({ type, number }: Product) {
@@ -36,7 +42,7 @@ export function ProductSwitcher({ choices, product }: Props) {
       scroll
       label={t('products')}
       value={product?.number}
-      onChange={selectProduct}
+      onChange={onChange}
       options={choices.map(choice => ({
         value: choice.number,
         label: labelOf(choice),

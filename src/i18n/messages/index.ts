@@ -9,5 +9,6 @@ export * from './plan';
 export * from './prospect';
 export * from './settings';
 export * from './share';
+export * from './shareHistory';
 export * from './signIn';
 export * from './support';

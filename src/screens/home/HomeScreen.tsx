@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { useSelectedProduct, useUser } from '../../hooks/useAccount';
 import { go } from '../../navigation/go';
 import { MoneyCard } from '../billing/MoneyCard';
-import { ShareNews } from '../share/news/ShareNews';
+import { InboxCard } from '../share/inbox/InboxCard';
 import { Alerts } from './Alerts';
 import { PlanCard } from './PlanCard';
 import { Shortcuts } from './Shortcuts';
@@ -39,7 +39,7 @@ export function HomeScreen() {
         </Stack>
       )}
       <Alerts product={product} />
-      <ShareNews />
+      <InboxCard />
       {!product && <NoProduct live={live} />}
       {product && (
         <>

@@ -8,8 +8,6 @@ const draftSchema = z.object({
   otherNumber: z.string(),
   /** The holder's, once the server has told them. */
   otherInitials: z.string(),
-  /** From the phone's address book. */
-  name: z.string().optional(),
   gb: z.number(),
 });
 export type Draft = z.infer<typeof draftSchema>;

@@ -6,8 +6,9 @@ import { i18n } from '../../i18n/i18n';
 import type { Feature } from '../../navigation/feature';
 import { ShareScreen } from './compose/ShareScreen';
 import { HistoryScreen } from './history/HistoryScreen';
+import { InboxScreen } from './inbox/InboxScreen';
+import { ShareWatcher } from './inbox/ShareWatcher';
 import { LimitsScreen } from './limits/LimitsScreen';
-import { ShareWatcher } from './news/ShareWatcher';
 import { ReviewScreen } from './review/ReviewScreen';
 import { TransferScreen } from './transfer/TransferScreen';
 
@@ -18,7 +19,8 @@ export type ShareParams = {
   ShareReview: undefined;
   Transfer: { id: string; role?: TransferRole };
   ShareHistory: undefined;
-  ShareLimits: undefined;
+  ShareInbox: undefined;
+  ShareLimits: { line?: string } | undefined;
 };
 
 export const share: Feature<ShareParams> = {
@@ -47,6 +49,7 @@ export const share: Feature<ShareParams> = {
       resultOf: [sendGb.name, requestGb.name],
     },
     ShareHistory: { path: 'transfers', screen: () => HistoryScreen },
+    ShareInbox: { path: 'requests', screen: () => InboxScreen },
     ShareLimits: { path: 'limits', screen: () => LimitsScreen },
   },
   watcher: () => ShareWatcher,

@@ -5,9 +5,9 @@ import { i18n } from '../../i18n/i18n';
 
 export const formatGB = (gb: number) => formatData(gb * MB_PER_GB);
 
-/** Tells the customer's own lines apart in little room. */
-export const formatOwnLine = (number: string) =>
-  i18n.t('share:onLine', { digits: number.slice(-4) });
+/** "today 9:41 · asked for 4 GB", leaving out the notes that do not apply. */
+export const joinNotes = (...notes: (string | false | null | undefined)[]) =>
+  notes.filter(Boolean).join(' · ');
 
 /** "Expires in 31 h", with minutes once they matter. */
 export function formatExpiry(expiresAtMs: number, nowMs: number) {

@@ -1,6 +1,8 @@
+import { z } from 'zod';
 import { formatPhone } from '@domain/identity/phone';
 import { initialsOf } from '@domain/text';
 import { useContactNames } from '../../hooks/useContacts';
+import { createStored } from '../../stores/storedState';
 
 export interface Person {
   number: string;
@@ -15,21 +17,29 @@ export interface Person {
 
 interface OtherParty {
   otherNumber: string;
-  otherInitials: string;
-  name?: string;
+  otherInitials?: string;
 }
+
+/** By number, the names of people who were picked from the phone's address book, or saved with no area code. */
+export const usePickedNames = createStored(
+  'copy',
+  'share/names',
+  z.record(z.string()),
+  {},
+);
 
 /** Gives the function that says who the other party of a transfer is. */
 export function usePeople() {
   const contactNameOf = useContactNames();
-  return (other: OtherParty): Person => {
-    const name = contactNameOf(other.otherNumber) ?? other.name;
+  const picked = usePickedNames();
+  return ({ otherNumber: number, otherInitials = '' }: OtherParty): Person => {
+    const name = contactNameOf(number) ?? picked[number];
     return {
-      number: other.otherNumber,
+      number,
       name,
-      label: name ?? formatPhone(other.otherNumber),
-      initials: initialsOf(name ?? '') || other.otherInitials,
-      holderInitials: other.otherInitials,
+      label: name ?? formatPhone(number),
+      initials: initialsOf(name ?? '') || otherInitials,
+      holderInitials: otherInitials,
     };
   };
 }

@@ -52,7 +52,7 @@ export function ShareForm({ line, prefill }: Props) {
     (values.kind === 'send' && headroomOf(line).heldGB === 0);
 
   return (
-    <Stack gap="lg">
+    <Stack>
       <Tabs
         label={t('title')}
         options={KINDS.map(value => ({ value, label: t(`kinds.${value}`) }))}

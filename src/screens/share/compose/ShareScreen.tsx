@@ -11,9 +11,10 @@ import { go } from '../../../navigation/go';
 import type { ScreenProps } from '../../../navigation/routes';
 import { PendingCalls } from '../../home/PendingCalls';
 import { useDraft } from '../draft';
-import { OpenRequests } from '../OpenRequests';
+import { RequestsStrip } from './RequestsStrip';
 import { ShareableCard } from './ShareableCard';
 import { ShareForm } from './ShareForm';
+import { WaitingRequests } from './WaitingRequests';
 
 export function ShareScreen({ route }: ScreenProps<'Share'>) {
   const { t } = useTranslation('share');
@@ -40,7 +41,7 @@ export function ShareScreen({ route }: ScreenProps<'Share'>) {
           <NoProduct live={live} wanted="mobile" />
           <Button
             variant="link"
-            label={t('history.title')}
+            label={t('history')}
             onPress={() => go('ShareHistory')}
           />
         </>
@@ -48,13 +49,13 @@ export function ShareScreen({ route }: ScreenProps<'Share'>) {
       {line && (
         <>
           <ShareableCard line={line} lines={choices} />
-          <OpenRequests as="giver" />
+          <RequestsStrip />
           {line.status === 'active' ? (
             <ShareForm key={lastMadeId} line={line} prefill={route.params} />
           ) : (
             <Banner tone="caution" text={t('suspended')} />
           )}
-          <OpenRequests as="receiver" />
+          <WaitingRequests />
         </>
       )}
     </Screen>

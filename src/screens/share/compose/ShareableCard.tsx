@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatPhone } from '@domain/identity/phone';
 import type { Product } from '@domain/line/product';
 import { checkLine, headroomOf } from '@domain/share/limits';
 import { Gradient } from '../../../components/Gradient';
@@ -15,6 +14,7 @@ import { selectProduct } from '../../../hooks/useAccount';
 import { go } from '../../../navigation/go';
 import { radius, space } from '../../../theme/tokens';
 import { formatGB } from '../formatShare';
+import { usePeople } from '../usePeople';
 
 interface Props {
   line: Product;
@@ -27,52 +27,59 @@ const shareable = (line: Product) =>
 /** What the chosen line can share. With several lines, a tap chooses another. */
 export function ShareableCard({ line, lines }: Props) {
   const { t } = useTranslation('share');
+  const personOf = usePeople();
   const [choosing, setChoosing] = useState(false);
+  const labelOf = ({ number }: Product) =>
+    personOf({ otherNumber: number }).label;
   const several = lines.length > 1;
   const figure = (
-    <Stack gap="none">
+    <>
       <Text variant="small" color="onGradient">
         {t('canShare')}
       </Text>
-      <Text variant="display" color="onGradient">
-        {shareable(line)}
-      </Text>
-      <Row gap="xs">
-        <Text variant="small" color="onGradient">
-          {formatPhone(line.number)}
+      <Row wrap gap="none" align="baseline" style={styles.amount}>
+        <Text variant="display" color="onGradient">
+          {shareable(line)}
         </Text>
-        {several && <Icon name="chevron-down" size={16} color="onGradient" />}
+        {several && (
+          <Text variant="small" color="onGradient">
+            {labelOf(line)}{' '}
+            <Icon name="chevron-down" size={14} color="onGradient" />
+          </Text>
+        )}
       </Row>
-    </Stack>
+    </>
   );
 
   return (
-    <Gradient style={styles.card}>
-      <Stack style={styles.figure}>
-        {several ? (
-          <Touchable
-            accessibilityHint={t('chooseLine')}
-            onPress={() => setChoosing(true)}
-          >
-            {figure}
-          </Touchable>
-        ) : (
-          figure
-        )}
-      </Stack>
-      <Touchable onPress={() => go('ShareHistory')} style={styles.history}>
-        <Icon name="clock" color="onGradient" />
-        <Text variant="small" color="onGradient">
-          {t('history.title')}
-        </Text>
-      </Touchable>
+    <>
+      <Gradient style={styles.card}>
+        <Stack style={styles.figure}>
+          {several ? (
+            <Touchable
+              accessibilityHint={t('chooseLine')}
+              onPress={() => setChoosing(true)}
+            >
+              {figure}
+            </Touchable>
+          ) : (
+            figure
+          )}
+        </Stack>
+        <Touchable onPress={() => go('ShareHistory')} style={styles.history}>
+          <Icon name="clock" color="onGradient" />
+          <Text variant="small" color="onGradient">
+            {t('history')}
+          </Text>
+        </Touchable>
+      </Gradient>
       {choosing && (
         <Sheet title={t('chooseLine')} onClose={() => setChoosing(false)}>
           {lines.map(choice => (
             <ListCard
               key={choice.number}
               icon={choice.number === line.number ? 'check' : 'smartphone'}
-              title={formatPhone(choice.number)}
+              title={labelOf(choice)}
               subtitle={choice.plan.name}
               value={shareable(choice)}
               onPress={() => {
@@ -83,7 +90,7 @@ export function ShareableCard({ line, lines }: Props) {
           ))}
         </Sheet>
       )}
-    </Gradient>
+    </>
   );
 }
 
@@ -94,9 +101,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.xl,
-    paddingVertical: space.md,
+    paddingVertical: 10,
     borderRadius: radius.card,
   },
-  figure: { flexGrow: 1, maxWidth: '100%' },
+  figure: { flexGrow: 1, flexBasis: '60%' },
+  amount: { columnGap: space.sm },
   history: { alignItems: 'center', gap: space.xs },
 });

@@ -9,9 +9,11 @@ import { previewGbSend } from '@domain/share/calls';
 import { checkAsking, checkGiving, headroomOf } from '@domain/share/limits';
 import { sharePolicy } from '@domain/share/policy';
 import { useCall } from '../../../hooks/useAction';
+import { useContactNames } from '../../../hooks/useContacts';
 import { go } from '../../../navigation/go';
 import { useDraft, type Draft } from '../draft';
 import type { ShareParams } from '../feature';
+import { usePickedNames } from '../usePeople';
 
 interface Values {
   kind: Draft['kind'];
@@ -49,6 +51,7 @@ function check(line: Product, values: Values) {
 
 export function useShareForm(line: Product, prefill: ShareParams['Share']) {
   const navigation = useNavigation();
+  const contactNameOf = useContactNames();
   const preview = useCall(previewGbSend);
 
   async function review(values: Values) {
@@ -63,7 +66,10 @@ export function useShareForm(line: Product, prefill: ShareParams['Share']) {
         ? await preview.run({ line: line.number, to, gb })
         : succeed({ initials: '' });
     if (holder?.ok && navigation.isFocused()) {
-      const other = { otherNumber: to, otherInitials: holder.initials, name };
+      const other = { otherNumber: to, otherInitials: holder.initials };
+      if (name && !contactNameOf(to)) {
+        usePickedNames.save({ [to]: name });
+      }
       useDraft.save({ draft: { kind, line: line.number, gb, ...other } });
       go('ShareReview');
     }

@@ -4,22 +4,29 @@ import { Card } from '../../../components/Card';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { formatData } from '../../../i18n/format';
+import { useOwnLines } from '../useOwnLines';
 
-export function CycleTotals({ lines }: { lines: readonly Product[] }) {
-  const { t } = useTranslation('share');
+/** The totals of one line or, with none given, of them all. */
+export function CycleTotals({ line: only }: { line: string | undefined }) {
+  const { t } = useTranslation('shareHistory');
+  const lines = useOwnLines().lines.filter(
+    ({ number }) => !only || number === only,
+  );
   const sum = (of: (line: Product) => number) =>
     lines.reduce((total, line) => total + of(line), 0);
-  const count = sum(line => line.sharing.openRequests.length);
+  const count = new Set(
+    lines.flatMap(line => line.sharing.openRequests.map(({ id }) => id)),
+  ).size;
   const totals = [
-    [t('history.sent'), formatData(sum(line => line.cycle.sentMB))],
-    [t('history.received'), formatData(sum(line => line.cycle.receivedMB))],
-    [t('history.open', { count }), count],
+    [t('sent'), formatData(sum(line => line.cycle.sentMB))],
+    [t('received'), formatData(sum(line => line.cycle.receivedMB))],
+    [t('open', { count }), count],
   ];
   return (
     <Card compact>
       <Stack gap="none">
         <Text variant="caption" color="quiet">
-          {t('history.thisCycle')}
+          {t('thisCycle')}
         </Text>
         <Row wrap justify="space-between">
           {totals.map(([label, value]) => (

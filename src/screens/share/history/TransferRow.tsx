@@ -5,42 +5,59 @@ import { ListCard } from '../../../components/ListCard';
 import { useNow } from '../../../hooks/useNow';
 import { formatMoment } from '../../../i18n/format';
 import { go } from '../../../navigation/go';
-import { formatExpiry, formatGB, formatOwnLine } from '../formatShare';
+import { formatExpiry, formatGB, joinNotes } from '../formatShare';
 import { handOver } from '../transfer/useTransfer';
 import { badgeOf, iconOf } from '../transferLook';
+import { useOwnLines } from '../useOwnLines';
 import { usePeople } from '../usePeople';
 
 const SIGNS = { giver: '−', receiver: '+' };
 
-interface Props {
-  stored: Transfer;
-  showLine: boolean;
-}
-
-export function TransferRow({ stored, showLine }: Props) {
-  const { t } = useTranslation('share');
+export function TransferRow({ stored }: { stored: Transfer }) {
+  const { t } = useTranslation('shareHistory');
   const nowMs = useNow();
+  const personOf = usePeople();
+  const { lineOf, noteOf } = useOwnLines();
   const transfer = transferAt(stored, nowMs);
-  const { label: name } = usePeople()(transfer);
-  const { role, status, amountGB, requestedGB, expiresAtMs } = transfer;
+  const { role, status, line, amountGB, requestedGB, expiresAtMs } = transfer;
   const moved = dataMoved(transfer);
-  const notes = [
+  const kind = moved ? 'send' : transfer.kind;
+  const name = personOf(transfer).label;
+  const amount = formatGB(amountGB);
+  const notes = joinNotes(
     status === 'pending' && expiresAtMs
       ? formatExpiry(expiresAtMs, nowMs)
       : formatMoment(transfer.createdAtMs),
-    requestedGB &&
+    !!requestedGB &&
       requestedGB !== amountGB &&
-      t(`history.asked.${role}`, { amount: formatGB(requestedGB) }),
-    showLine && formatOwnLine(transfer.line),
-  ];
+      t(`asked.${role}`, { amount: formatGB(requestedGB) }),
+  );
+  const open = () => go('Transfer', handOver(stored));
+
+  if (lineOf(transfer.otherNumber)) {
+    const own = personOf({ otherNumber: line }).label;
+    const [giver, receiver] = role === 'giver' ? [own, name] : [name, own];
+    return (
+      <ListCard
+        icon={moved ? 'repeat' : iconOf(transfer)}
+        title={t(`within.${kind}`, { giver, receiver })}
+        subtitle={notes}
+        value={amount}
+        badge={
+          moved ? { tone: 'brand', label: t('within.done') } : badgeOf(transfer)
+        }
+        onPress={open}
+      />
+    );
+  }
   return (
     <ListCard
       icon={iconOf(transfer)}
-      title={t(`history.${moved ? 'send' : transfer.kind}.${role}`, { name })}
-      subtitle={notes.filter(Boolean).join(' · ')}
-      value={(moved ? SIGNS[role] : '') + formatGB(amountGB)}
+      title={t(`${kind}.${role}`, { name })}
+      subtitle={joinNotes(notes, noteOf(line))}
+      value={moved ? `${SIGNS[role] ?? ''}${amount}` : amount}
       badge={badgeOf(transfer)}
-      onPress={() => go('Transfer', handOver(stored))}
+      onPress={open}
     />
   );
 }

@@ -1,31 +1,32 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isMobile } from '@domain/line/product';
 import { NeedsConnection } from '../../../components/NeedsConnection';
 import { NoProduct } from '../../../components/NoProduct';
-import { ProductSwitcher } from '../../../components/ProductSwitcher';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
-import { useSelectedProduct } from '../../../hooks/useAccount';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useOwnLines } from '../useOwnLines';
 import { BlockedNumbers } from './BlockedNumbers';
 import { CarrierLimits } from './CarrierLimits';
 import { OwnLimits } from './OwnLimits';
 
-export function LimitsScreen() {
+export function LimitsScreen({ route }: ScreenProps<'ShareLimits'>) {
   const { t } = useTranslation('share');
-  const { live, choices, product: line } = useSelectedProduct(isMobile);
+  const { live, lineOf, selected } = useOwnLines();
+  // It keeps a line of its own, so that choosing another on Home cannot drop an edit.
+  const [number, setNumber] = useState(route.params?.line ?? selected?.number);
+  const line = lineOf(number) ?? selected;
   return (
     <Screen title={t('limits.title')}>
       <NeedsConnection />
-      {!line && <NoProduct live={live} wanted="mobile" />}
-      {choices.length > 1 && (
-        <ProductSwitcher choices={choices} product={line} />
-      )}
-      {line && (
+      {line ? (
         <Stack key={line.number} gap="lg">
-          <OwnLimits line={line} />
+          <OwnLimits line={line} onChangeLine={setNumber} />
           <BlockedNumbers line={line} />
           <CarrierLimits line={line} />
         </Stack>
+      ) : (
+        <NoProduct live={live} wanted="mobile" />
       )}
     </Screen>
   );

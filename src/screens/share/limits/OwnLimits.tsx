@@ -12,11 +12,17 @@ import { Toggle } from '../../../components/Toggle';
 import { formatData, formatDay } from '../../../i18n/format';
 import { useOnline } from '../../../stores/connection';
 import { GbStepper } from '../GbStepper';
+import { GuardedSwitcher } from './GuardedSwitcher';
 import { GB_LIMITS, useOwnLimits } from './useOwnLimits';
 
 const FIRST_OFFERED = { reserveGB: '2', cycleCapGB: '5' };
 
-export function OwnLimits({ line }: { line: Product }) {
+interface Props {
+  line: Product;
+  onChangeLine(number: string): void;
+}
+
+export function OwnLimits({ line, onChangeLine }: Props) {
   const { t } = useTranslation(['share', 'common']);
   const online = useOnline();
   const { form, busy, reason } = useOwnLimits(line, () =>
@@ -27,40 +33,48 @@ export function OwnLimits({ line }: { line: Product }) {
     day: formatDay(line.cycle.renewsOn),
   };
   return (
-    <Card title={t('limits.own')}>
-      {GB_LIMITS.map(name => (
-        <Stack key={name} gap="sm">
-          <Toggle
-            label={t(`limits.${name}.label`)}
-            hint={t(`limits.${name}.hint`, cycle)}
-            value={form.values[name] !== null}
-            onChange={on =>
-              form.setFieldValue(name, on ? FIRST_OFFERED[name] : null)
-            }
-          />
-          {form.values[name] !== null && (
-            <GbStepper
-              {...bindField(form, name)}
-              label={t(`limits.${name}.amount`)}
-              mostGB={sharePolicy.largestOwnLimitGB}
+    <>
+      <GuardedSwitcher
+        line={line}
+        unsaved={form.dirty}
+        onSave={form.submitForm}
+        onChange={onChangeLine}
+      />
+      <Card title={t('limits.own')}>
+        {GB_LIMITS.map(name => (
+          <Stack key={name} gap="sm">
+            <Toggle
+              label={t(`limits.${name}.label`)}
+              hint={t(`limits.${name}.hint`, cycle)}
+              value={form.values[name] !== null}
+              onChange={on =>
+                form.setFieldValue(name, on ? FIRST_OFFERED[name] : null)
+              }
             />
-          )}
-        </Stack>
-      ))}
-      <Toggle
-        label={t('limits.takesRequests')}
-        hint={t('limits.takesRequestsHint')}
-        value={form.values.takesRequests}
-        onChange={on => form.setFieldValue('takesRequests', on)}
-      />
-      {reason && <Banner tone="bad" text={t(`reasons.${reason}`)} />}
-      <Button
-        label={t('common:save')}
-        busy={busy}
-        disabled={!online || !form.dirty}
-        onPress={form.submitForm}
-      />
-      <DiscardGuard when={form.dirty} />
-    </Card>
+            {form.values[name] !== null && (
+              <GbStepper
+                {...bindField(form, name)}
+                label={t(`limits.${name}.amount`)}
+                mostGB={sharePolicy.largestOwnLimitGB}
+              />
+            )}
+          </Stack>
+        ))}
+        <Toggle
+          label={t('limits.takesRequests')}
+          hint={t('limits.takesRequestsHint')}
+          value={form.values.takesRequests}
+          onChange={on => form.setFieldValue('takesRequests', on)}
+        />
+        {reason && <Banner tone="bad" text={t(`reasons.${reason}`)} />}
+        <Button
+          label={t('common:save')}
+          busy={busy}
+          disabled={!online || !form.dirty}
+          onPress={form.submitForm}
+        />
+        <DiscardGuard when={form.dirty} />
+      </Card>
+    </>
   );
 }

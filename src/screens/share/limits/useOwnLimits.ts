@@ -40,6 +40,7 @@ export function useOwnLimits(line: Product, onSaved: () => void) {
         form.resetForm({ values });
         onSaved();
       }
+      return reply?.ok;
     },
   });
   return { form, busy: saving.busy, reason: saving.reason };

@@ -3,7 +3,7 @@ import { Awaiting } from '../../../components/Awaiting';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useMarkRead } from '../news/unread';
+import { useMarkRead } from '../inbox/unread';
 import { RequestAnswer } from './RequestAnswer';
 import { TransferDetail } from './TransferDetail';
 import { useTransfer } from './useTransfer';

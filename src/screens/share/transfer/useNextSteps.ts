@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ownerBeganIt } from '@domain/share/story';
+import { dataMoved, ownerBeganIt } from '@domain/share/story';
 import type { Transfer } from '@domain/share/transfer';
 import { brand } from '../../../config/brand';
 import { selectProduct } from '../../../hooks/useAccount';
@@ -9,14 +9,16 @@ import { formatGB } from '../formatShare';
 
 export function useNextSteps(transfer: Transfer) {
   const { t } = useTranslation('share');
-  const { kind, role, line, otherNumber: to, amountGB } = transfer;
+  const { kind, role, line, otherNumber: to, amountGB, requestedGB } = transfer;
   const mode = ownerBeganIt(transfer) ? kind : 'send';
-  const sendsBack = role === 'receiver' && mode === 'send';
+  const repeats =
+    ownerBeganIt(transfer) || (role === 'giver' && dataMoved(transfer));
+  const gb = (mode === 'request' && requestedGB) || amountGB;
   return {
-    againLabel: t(`again.${sendsBack ? 'back' : mode}`),
+    againLabel: t(`again.${repeats ? mode : 'back'}`),
     again() {
       selectProduct(line);
-      go('Share', { mode, to, gb: String(amountGB) });
+      go('Share', { mode, to, gb: String(gb) });
     },
     letThemKnow() {
       const amount = formatGB(amountGB);

@@ -3,8 +3,6 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 import { createStored } from '../../../stores/storedState';
 
-const MOST_ON_HOME = 3;
-
 /** The transfers whose news Home shows until they are opened or dismissed. */
 export const useUnread = createStored(
   'copy',
@@ -15,11 +13,13 @@ export const useUnread = createStored(
 
 export const markUnread = (id: string) =>
   useUnread.save(({ ids }) => ({
-    ids: [...new Set([id, ...ids])].slice(0, MOST_ON_HOME),
+    ids: [...new Set([id, ...ids])],
   }));
 
 export const markRead = (id: string) =>
   useUnread.save(({ ids }) => ({ ids: ids.filter(other => other !== id) }));
+
+export const markAllRead = () => useUnread.save({ ids: [] });
 
 /** Whatever happens to a transfer while its screen is the open one has been seen. */
 export function useMarkRead(id: string) {
