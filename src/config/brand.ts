@@ -1,7 +1,7 @@
 /** Everything that names or colours the carrier. */
 export const brand = {
   name: 'Mi Línea',
-  /** A Feather icon. */
+  /** An image beside this file, such as 'logo.svg', or a Feather icon. `npm run brand` draws it. */
   logo: 'radio',
   /** Also set in AndroidManifest.xml and Info.plist. */
   linkScheme: 'milinea',
@@ -10,6 +10,8 @@ export const brand = {
     dark: { brand: '#6cb0ff', onBrand: '#121212', brandTint: '#1a3a5a' },
     gradient: ['#1765cc', '#0d3f85'],
     onGradient: '#ffffff',
+    /** For an image, on the icons and in both themes. */
+    behindLogo: '#ffffff',
   },
   /** No-break spaces keep a number on one line. */
   helpNumbers: { fromMobile: '*611', fromAnywhere: '0800\u00a0555\u00a00100' },
@@ -17,6 +19,12 @@ export const brand = {
   storePages: {
     android: 'https://play.google.com/store/apps/details?id=ar.milinea.app',
     ios: 'https://apps.apple.com/ar',
+  },
+  /** The stores ask for these addresses, and the app links to them. */
+  legal: {
+    privacy: 'https://milinea.example/privacidad',
+    terms: 'https://milinea.example/terminos',
+    deletion: 'https://milinea.example/eliminar-cuenta',
   },
   phoneSetup: {
     apn: 'internet.milinea.example',
