@@ -28,15 +28,16 @@ test('a link opens its bill until it expires', async () => {
 test('an altered link is refused', async () => {
   const { token, expiresAtMs } = await linkToBill();
   const other = await linkToBill();
-  const [body, signature] = token.split('.');
+  const [header, body, signature] = token.split('.');
   const grant = JSON.parse(Buffer.from(body, 'base64url').toString());
   const extended = Buffer.from(
     JSON.stringify({ ...grant, expiresAtMs: expiresAtMs + 1 }),
   ).toString('base64url');
 
   for (const altered of [
-    `${extended}.${signature}`,
-    `${other.token.split('.')[0]}.${signature}`,
+    `${header}.${extended}.${signature}`,
+    `${Buffer.from('{"alg":"none"}').toString('base64url')}.${extended}.`,
+    `${header}.${other.token.split('.')[1]}.${signature}`,
     `${token}A`,
     token.slice(0, -1),
     body,

@@ -1,4 +1,4 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { sign, verify } from 'jsonwebtoken';
 import { signingKeys } from '@domain/billing/collections';
 import type { Caller } from '../../core/handle';
 
@@ -11,18 +11,13 @@ interface Grant {
 
 export const linkKeyDoc = signingKeys().doc('billLinks');
 
-const sealed = (body: string, key: string) =>
-  `${body}.${createHmac('sha256', key).update(body).digest('base64url')}`;
-
-export const signGrant = (grant: Grant, key: string) =>
-  sealed(Buffer.from(JSON.stringify(grant)).toString('base64url'), key);
+export const signGrant = (grant: Grant, key: string) => sign(grant, key);
 
 /** Null unless `key` signed exactly this token. */
-export function readGrant(token: string, key: string): Grant | null {
-  const [body = ''] = token.split('.');
-  const given = Buffer.from(token);
-  const genuine = Buffer.from(sealed(body, key));
-  return given.length === genuine.length && timingSafeEqual(given, genuine)
-    ? JSON.parse(Buffer.from(body, 'base64url').toString())
-    : null;
+export function readGrant(token: string, key: string) {
+  try {
+    return verify(token, key, { algorithms: ['HS256'] }) as Grant;
+  } catch {
+    return null;
+  }
 }
