@@ -3,11 +3,16 @@ import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { expect, test } from '@playwright/test';
 import { REGION, type Contract } from '../domain/contract';
+import { DAY_MS } from '../domain/time';
 import { functions } from '../firebase.json';
+import { engines } from '../functions/package.json';
 import { outputOf } from './outputOf';
 
-const PRINT_REGIONS = `JSON.stringify(Object.fromEntries(
-  Object.entries(require('.')).map(([name, made]) => [name, made.__endpoint?.region])))`;
+/** The most that Cloud Run lets one function of a new project scale to. */
+const NEW_PROJECT_CPUS = 10;
+
+const PRINT_ENDPOINTS = `JSON.stringify(Object.fromEntries(
+  Object.entries(require('.')).map(([name, made]) => [name, made.__endpoint])))`;
 
 const calls = readdirSync('domain')
   .filter(feature => existsSync(`domain/${feature}/calls.ts`))
@@ -31,12 +36,31 @@ test('the built functions install and load outside the checkout, with every call
   });
   await outputOf(['npm', 'ci', '--prefer-offline', '--no-audit'], upload);
 
-  const regions = JSON.parse(
-    await outputOf(['node', '-p', PRINT_REGIONS], upload),
-  );
+  const endpointsWith = async (...env: string[]) =>
+    JSON.parse(
+      await outputOf(['env', ...env, 'node', '-p', PRINT_ENDPOINTS], upload),
+    );
+  const endpoints = await endpointsWith();
 
-  expect(Object.keys(regions)).toEqual(
+  expect(Object.keys(endpoints)).toEqual(
     expect.arrayContaining([...calls, 'startSignIn', 'scheduledWork']),
   );
-  expect(new Set(Object.values(regions).flat())).toEqual(new Set([REGION]));
+  for (const [name, endpoint] of Object.entries(endpoints)) {
+    const { region, cpu, maxInstances, availableMemoryMb } = endpoint;
+    expect(region, name).toEqual([REGION]);
+    expect(cpu * maxInstances, name).toBeGreaterThan(0);
+    expect(cpu * maxInstances, name).toBeLessThanOrEqual(NEW_PROJECT_CPUS);
+    expect(availableMemoryMb, name).toBeGreaterThanOrEqual(512);
+    expect(await endpointsWith(`FUNCTION_TARGET=${name}`)).toEqual({
+      [name]: endpoint,
+    });
+  }
+});
+
+test("the functions' runtime has half a year of support left", () => {
+  // Google deprecates it with Node's own end of life: 24's is 30 April 2028.
+  const year = 2016 + Number(engines.node) / 2;
+  expect(Date.parse(`${year}-04-30`) - Date.now()).toBeGreaterThan(
+    182 * DAY_MS,
+  );
 });

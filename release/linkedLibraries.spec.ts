@@ -62,3 +62,14 @@ test('the voice module registers on Android under the name that its JavaScript r
     read(`${voice}/android/src/main/java/com/wenkesj/voice/VoiceModule.java`),
   ).toMatch(new RegExp(`getName\\(\\) {\\s*return "${name}";`));
 });
+
+test('the picker scales any picture into a JPEG, where quality counts', () => {
+  const picker = 'node_modules/react-native-image-picker';
+
+  expect(read(`${picker}/ios/ImagePickerManager.mm`)).toContain(
+    'NSString *fileType = @"jpg";',
+  );
+  expect(
+    read(`${picker}/android/src/main/java/com/imagepicker/Utils.java`),
+  ).toMatch(/mimeType = "image\/jpeg";\s*targetQuality = options\.quality;/);
+});

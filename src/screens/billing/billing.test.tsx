@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { PermissionsAndroid, Platform, Share } from 'react-native';
 import BlobUtil, { files } from 'react-native-blob-util';
 import { CARDS, seedBill } from '../../../test/bills';
 import { readLine, seedCustomer } from '../../../test/customers';
@@ -57,12 +57,13 @@ test("shows a bill's PDF, saves it as each phone does, and leaves no copy", asyn
   await press(/Unpaid/);
   await press('Download PDF');
 
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   await press('Save');
   expect(screen.UNSAFE_getByType('Pdf').props.source.uri).toBe(
     `file://${path}`,
   );
   expect(files.get(path).toString('latin1')).toMatch(/^%PDF/);
-  expect(BlobUtil.ios.presentOptionsMenu).toHaveBeenCalledWith(path);
+  expect(share).toHaveBeenCalledWith({ url: `file://${path}` });
 
   jest.replaceProperty(Platform, 'OS', 'android');
   const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(28);

@@ -22,10 +22,13 @@ async function open(tile: string, os = 'ios') {
 }
 
 function answerOnAndroid(coarse: string) {
-  jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({
-    'android.permission.ACCESS_FINE_LOCATION': 'denied',
-    'android.permission.ACCESS_COARSE_LOCATION': coarse,
-  });
+  jest
+    .spyOn(PermissionsAndroid, 'request')
+    .mockImplementation(async permission =>
+      permission === 'android.permission.ACCESS_COARSE_LOCATION'
+        ? coarse
+        : 'never_ask_again',
+    );
 }
 
 beforeEach(() => {

@@ -86,6 +86,20 @@ test('does not listen when Android refuses the permission', async () => {
   expect(Voice.start).not.toHaveBeenCalled();
 });
 
+test.each([
+  ['ios', 'es-419'],
+  ['android', 'es-AR'],
+])('%s hears Argentine Spanish as %s', async (name, locale) => {
+  const os = jest.replaceProperty(Platform, 'OS', name);
+  const asked = jest
+    .spyOn(PermissionsAndroid, 'request')
+    .mockResolvedValue('granted');
+  startDictation('es-AR', { onText() {}, onEnd() {} });
+  await waitFor(() => expect(Voice.start).toHaveBeenLastCalledWith(locale));
+  os.restore();
+  asked.mockRestore();
+});
+
 test("dials a help number, and shows this phone's guide", async () => {
   await launchAs(await seedCustomer());
   await openScreen('Help');

@@ -8,7 +8,8 @@ export function startCrashReports() {
     init({
       ...sentryOptions,
       // What the native SDKs report by themselves never passes `beforeSend`.
-      // They only store and deliver the events that did.
+      // They only store and deliver the events that did. Android's reports of
+      // freezes have no option here, and are turned off in its manifest.
       enableNativeCrashHandling: false,
       enableNdk: false,
       enableAppHangTracking: false,

@@ -6,12 +6,11 @@ async function askPermission() {
   if (Platform.OS === 'ios') {
     return (await Geolocation.requestAuthorization('whenInUse')) === 'granted';
   }
-  // Android lets the user grant only the approximate one, which is enough.
-  const answers = await PermissionsAndroid.requestMultiple([
-    'android.permission.ACCESS_FINE_LOCATION',
+  // To within about 2 km, which is enough to find the nearest store.
+  const answer = await PermissionsAndroid.request(
     'android.permission.ACCESS_COARSE_LOCATION',
-  ]);
-  return Object.values(answers).includes('granted');
+  );
+  return answer === 'granted';
 }
 
 export const location: DeviceLocation = {

@@ -1,4 +1,4 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import { PermissionsAndroid, Platform, Share } from 'react-native';
 import type BlobUtil from 'react-native-blob-util';
 import { refuse, succeed } from '@domain/result';
 import type { DownloadPdf } from './PdfFile';
@@ -10,7 +10,8 @@ const blobUtil = (): typeof BlobUtil =>
 
 async function save(path: string, name: string) {
   if (Platform.OS !== 'android') {
-    await blobUtil().ios.presentOptionsMenu(path);
+    // The library's own menu opens under the viewer's Modal, and so never shows.
+    await Share.share({ url: `file://${path}` });
     return succeed({ inDownloads: false });
   }
   if (Platform.Version < FIRST_ANDROID_WITH_MEDIA_STORE) {

@@ -7,6 +7,10 @@ type Voice = typeof import('@react-native-voice/voice').default;
 /** Android's ERROR_SPEECH_TIMEOUT and ERROR_NO_MATCH, and how iOS reports silence. */
 const NOT_HEARD = ['6', '7', 'recognition_fail'];
 
+/** Apple's recogniser has Latin American Spanish, but not Argentina's. */
+const recognised = (locale: string) =>
+  Platform.OS === 'ios' && locale === 'es-AR' ? 'es-419' : locale;
+
 const ignore = () => {};
 
 /** iOS asks by itself, when the library first listens. */
@@ -41,7 +45,7 @@ export const startDictation: Dictate = (locale, { onText, onEnd }) => {
       listener.onEnd(
         NOT_HEARD.includes(error?.code ?? '') ? 'not_heard' : 'unavailable',
       );
-    await voice.start(locale);
+    await voice.start(recognised(locale));
   }
   listen().catch(() => listener.onEnd('unavailable'));
 

@@ -26,7 +26,6 @@ module.exports = {
   default: {
     config: ({ path }) => ({ fetch: download(path) }),
     fs: { dirs: { CacheDir: '/cache' }, unlink },
-    ios: { presentOptionsMenu: jest.fn(async () => {}) },
     MediaCollection: { copyToMediaStore: jest.fn(async () => 'content://1') },
   },
 };

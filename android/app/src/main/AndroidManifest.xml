@@ -5,7 +5,6 @@
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.READ_CONTACTS" />
     <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
-    <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
     <uses-permission android:name="android.permission.RECORD_AUDIO" />
     <!-- No CAMERA: the phone's camera app takes the photo, and declaring it would force a prompt. -->
 
@@ -56,6 +55,8 @@
         android:usesCleartextTraffic="${usesCleartextTraffic}">
 
         <meta-data android:name="com.google.android.geo.API_KEY" android:value="${mapsKey}" />
+        <!-- Sentry would report a freeze natively, with a device id and past the app's filter. -->
+        <meta-data android:name="io.sentry.anr.enable" android:value="false" />
 
         <activity
             android:name=".MainActivity"
