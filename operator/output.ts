@@ -13,15 +13,19 @@ export const printNote = (note: string) => {
   process.stderr.write(`${note}\n`);
 };
 
+/** A file's text within a message: short, and with nothing that a terminal would obey. */
+export const quoted = (text: string) =>
+  JSON.stringify(text.length > 60 ? `${text.slice(0, 60)}…` : text);
+
 /** Gives a function to call with each count of things done. Quick work prints nothing. */
-export function trackProgress(things: string, total: number) {
+export function trackProgress(things: string, total?: number) {
   let done = 0;
   let shownAtMs = Date.now();
   return (count: number) => {
     done += count;
     if (Date.now() - shownAtMs >= PROGRESS_EVERY_MS) {
       shownAtMs = Date.now();
-      printNote(`${done} of ${total} ${things}`);
+      printNote(`${done}${total ? ` of ${total}` : ''} ${things}`);
     }
   };
 }

@@ -150,25 +150,29 @@ test('a file with bad rows names each one and writes nothing', async () => {
   await importBills(file(other.january()));
   const [postpaid, prepaid] = ana.numbers;
 
-  const { message } = await importBills(
-    file(
-      ana.january(),
+  const placesIn = (...rows: string[]) =>
+    importBills(file(ana.january(), ...rows)).catch(({ message }) =>
+      message.match(/^row \d+, column \w+/gm),
+    );
+
+  expect(
+    await placesIn(
+      `D,${postpaid},2030-03-31,2030-03-01,1,2030-04-25,`,
+      `E,${postpaid},2030-03-01,2030-03-31,1,2029-04-25,`,
+    ),
+  ).toEqual(['row 3, column period_end', 'row 4, column due_date']);
+  expect(
+    await placesIn(
       `A,${postpaid},2030-01-02,2030-02-01,1,2030-02-25,`,
       'B,1100000000,2030-03-01,2030-03-31,1,2030-04-25,',
       `C,${prepaid},2030-03-01,2030-03-31,1,2030-04-25,`,
-      `D,${postpaid},2030-03-31,2030-03-01,1,2030-04-25,`,
-      `E,${postpaid},2030-03-01,2030-03-31,1,2029-04-25,`,
       `J-${other.number},${postpaid},2030-05-01,2030-05-31,1,2030-06-25,`,
     ),
-  ).catch(error => error);
-
-  expect(message.match(/^row \d+, column \w+/gm)).toEqual([
+  ).toEqual([
     'row 3, column period_start',
     'row 4, column number',
     'row 5, column number',
-    'row 6, column period_end',
-    'row 7, column due_date',
-    'row 8, column id',
+    'row 6, column id',
   ]);
   expect(await ana.bills()).toEqual([]);
 });

@@ -3,7 +3,9 @@ import { catalogueId } from '@domain/plan/collections';
 import { refuse, succeed } from '@domain/result';
 import { tidy } from '@domain/text';
 import { CENTS_PER_PESO } from '@domain/units';
-import { keyOf, pesosCell, textCell, type Cell } from '../csv/cells';
+import { keyOf, pesosCell, textCell, TYPED, type Cell } from '../csv/cells';
+
+const MOST_ENTRIES = 50;
 
 const isBlank = (value: unknown) =>
   value === undefined ||
@@ -20,7 +22,7 @@ function readValue<T>(value: unknown, cell: Cell<T>) {
   if (typeof value !== 'string' && typeof value !== 'number') {
     return refuse('must be text or a number');
   }
-  const reading = cell.read(String(value).trim(), { decimalComma: false });
+  const reading = cell.read(String(value).trim(), TYPED);
   const shown = typeof value === 'string' ? value.slice(0, 60) : value;
   return reading.ok
     ? reading
@@ -41,6 +43,17 @@ export const field = <T>(cell: Cell<T>) =>
 export const orNull = <Schema extends z.ZodTypeAny>(schema: Schema) =>
   z.preprocess(value => (isBlank(value) ? null : value), schema.nullable());
 
+/** For an item's own objects and lists: a huge one gets one message, not one for each entry. */
+export const small = <Schema extends z.ZodTypeAny>(schema: Schema) =>
+  z
+    .custom(
+      value =>
+        typeof value !== 'object' ||
+        Object.keys(value ?? {}).length <= MOST_ENTRIES,
+      `has over ${MOST_ENTRIES} entries`,
+    )
+    .pipe(schema);
+
 /** An object whose keys may be in any case. Unknown ones are refused: a misspelt end date must not mean "no end". */
 export function record<Shape extends z.ZodRawShape>(shape: Shape) {
   const names = Object.keys(shape);
@@ -52,9 +65,11 @@ export function record<Shape extends z.ZodRawShape>(shape: Shape) {
     }
     return Object.fromEntries(entries);
   };
-  return z.preprocess(
-    value => (isRecord(value) ? respell(value) : value),
-    z.object(shape).strict(`is not one of ${names.join(', ')}`),
+  return small(
+    z.preprocess(
+      value => (isRecord(value) ? respell(value) : value),
+      z.object(shape).strict(`is not one of ${names.join(', ')}`),
+    ),
   );
 }
 

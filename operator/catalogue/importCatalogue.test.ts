@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { firestore } from '../../functions/src/core/admin';
 import bundledStores from '../../src/assets/places/stores.json';
 import { readAll } from '../../test/customers';
+import { captureNotes } from '../../test/operatorIo';
 import { importCatalogue } from './importCatalogue';
 import { readCatalogue } from './readCatalogue';
 import sample from './sample.json';
@@ -69,6 +70,17 @@ test('a list replaces the stored one, and the lists left out stay', async () => 
   expect(othersAfter).toEqual(others);
 });
 
+test('a dry run reports the same changes, and makes none', async () => {
+  const before = await snapshot();
+  const file = { packages: [{ ...PACK, id: 'nuevo' }] };
+  const notes = captureNotes();
+  const report = await importCatalogue(JSON.stringify(file), { dryRun: true });
+
+  expect(notes()).toContain('packages: nuevo: added');
+  expect(await snapshot()).toEqual(before);
+  expect(await load(file)).toEqual(report);
+});
+
 test('the longest list allowed goes in one commit', async () => {
   const stores = Array.from({ length: 2000 }, (_, id) => ({ ...STORE, id }));
   expect((await load({ stores })).stores.added).toBe(2000);
@@ -125,6 +137,21 @@ test.each([
   expect(() => readCatalogue(text)).toThrow(cause);
 });
 
+test('a huge object or list gets one short message', () => {
+  const list = Array(200_000).fill('x');
+  const keys = { ...list };
+  for (const file of [
+    keys,
+    { packages: [{ ...PACK, ...keys }] },
+    { packages: [{ ...PACK, lineTypes: list }] },
+    { devices: [{ ...DEVICE, specs: keys }] },
+  ]) {
+    expect(() => itemsOf(file)).toThrow(
+      /^.{0,60}: has over 50 entries\nNothing was imported.$/,
+    );
+  }
+});
+
 test('values from a spreadsheet read like clean ones', () => {
   const benefit = { id: '7', title: 'Café', validUntil: '2027-03-01' };
   expect(
@@ -133,7 +160,7 @@ test('values from a spreadsheet read like clean ones', () => {
         {
           ID: ` ${PACK.id} `,
           Name: PACK.name.normalize('NFD'),
-          data_mb: '1024',
+          data_mb: '1 GB',
           'Validity days': '1',
           price_ars: '$ 1.700,50',
           line_types: ['Mobile Prepaid'],

@@ -3,6 +3,8 @@ import { OperatorError } from '../OperatorError';
 import { id, isRecord, record } from './fields';
 import { SECTIONS, type Item, type Section } from './sections';
 
+const MOST_SHOWN = 100;
+
 const KINDS: Record<string, string> = {
   array: 'a list',
   object: 'an object',
@@ -37,12 +39,19 @@ const describe = (place: string, error: z.ZodError) =>
         ? issue.keys
         : [issue.path.filter(step => typeof step === 'string').join('.')];
     return fields.map(
-      name => `${place}${name && `, field ${name}`}: ${issue.message}`,
+      name =>
+        `${place}${name && `, field ${name.slice(0, 60)}`}: ${issue.message}`,
     );
   });
 
 const refusal = (problems: string[]) =>
-  new OperatorError([...problems, 'Nothing was imported.'].join('\n'));
+  new OperatorError(
+    [
+      ...problems.slice(0, MOST_SHOWN),
+      ...(problems.length > MOST_SHOWN ? ['and more'] : []),
+      'Nothing was imported.',
+    ].join('\n'),
+  );
 
 function parseJson(text: string): unknown {
   try {

@@ -9,7 +9,7 @@ import {
 import { devices, deviceSchema } from '@domain/prospect/collections';
 import { tidy } from '@domain/text';
 import { MB_PER_GB } from '@domain/units';
-import { choiceCell, countCell, dayCell } from '../csv/cells';
+import { choiceCell, countCell, dataCell, dayCell } from '../csv/cells';
 import {
   degrees,
   field,
@@ -18,6 +18,7 @@ import {
   orNull,
   pesos,
   record,
+  small,
   text,
 } from './fields';
 
@@ -36,8 +37,6 @@ export interface Section<T extends Item = Item> {
 
 const section = <T extends Item>(definition: Section<T>): Section => definition;
 
-const count = (bounds: z.ZodNumber) => field(countCell).pipe(bounds);
-
 /** The file's prices are pesos; `pesos` has already turned them into centavos. */
 const withCents = <T extends { priceARS: number }>({
   priceARS,
@@ -54,17 +53,17 @@ export const SECTIONS = [
     item: record({
       id,
       name: text.pipe(z.string().max(80)),
-      dataMB: count(
+      dataMB: field(dataCell).pipe(
         z
           .number()
           .min(25, `is under 25: ${NO_THOUSANDS}`)
           .max(1000 * MB_PER_GB),
       ),
-      validityDays: count(z.number().min(1).max(366)),
+      validityDays: field(countCell).pipe(z.number().min(1).max(366)),
       priceARS: pesos(100),
-      lineTypes: z
-        .array(field(choiceCell(PACKAGE_LINE_TYPES)))
-        .min(1, 'is empty'),
+      lineTypes: small(
+        z.array(field(choiceCell(PACKAGE_LINE_TYPES))).min(1, 'is empty'),
+      ),
     }).transform(withCents),
   }),
   section({
@@ -88,7 +87,7 @@ export const SECTIONS = [
     item: record({
       id,
       model: text.pipe(deviceSchema.shape.model),
-      specs: z.record(text).pipe(deviceSchema.shape.specs),
+      specs: small(z.record(text)).pipe(deviceSchema.shape.specs),
       priceARS: pesos(1000),
       releasedOn: orNull(field(dayCell)),
     }).transform(withCents),

@@ -2,7 +2,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { refuse, succeed } from '@domain/result';
 import { tidy } from '@domain/text';
 import { printNote } from '../output';
-import { keyOf, type Cell, type Dialect, type Reading } from './cells';
+import { keyOf, TYPED, type Cell, type Dialect, type Reading } from './cells';
 import { findHeader } from './findHeader';
 import { refuseProblems, type Problem } from './problems';
 
@@ -86,7 +86,7 @@ function rowReader(
  */
 export function readCsv<C extends Columns>(text: string, columns: C) {
   const header = findHeader(text, Object.keys(columns));
-  const dialect = { decimalComma: header.delimiter === ';' };
+  const dialect = TYPED;
   const rows: RowOf<C>[] = [];
   const problems: Problem[] = [];
   let readRow: ReturnType<typeof rowReader> | undefined;

@@ -11,7 +11,6 @@ import {
   orEmpty,
   pesosCell,
   phoneCell,
-  readPhone,
   textCell,
 } from '../csv/cells';
 import { refuseProblems, type Problem } from '../csv/problems';
@@ -51,7 +50,7 @@ export interface Holder {
 function typeProblems(product: ProductRow): Problem[] {
   const { row, type, number } = product;
   const problems: Problem[] = [];
-  const phone = readPhone(number);
+  const phone = phoneCell.read(number, {});
   if (!phone.ok && (isMobile(product) || type === 'landline')) {
     const cause = `"${number}" ${phone.reason}`;
     problems.push({ row, column: 'number', cause });

@@ -1,85 +1,116 @@
-import type { Schema } from '@domain/collection';
-import type { Import } from '../../functions/src/imports/Import';
-import type { Cell } from '../csv/cells';
-import { refuseProblems, type Problem } from '../csv/problems';
-import { readCsv } from '../csv/readCsv';
-import { withoutRepeats } from '../csv/withoutRepeats';
+import type { Verdict } from '@domain/imports/verdict';
+import type { Run } from '../../functions/src/imports/Import';
 import { OperatorError } from '../OperatorError';
-import { printNote } from '../output';
-import { readText } from '../readText';
-import { tally } from '../tally';
+import { printNote, trackProgress } from '../output';
+import { columnOf } from './columns';
+import type { Source } from './openTable';
+import {
+  readRecords,
+  type Layout,
+  type ReadOptions,
+  type Row,
+} from './readRecords';
+import { RowList } from './RowList';
+import type { Spool } from './Spool';
 
-/** A file's text, or where the file is. */
-export type Source = string | { path: string };
+const MOST_ROWS_TOGETHER = 100_000;
 
-export interface FileOptions {
+export interface FileOptions extends ReadOptions {
   dryRun?: boolean;
 }
 
-/** How the rows of a file become the records of an import. */
-export interface FileKind<R, Outcome extends string> {
-  record: Schema<R>;
-  /** By the record's field. `amountCents` is the column `amount`, and `dueDate` is `due_date`. */
-  cells: { [Field in keyof R]-?: Cell<R[Field]> };
-  /** What a row is about, such as "bill 7". Two rows about one thing must agree. */
-  thingOf(record: R): string;
-  /** Rows with one key reach `apply` together. */
-  keyOf(record: R): string;
-  apply: Import<R, Outcome>;
+interface FileKind<R, Outcome extends string, Whole> extends Layout<R> {
+  /** What each part of the file must know of the others. */
+  survey?(all: Iterable<R>): Whole;
+  apply(records: R[], run: Run, whole?: Whole): Promise<Verdict<Outcome>[]>;
   /** What the result counts, in order. */
   outcomes: readonly Outcome[];
 }
 
-const columnOf = (field: string) =>
-  field
-    .replace(/Cents$/, '')
-    .replace(/[A-Z]+/g, '_$&')
-    .toLowerCase();
+function* recordsOf<R>(spool: Spool<Row<R>>) {
+  for (const part of spool.parts()) {
+    for (const [, record] of part) {
+      yield record;
+    }
+  }
+}
 
-/** Makes the function that imports a kind of file. It writes nothing if a row is bad. */
-export const fileImport =
-  <R extends object, Outcome extends string>(kind: FileKind<R, Outcome>) =>
-  async (source: Source, nowMs: number, { dryRun }: FileOptions = {}) => {
-    const cells = Object.entries<Cell<unknown>>(kind.cells);
-    const invalid: Problem[] = [];
-    const parsed = readCsv(
-      typeof source === 'string' ? source : await readText(source.path),
-      Object.fromEntries(cells.map(([field, cell]) => [columnOf(field), cell])),
-    ).flatMap(({ row, ...values }) => {
-      const { data, error } = kind.record.safeParse(
-        Object.fromEntries(
-          cells.map(([field]) => [field, values[columnOf(field)]]),
-        ),
+function inFileOrder<R>(part: Iterable<Row<R>>) {
+  const rows: Row<R>[] = [];
+  for (const row of part) {
+    if (rows.push(row) > MOST_ROWS_TOGETHER) {
+      throw new OperatorError(
+        `About ${MOST_ROWS_TOGETHER} rows or more are for one number or holder: split the file.`,
       );
-      for (const { path, message } of error?.issues ?? []) {
-        invalid.push({ row, column: columnOf(`${path[0]}`), cause: message });
+    }
+  }
+  return rows.sort(([a], [b]) => a - b);
+}
+
+/** Makes the function that imports a kind of file. It rehearses first, so as to write nothing if a row is bad. */
+export function fileImport<R extends object, Outcome extends string, Whole>(
+  kind: FileKind<R, Outcome, Whole>,
+) {
+  async function applyAll(spool: Spool<Row<R>>, run: Run, whole?: Whole) {
+    const counts = Object.fromEntries(
+      kind.outcomes.map(outcome => [outcome, 0]),
+    ) as Record<Outcome, number>;
+    const refusals = new RowList();
+    const changes = new RowList();
+    const notes = new RowList();
+    const advance = trackProgress(
+      run.isRehearsal ? 'rows checked' : 'rows imported',
+      spool.count,
+    );
+    for (const part of spool.parts()) {
+      const rows = inFileOrder(part);
+      const records = rows.map(([, record]) => record);
+      const verdicts = await kind.apply(records, run, whole);
+      verdicts.forEach((verdict, at) => {
+        const [row, record] = rows[at]!;
+        if (verdict.status === 'refused') {
+          const about = run.isRehearsal ? '' : ` (${kind.thingOf(record)})`;
+          refusals.add(row, columnOf(verdict.field), verdict.cause + about);
+          return;
+        }
+        counts[verdict.outcome]++;
+        if (verdict.status === 'recorded') {
+          changes.add(row, null, `${kind.thingOf(record)}: ${verdict.outcome}`);
+        }
+        if (verdict.note) {
+          notes.add(row, null, verdict.note);
+        }
+      });
+      advance(rows.length);
+    }
+    return { counts, refusals, changes, notes };
+  }
+
+  return async (source: Source, nowMs: number, options: FileOptions = {}) => {
+    const spool = await readRecords(source, kind, options);
+    try {
+      const whole = kind.survey?.(recordsOf(spool));
+      const rehearsal = await applyAll(
+        spool,
+        { nowMs, isRehearsal: true },
+        whole,
+      );
+      rehearsal.refusals.refuse();
+      const { counts, refusals, changes, notes } =
+        options.dryRun || rehearsal.changes.count === 0
+          ? rehearsal
+          : await applyAll(spool, { nowMs }, whole);
+      for (const list of options.dryRun ? [changes, notes] : [notes]) {
+        if (list.count > 0) {
+          printNote(`${list}`);
+        }
       }
-      return data ? [{ ...data, row }] : [];
-    });
-    const { rows, problems } = withoutRepeats(parsed, kind.thingOf);
-    const run = async (isRehearsal: boolean) =>
-      (await kind.apply(rows, { nowMs, isRehearsal })).map((verdict, at) => ({
-        ...verdict,
-        row: rows[at]?.row ?? 0,
-      }));
-    const rehearsed = await run(true);
-    refuseProblems([
-      ...invalid,
-      ...problems,
-      ...rehearsed.flatMap(one =>
-        one.status === 'refused' ? { ...one, column: columnOf(one.field) } : [],
-      ),
-    ]);
-    const outcomes = (dryRun ? rehearsed : await run(false)).map(verdict => {
-      if (verdict.status === 'refused') {
-        throw new OperatorError(
-          `row ${verdict.row}, column ${columnOf(verdict.field)}: ${verdict.cause}\nImport the same file again to finish.`,
-        );
-      }
-      if (verdict.note) {
-        printNote(`row ${verdict.row}: ${verdict.note}`);
-      }
-      return verdict.outcome;
-    });
-    return tally(kind.outcomes, outcomes);
+      refusals.refuse(
+        'Every other row was imported. Import the same file again to finish.',
+      );
+      return counts;
+    } finally {
+      spool.close();
+    }
   };
+}

@@ -1,0 +1,5 @@
+export * from './Cell';
+export * from './dayCell';
+export * from './identifierCells';
+export * from './quantityCells';
+export * from './textCells';

@@ -1,0 +1,71 @@
+import {
+  dateOrderOf,
+  decimalMarkOf,
+  otherMark,
+  type DateOrder,
+  type Dialect,
+  type Mark,
+} from '../csv/cells';
+import { trackProgress } from '../output';
+import type { Column } from './columns';
+import { remembering } from './remembering';
+import type { Table } from './Table';
+
+function onlyOne<T>(all: Iterable<T | undefined>) {
+  const [one, other] = [...new Set(all)].filter(Boolean);
+  return other ? undefined : one;
+}
+
+/** How each column is written, as far as the header tells. */
+export const dialectsByHeader = (
+  { hasSemicolons }: Table,
+  columns: Column[],
+  dates?: DateOrder,
+): Dialect[] =>
+  columns.map(({ heading }) => ({
+    heading,
+    dates:
+      dates ??
+      (hasSemicolons || columns.some(({ isSpanish }) => isSpanish)
+        ? 'day-first'
+        : undefined),
+  }));
+
+/** Adds what the rows tell: a day over 12, or a number whose marks have one reading. */
+export async function dialectsByRows(
+  table: Table,
+  columns: Column[],
+  known: Dialect[],
+): Promise<Dialect[]> {
+  const orders = new Set<DateOrder | undefined>();
+  const marks = columns.map(() => new Set<Mark | undefined>());
+  const orderOf = remembering(dateOrderOf);
+  const advance = trackProgress('rows looked through');
+  for await (const cells of table.rows()) {
+    columns.forEach(({ cell, index }, at) => {
+      if (cell.holds === 'date') {
+        orders.add(orderOf(cells[index] ?? ''));
+      } else if (cell.holds === 'quantity') {
+        marks[at]?.add(decimalMarkOf(cells[index] ?? ''));
+      }
+    });
+    advance(1);
+  }
+  // Spreadsheets separate with semicolons where the comma marks decimals.
+  const fileMark = table.hasSemicolons
+    ? ','
+    : onlyOne(marks.flatMap(own => [...own]));
+  const dates =
+    orders.has('day-first') || fileMark === ',' ? 'day-first' : onlyOne(orders);
+  return known.map((dialect, at) => {
+    // Only its own column can make a decimal of "15.360".
+    const decimalMark = onlyOne(marks[at] ?? []);
+    const mark = decimalMark ?? fileMark;
+    return {
+      ...dialect,
+      dates: dialect.dates ?? dates,
+      decimalMark,
+      thousandsMark: mark && otherMark(mark),
+    };
+  });
+}
