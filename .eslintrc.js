@@ -43,6 +43,7 @@ module.exports = {
         '**/operator/**',
       ],
     ),
+    layer(['operator/**'], ['**/scripts/**']),
     layer(['src/**'], SERVER),
     layer(['console/**'], [...SERVER, '**/screens/**', '**/src/navigation/**']),
     layer(

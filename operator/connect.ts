@@ -1,6 +1,5 @@
 import { SECOND_MS } from '@domain/time';
-import { DEMO_PROJECT, emulatorEnv } from '../scripts/lib/emulatorEnv';
-import { DEMO_PORTS } from '../scripts/lib/ports';
+import { DEMO_PORTS, DEMO_PROJECT, emulatorEnv } from './emulatorEnv';
 import { OperatorError } from './OperatorError';
 
 const isFirestoreEmulator = (host?: string) =>

@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { checkFirestoreUse } from './firestoreUse/checkFirestoreUse';
 import { browserOptions } from './lib/browser';
-import { DEMO_PROJECT } from './lib/emulatorEnv';
+import { DEMO_PROJECT } from '../operator/emulatorEnv';
 import { startEmulators } from './lib/emulators';
 import { claimPorts } from './lib/ports';
 import { run, script } from './lib/programs';

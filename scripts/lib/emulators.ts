@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { watchFunctions } from './bundleFunctions';
-import { DEMO_PROJECT, emulatorEnv } from './emulatorEnv';
+import { DEMO_PROJECT, emulatorEnv } from '../../operator/emulatorEnv';
 import { HOST, type Ports } from './ports';
 import { fail, SetupError } from './programs';
 import { argsToKeepData, keepSaving } from './savedData';

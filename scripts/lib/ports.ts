@@ -1,9 +1,10 @@
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { HOST } from '../../operator/emulatorEnv';
 import { SetupError } from './programs';
 
-export const HOST = '127.0.0.1';
+export { HOST };
 
 const NAMES = [
   'web',
@@ -19,13 +20,6 @@ const NAMES = [
 ] as const;
 
 export type Ports = Record<(typeof NAMES)[number], number>;
-
-export const DEMO_PORTS = {
-  web: 5173,
-  auth: 9099,
-  firestore: 8080,
-  functions: 5001,
-};
 
 // Below the range from which the system gives out ports: an outgoing connection
 // could take one of those before an emulator binds it.

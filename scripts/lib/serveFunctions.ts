@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
 import { pipeline } from 'node:stream';
 import { REGION } from '@domain/contract';
-import { DEMO_PROJECT } from './emulatorEnv';
+import { DEMO_PROJECT } from '../../operator/emulatorEnv';
 import { HOST, type Ports } from './ports';
 
 const PREFIX = `/${DEMO_PROJECT}/${REGION}/`;

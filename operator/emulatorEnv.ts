@@ -1,6 +1,13 @@
-import { HOST, type Ports } from './ports';
+export const HOST = '127.0.0.1';
 
 export const DEMO_PROJECT = 'demo-telecom';
+
+export const DEMO_PORTS = {
+  web: 5173,
+  auth: 9099,
+  firestore: 8080,
+  functions: 5001,
+};
 
 /** The environment that points Firebase's server libraries, tests and builds at the emulators. */
 export const emulatorEnv = ({
@@ -8,7 +15,7 @@ export const emulatorEnv = ({
   auth,
   firestore,
   functions,
-}: Pick<Ports, 'web' | 'auth' | 'firestore' | 'functions'>) => ({
+}: typeof DEMO_PORTS) => ({
   GCLOUD_PROJECT: DEMO_PROJECT,
   FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${auth}`,
   FIRESTORE_EMULATOR_HOST: `${HOST}:${firestore}`,
