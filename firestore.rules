@@ -63,7 +63,7 @@ service cloud.firestore {
 
       match /{owned}/{id} {
         allow read: if isOwner(uid) && owned in [
-          'products', 'usage', 'transfers', 'contacts', 'bills', 'payments',
+          'products', 'usage', 'movements', 'transfers', 'contacts', 'bills', 'payments',
           'charges', 'refunds', 'activations', 'redemptions', 'cases', 'chats'
         ];
       }

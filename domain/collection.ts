@@ -2,10 +2,19 @@ import type { z } from 'zod';
 
 export type Schema<T> = z.ZodType<T, z.ZodTypeDef, unknown>;
 
+/** For a collection whose shape has changed. A document with no `format` field has format 1. */
+export interface Format<T> {
+  /** Gives today's shape from each format that was ever stored, starting with format 1. */
+  readers: ((stored: never) => T)[];
+  /** Gives the last of those formats, where it is not the value itself. */
+  write?(value: T): object;
+}
+
 /** Where one document lives and what it holds. */
 export interface Doc<T> {
   path: string;
   schema: Schema<T>;
+  format?: Format<T>;
 }
 
 export interface Collection<T> extends Doc<T> {
@@ -19,8 +28,28 @@ export interface Collection<T> extends Doc<T> {
 export const collection = <T>(
   path: string,
   schema: Schema<T>,
+  format?: Format<NoInfer<T>>,
 ): Collection<T> => ({
   path,
   schema,
-  doc: id => ({ path: `${path}/${id}`, schema }),
+  format,
+  doc: id => ({ path: `${path}/${id}`, schema, format }),
 });
+
+/** The one place where stored documents are upgraded. A later release's format only adds to the last one known. */
+export function fromStored<T>(
+  { format }: Pick<Doc<T>, 'format'>,
+  stored: object,
+): T {
+  if (!format) {
+    return stored as T;
+  }
+  const { format: number = 1, ...fields } = stored as { format?: number };
+  const read = format.readers[number - 1] ?? format.readers.at(-1)!;
+  return read(fields as never);
+}
+
+export const toStored = <T extends object>({ format }: Doc<T>, value: T) =>
+  format
+    ? { ...(format.write?.(value) ?? value), format: format.readers.length }
+    : value;

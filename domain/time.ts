@@ -44,3 +44,16 @@ export function addMonths(
     .date(Math.min(anchorDay, month.daysInMonth()))
     .format('YYYY-MM-DD');
 }
+
+/** From `fromMs` up to, and not including, `toMs`. */
+export interface Span {
+  fromMs: number;
+  toMs: number;
+}
+
+export function spanOfDay(day: Day): Span {
+  const fromMs = startOfDayMs(day);
+  return { fromMs, toMs: fromMs + DAY_MS };
+}
+
+export const laterDay = (a: Day, b: Day) => (a > b ? a : b);

@@ -1,7 +1,6 @@
 import { cycleOn } from '@domain/line/cycle';
-import { withUsage, NO_USAGE } from '@domain/line/usage';
 import { redemptions } from '@domain/plan/collections';
-import { addDays, dayOf } from '@domain/time';
+import { addDays } from '@domain/time';
 import { MB_PER_GB } from '@domain/units';
 import { sendGb } from '../functions/src/share';
 import { seedBenefit, seedPackage } from '../test/catalogue';
@@ -13,6 +12,7 @@ import {
   readLine,
   seedCustomer,
 } from '../test/customers';
+import { afterUsing } from '../test/lines';
 import { seedUsageMonth } from '../test/usage';
 import { typeCard } from './typeCard';
 import {
@@ -63,13 +63,7 @@ test('Plan & Usage tells shared from used, fits each product, and reads offline'
       from.at(),
     );
   await send(customer, friend, 2);
-  const { nowMs } = customer.at();
-  const report = {
-    day: dayOf(nowMs),
-    totals: { ...NO_USAGE, dataMB: 3 * MB_PER_GB },
-    peak: NO_USAGE,
-  };
-  await editLine(customer.number, line => withUsage(line, report, nowMs));
+  await editLine(customer.number, line => afterUsing(line, 3 * MB_PER_GB));
   await send(friend, customer, 1);
   await seedUsageMonth(customer, 2, { dataMB: 9 * MB_PER_GB, minutes: 340 });
   await signIn(page, customer);

@@ -1,7 +1,6 @@
-import { NO_USAGE, withUsage } from '@domain/line/usage';
-import { dayOf } from '@domain/time';
+import { spendData } from '../test/usage';
 import { seedContacts } from '../test/contacts';
-import { editLine, newNumber, readLine, seedCustomer } from '../test/customers';
+import { newNumber, readLine, seedCustomer } from '../test/customers';
 import { heldGB, historyOf, statusesOf } from '../test/sharing';
 import { compose, expectDataLeft, shown, transfer } from './sharing';
 import { button, expect, field, signIn, tab, test, text } from './support';
@@ -63,12 +62,7 @@ test('a send and its undo are seen live, and the next takes 4 taps from Home', a
   await expectDataLeft(other, 1);
   await button(other, 'Dismiss').click();
 
-  const usage = {
-    day: dayOf(Date.now()),
-    totals: { ...NO_USAGE, dataMB: 512 },
-    peak: NO_USAGE,
-  };
-  await editLine(tomas.number, line => withUsage(line, usage, Date.now()));
+  await spendData(tomas.number, 512);
   await button(page, /^Undo/).click();
   await expect(page.getByRole('alert')).toContainText('no longer be undone');
   expect(await heldGB(lucia, tomas)).toEqual([14, 0.5]);

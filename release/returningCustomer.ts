@@ -13,9 +13,9 @@ const line = newLine(
       priceCents: 100,
     },
     balanceCents: 0,
-    owner: null,
+    owner: { uid: 'me' },
+    cycleStart: '2000-01-01',
   },
-  1,
   Date.now(),
 );
 

@@ -1,7 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { logins, users } from '@domain/account/collections';
-import type { Doc } from '@domain/collection';
+import { fromStored, type Doc } from '@domain/collection';
+import { closeLine } from '@domain/line/closeLine';
 import { lines } from '@domain/line/collections';
+import { lineAt } from '@domain/line/lineAt';
 import { newLine } from '@domain/line/newLine';
 import { isMobile, type Line } from '@domain/line/product';
 import { addDays, dayOf, dayOfMonth } from '@domain/time';
@@ -10,8 +12,9 @@ import { newAccount, ownerOf } from '../functions/src/account/newAccount';
 import { syncSignIn } from '../functions/src/account/syncSignIn';
 import { auth, firestore } from '../functions/src/core/admin';
 import type { Context } from '../functions/src/core/handle';
-import { transact } from '../functions/src/core/transact';
+import { transact, Tx } from '../functions/src/core/transact';
 import { putLine } from '../functions/src/line/lineStore';
+import { lineWith } from './lines';
 
 export const PASSWORD = 'correct horse';
 
@@ -59,14 +62,13 @@ export async function seedCustomer({
           }
         : { name: 'Hogar', dataMB: 0, minutes: 0, sms: 0 };
       const opening = {
-        status: 'active' as const,
         plan: { ...allowances, priceCents: 1_845_000 },
         balanceCents: 0,
         owner: ownerOf(uid, user),
         ...seed,
       };
       const anchor = anchorDay ?? dayOfMonth(addDays(dayOf(nowMs), -10));
-      putLine(tx, { ...newLine(opening, anchor, nowMs), ...seed });
+      putLine(tx, lineWith(opening, anchor, nowMs));
     }
   });
   await syncSignIn(uid, user);
@@ -88,11 +90,13 @@ export async function seedCustomer({
 }
 export type Customer = Awaited<ReturnType<typeof seedCustomer>>;
 
-export const readDoc = async <T>({ path }: Doc<T>) =>
-  (await firestore().doc(path).get()).data() as T;
+export const readDoc = async <T>(doc: Doc<T>) =>
+  (await new Tx().read(doc))[0] as T;
 
-export const readAll = async <T>({ path }: Doc<T>) =>
-  (await firestore().collection(path).get()).docs.map(doc => doc.data() as T);
+export const readAll = async <T>(all: Doc<T>) =>
+  (await firestore().collection(all.path).get()).docs.map(doc =>
+    fromStored(all, doc.data()),
+  );
 
 export const readLine = (number: string) => readDoc(lines().doc(number));
 
@@ -100,4 +104,30 @@ export const editLine = (number: string, edit: (line: Line) => Line) =>
   transact(async tx => {
     const [line] = await tx.read(lines().doc(number));
     putLine(tx, edit(line!));
+  });
+
+/** Gives a line to somebody who has no account, and bills nobody. */
+export const handOver = (number: string, nowMs: number) =>
+  editLine(number, stored => {
+    const { type, plan, cycle, owner } = stored;
+    return newLine(
+      {
+        number,
+        type,
+        plan,
+        status: 'active',
+        balanceCents: 0,
+        cycleStart: cycle.startsOn,
+        owner: { ...owner, uid: newId() },
+      },
+      nowMs,
+      closeLine(lineAt(stored, nowMs)),
+    );
+  });
+
+/** Puts a line back as it was, past its journal. */
+export const resetLine = (line: Line) =>
+  transact(async tx => {
+    tx.put(lines().doc(line.number), line);
+    putLine(tx, line);
   });

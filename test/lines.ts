@@ -1,6 +1,8 @@
-import { newLine } from '@domain/line/newLine';
+import { booksFor } from '@domain/line/booksFor';
+import { newLine, type Opening } from '@domain/line/newLine';
 import type { Line } from '@domain/line/product';
-import { MB_PER_GB } from '@domain/units';
+import { lineForReports, withUsage } from '@domain/line/usage';
+import { BYTES_PER_MB, MB_PER_GB } from '@domain/units';
 
 export const GB = MB_PER_GB;
 
@@ -10,6 +12,22 @@ export const at = (time: string) =>
 
 export const NOW = at('2027-01-10 12:30');
 
+/** A new line with any of its fields replaced. Given its `parts` or `cycle`, its books open with those. */
+export function lineWith(
+  fields: Omit<Opening, 'cycleStart' | 'status'> & Partial<Line>,
+  anchorDay: number,
+  nowMs: number,
+): Line {
+  const cycleStart = `2000-01-${String(anchorDay).padStart(2, '0')}`;
+  const line = {
+    ...newLine({ ...fields, status: 'active', cycleStart }, nowMs),
+    ...fields,
+  };
+  return fields.parts || fields.cycle
+    ? { ...line, books: booksFor(line, line.owner.uid) }
+    : line;
+}
+
 /** A postpaid line as of `NOW`, which renews on the 18th. */
 export const aLine = (
   number: string,
@@ -18,12 +36,11 @@ export const aLine = (
     anchorDay = 18,
     ...fields
   }: Partial<Line> & { gb?: number; anchorDay?: number } = {},
-): Line => ({
-  ...newLine(
+) =>
+  lineWith(
     {
       number,
       type: 'mobile_postpaid',
-      status: 'active',
       plan: {
         name: 'Plan',
         priceCents: 100,
@@ -33,9 +50,20 @@ export const aLine = (
       },
       balanceCents: 0,
       owner: { uid: `owner-of-${number}`, initials: 'AB', sessionsFromMs: 0 },
+      ...fields,
     },
     anchorDay,
     NOW,
-  ),
-  ...fields,
-});
+  );
+
+/** The line after it uses data in an instant: at `atMs`, or at its own time. Its history is left out. */
+export function afterUsing(stored: Line, mb: number, atMs = stored.asOfMs) {
+  const line = lineForReports(stored, atMs);
+  const use = {
+    id: 'session',
+    fromMs: line.asOfMs,
+    toMs: line.asOfMs,
+    bytes: mb * BYTES_PER_MB,
+  };
+  return withUsage({ line, months: {}, late: [] }, use).book.line;
+}

@@ -1,45 +1,54 @@
 import { z } from 'zod';
+import { GRANT_KINDS } from '../books/ledger';
+import type { Standing } from '../books/replay';
+import { sumOf } from '../sum';
 
 export const partSchema = z.object({
-  kind: z.enum(['plan', 'package', 'trial', 'gift']),
+  kind: z.enum(GRANT_KINDS),
   remainingMB: z.number().int(),
   expiresAtMs: z.number(),
-  /** Set while the send that brought this gift can be undone. */
-  undo: z.object({ id: z.string(), untilMs: z.number() }).optional(),
+  /** The transfer that brought a gift. */
+  ref: z.string().optional(),
 });
 export type Part = z.infer<typeof partSchema>;
 
-export const totalMB = (parts: readonly { remainingMB: number }[]) =>
-  parts.reduce((sum, part) => sum + part.remainingMB, 0);
+type Sized = Pick<Part, 'remainingMB'>;
 
-/** On a tie: the line's own data, then gifts, and last what a sender may still take back. */
-const tieRank = (part: Part) =>
-  part.kind === 'gift' ? (part.undo?.untilMs ?? 1) : 0;
+export const totalMB = (parts: readonly Sized[]) =>
+  sumOf(parts, part => part.remainingMB);
 
-/** What can be used at `nowMs`, in spending order, with like parts merged. */
-export function partsAt(parts: readonly Part[], nowMs: number): Part[] {
-  const merged = new Map<string, Part>();
-  for (const { undo, ...part } of parts) {
-    if (part.remainingMB > 0 && part.expiresAtMs > nowMs) {
-      const open = undo && undo.untilMs > nowMs ? { undo } : null;
-      const key = `${part.kind} ${part.expiresAtMs} ${open?.undo.id}`;
-      const heldMB = merged.get(key)?.remainingMB ?? 0;
-      merged.set(key, {
-        ...part,
-        ...open,
-        remainingMB: heldMB + part.remainingMB,
-      });
-    }
+/** Makes one of the parts that differ only in size. */
+export function merged(parts: readonly Part[]): Part[] {
+  const byTerms = new Map<string, Part>();
+  for (const part of parts) {
+    const terms = `${part.kind} ${part.expiresAtMs} ${part.ref}`;
+    const earlierMB = byTerms.get(terms)?.remainingMB ?? 0;
+    byTerms.set(terms, { ...part, remainingMB: earlierMB + part.remainingMB });
   }
-  return [...merged.values()].sort(
-    (a, b) => a.expiresAtMs - b.expiresAtMs || tieRank(a) - tieRank(b),
-  );
+  return [...byTerms.values()];
 }
 
+export const partsOf = (held: Standing['held']) =>
+  merged(
+    held.map(({ grant: { kind, expiresAtMs, ref }, remainingMB }) => ({
+      kind,
+      remainingMB,
+      expiresAtMs,
+      ...(ref && { ref }),
+    })),
+  );
+
+/** Parts as transfers and the journal tell of them. */
+export const datedData = (parts: readonly Part[]) =>
+  parts.map(({ remainingMB, expiresAtMs }) => ({
+    dataMB: remainingMB,
+    expiresAtMs,
+  }));
+
 /** Splits the first `wantedMB` off parts that are in spending order. */
-export function take(parts: readonly Part[], wantedMB: number) {
-  const taken: Part[] = [];
-  const left: Part[] = [];
+export function take<P extends Sized>(parts: readonly P[], wantedMB: number) {
+  const taken: P[] = [];
+  const left: P[] = [];
   let shortMB = wantedMB;
   for (const part of parts) {
     const takenMB = Math.min(shortMB, part.remainingMB);
@@ -51,5 +60,5 @@ export function take(parts: readonly Part[], wantedMB: number) {
       left.push({ ...part, remainingMB: part.remainingMB - takenMB });
     }
   }
-  return { taken, left, shortMB };
+  return { taken, left };
 }

@@ -1,29 +1,30 @@
 import { z } from 'zod';
 import { collection } from '../collection';
-import { lineSchema, productSchema } from './product';
+import { lineFormat, productFormat } from './formats';
+import { lineSchema, productSchema, usageSchema } from './product';
 
-/** By number. Server only. */
-export const lines = () => collection('lines', lineSchema);
+/** By number. Server only, and written only by `putLine`. */
+export const lines = () => collection('lines', lineSchema, lineFormat);
 
 /** By number: the owner's copy of each line, written in the same commit. */
 export const products = (uid: string) =>
-  collection(`users/${uid}/products`, productSchema);
+  collection(`users/${uid}/products`, productSchema, productFormat);
 
-const usageSchema = z.object({
-  dataMB: z.number(),
-  minutes: z.number(),
-  sms: z.number(),
+const usageDaySchema = usageSchema.extend({
+  /** The data to the byte, while sessions have added to it since the day's last total. */
+  bytes: z.number().optional(),
+  /** For each measure, the time up to which a total has spoken for the day. */
+  totalToMs: usageSchema.partial().optional(),
 });
-export type Usage = z.infer<typeof usageSchema>;
+export type UsageDay = z.infer<typeof usageDaySchema>;
 
 const usageMonthSchema = z.object({
   number: z.string(),
   /** `YYYY-MM` */
   month: z.string(),
-  /** Each day's latest totals. */
-  days: z.record(usageSchema),
-  /** The highest totals seen, for days that were later corrected downwards. */
-  peaks: z.record(usageSchema),
+  days: z.record(usageDaySchema),
+  /** What format 1 charged for days that were later corrected downwards. */
+  peaks: z.record(usageSchema).optional(),
 });
 export type UsageMonth = z.infer<typeof usageMonthSchema>;
 

@@ -1,4 +1,10 @@
-import { addMonths, startOfDayMs, type Day } from '../time';
+import {
+  addMonths,
+  daysBetween,
+  laterDay,
+  startOfDayMs,
+  type Day,
+} from '../time';
 import { MB_PER_GB } from '../units';
 import type { Part } from './allowance';
 import { isPrepaid, type Product } from './product';
@@ -16,6 +22,7 @@ export function cycleOn(day: Day, anchorDay: number): Cycle {
     anchorDay,
     startsOn,
     renewsOn: addMonths(startsOn, 1, anchorDay),
+    planFrom: startsOn,
     usedMB: 0,
     overageMB: 0,
     usedMinutes: 0,
@@ -25,6 +32,26 @@ export function cycleOn(day: Day, anchorDay: number): Cycle {
   };
 }
 
+/** `unpaid`: a prepaid balance was short at the renewal. `upcoming`: the first cycle starts on `renewsOn`. */
+export function planStateOf({ cycle }: Pick<Product, 'cycle'>) {
+  if (cycle.planFrom === null) {
+    return 'unpaid';
+  }
+  return cycle.planFrom === cycle.renewsOn ? 'upcoming' : 'running';
+}
+
+/** The part of a cycle's amount that falls on the days from `from` up to, and not including, `until`. */
+export const prorated = (
+  amount: number,
+  cycle: Cycle,
+  from: Day,
+  until = cycle.renewsOn,
+) =>
+  Math.round(
+    (amount * daysBetween(from, until)) /
+      daysBetween(cycle.startsOn, cycle.renewsOn),
+  );
+
 /** Data that lasts until the cycle renews. */
 export const cyclePart = (
   kind: 'plan' | 'trial',
@@ -32,27 +59,20 @@ export const cyclePart = (
   cycle: Cycle,
 ): Part => ({ kind, remainingMB, expiresAtMs: startOfDayMs(cycle.renewsOn) });
 
-function nextTrialMonth(trial: Product['trial']): Product['trial'] {
-  if (trial?.status !== 'active') {
-    return trial;
+/** Lists for billing the cycle's days before `until` that nobody has been charged for. */
+export function billedUntil<P extends Product>(line: P, until: Day): P {
+  const { cycle, plan } = line;
+  const startsOn = laterDay(line.billedFrom, cycle.startsOn);
+  if (isPrepaid(line) || startsOn >= until) {
+    return line;
   }
-  const monthsUsed = trial.monthsUsed + 1;
-  const status = monthsUsed < trialPolicy.months ? 'active' : 'ended';
-  return { ...trial, monthsUsed, status };
-}
-
-/** The line at the start of its next cycle. */
-export function renew<L extends Product>(line: L): L {
-  const { startsOn, renewsOn, anchorDay } = line.cycle;
-  const cycle = cycleOn(renewsOn, anchorDay);
-  const plan = line.nextPlan ?? line.plan;
-  const trial = nextTrialMonth(line.trial);
-  const parts = [...line.parts, cyclePart('plan', plan.dataMB, cycle)];
-  if (trial?.status === 'active') {
-    parts.push(cyclePart('trial', trialPolicy.dataMB, cycle));
-  }
-  const unbilled = isPrepaid(line)
-    ? line.unbilled
-    : [...line.unbilled, { startsOn, renewsOn, plan: line.plan }];
-  return { ...line, cycle, plan, nextPlan: null, trial, parts, unbilled };
+  const priceCents = prorated(plan.priceCents, cycle, startsOn, until);
+  return {
+    ...line,
+    billedFrom: until,
+    unbilled: [
+      ...line.unbilled,
+      { startsOn, renewsOn: until, plan: { ...plan, priceCents } },
+    ],
+  };
 }

@@ -1,5 +1,6 @@
 import { totalMB } from './allowance';
-import { isMobile, type Product } from './product';
+import { prorated } from './cycle';
+import { isMobile, isUnlimited, type Measure, type Product } from './product';
 
 export interface Meter {
   /** Data is in MB. */
@@ -9,23 +10,30 @@ export interface Meter {
   limit: { remaining: number; total: number } | null;
 }
 
+const planGives = ({ plan, cycle }: Product, measure: Measure) =>
+  prorated(plan[measure], cycle, cycle.planFrom ?? cycle.renewsOn);
+
 function dataMeter(product: Product): Meter {
   const { usedMB, overageMB, sentMB } = product.cycle;
   const remaining = totalMB(product.parts);
-  const unlimited = !isMobile(product) && product.plan.dataMB === 0;
+  const unlimited = isUnlimited(product, 'dataMB');
+  // Data that paid the last cycle's debt is neither left, used nor sent.
+  const total = Math.max(
+    remaining + usedMB + sentMB - product.owedMB,
+    planGives(product, 'dataMB'),
+  );
   return {
     kind: 'data',
     used: usedMB + overageMB,
-    limit: unlimited ? null : { remaining, total: remaining + usedMB + sentMB },
+    limit: unlimited ? null : { remaining, total },
   };
 }
 
 function countMeter(product: Product, kind: 'minutes' | 'sms'): Meter {
-  const used = product.cycle[kind === 'sms' ? 'usedSms' : 'usedMinutes'];
-  const total = product.plan[kind];
-  const unlimited = isMobile(product)
-    ? product.trial?.status === 'active'
-    : total === 0;
+  const { cycle, trial } = product;
+  const used = cycle[kind === 'sms' ? 'usedSms' : 'usedMinutes'];
+  const total = planGives(product, kind);
+  const unlimited = isUnlimited(product, kind) || trial?.status === 'active';
   return {
     kind,
     used,
@@ -33,7 +41,7 @@ function countMeter(product: Product, kind: 'minutes' | 'sms'): Meter {
   };
 }
 
-/** What is measured for this type of product. A home plan of 0 has no limit. */
+/** What is measured for this type of product. */
 export function metersOf(product: Product): Meter[] {
   if (isMobile(product)) {
     return [

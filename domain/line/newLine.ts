@@ -1,31 +1,63 @@
+import { newLedger } from '../books/ledger';
+import { dayOf, dayOfMonth, laterDay, type Day } from '../time';
+import { cycleOn } from './cycle';
+import { post } from './post';
+import { isPrepaid, type Line, type Product } from './product';
+import { startFirstCycle } from './renewal';
 import { newSharing } from './sharing';
-import { dayOf, startOfDayMs } from '../time';
-import { partsAt } from './allowance';
-import { cycleOn, cyclePart } from './cycle';
-import type { Line } from './product';
 
-type Opening = Pick<
+export type Opening = Pick<
   Line,
-  'number' | 'type' | 'status' | 'plan' | 'balanceCents' | 'owner'
->;
+  'number' | 'type' | 'plan' | 'balanceCents' | 'owner'
+> & {
+  status: 'active' | 'suspended';
+  /** The first day of any of its cycles. If that is yet to come, the line starts then. */
+  cycleStart: Day;
+};
 
-/** A line with no past, holding the whole allowance of its current cycle. */
+/** The cycle under way today or, for a line that starts later, the wait for its first. */
+export function firstCycle(cycleStart: Day, today: Day): Product['cycle'] {
+  const cycle = cycleOn(today, dayOfMonth(cycleStart));
+  return cycleStart > today
+    ? { ...cycle, startsOn: today, renewsOn: cycleStart, planFrom: cycleStart }
+    : cycle;
+}
+
+/**
+ * A line that starts clean. If the number had a line, pass it as `closeLine`
+ * left it: the journal goes on, and late usage still finds its holder.
+ */
 export function newLine(
-  opening: Opening,
-  anchorDay: number,
+  { cycleStart, balanceCents, ...opening }: Opening,
   nowMs: number,
+  closed?: Line,
 ): Line {
-  const today = dayOf(nowMs);
-  const cycle = cycleOn(today, anchorDay);
-  return {
+  const asOfMs = Math.max(nowMs, closed?.asOfMs ?? 0);
+  const today = dayOf(asOfMs);
+  const cycle = firstCycle(cycleStart, today);
+  const { ledgers = [], seq = 0, unwritten = [] } = closed?.books ?? {};
+  const ledger = newLedger(opening.owner.uid, closed ? asOfMs : 0);
+  const isUpcoming = cycleStart > today;
+  const usedTrial = closed?.owner.uid === opening.owner.uid && closed.trial;
+  const firstDay = closed ? laterDay(today, closed.billedFrom) : cycle.startsOn;
+  const line: Line = {
     ...opening,
+    ...newSharing(today),
+    ...(closed?.handover && { handover: closed.handover }),
+    asOfMs,
     nextPlan: null,
     cycle,
-    parts: partsAt([cyclePart('plan', opening.plan.dataMB, cycle)], nowMs),
+    parts: [],
+    owedMB: 0,
+    balanceCents: 0,
     recentMB: {},
-    trial: null,
+    trial: usedTrial ? { ...usedTrial, status: 'ended' } : null,
+    // A prepaid line's cycle under way was paid for before it came here.
+    billedFrom: isUpcoming || isPrepaid(opening) ? cycle.renewsOn : firstDay,
     unbilled: [],
-    dueAtMs: startOfDayMs(cycle.renewsOn),
-    ...newSharing(today),
+    dueAtMs: null,
+    books: { ledgers: [...ledgers, ledger], seq, unwritten },
   };
+  const cause = { kind: 'opening', balanceCents } as const;
+  return isUpcoming ? post(line, cause) : startFirstCycle(line, cause);
 }

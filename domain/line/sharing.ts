@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { partSchema } from '../line/allowance';
 import { dayOf, type Day } from '../time';
 
 /** Data moves from the giver to the receiver. In a request, the receiver asks. */
@@ -32,14 +31,6 @@ export type OpenRequest = Sharing['openRequests'][number];
 /** What Share GB keeps on a line for the server alone. */
 export const sharingSecretsSchema = z.object({
   checked: z.object({ day: z.string(), numbers: z.array(z.string()) }),
-  /** The data of recent sends as it was, to put back on an undo. */
-  undoable: z.array(
-    z.object({
-      id: z.string(),
-      untilMs: z.number(),
-      parts: z.array(partSchema),
-    }),
-  ),
 });
 
 export const newSharing = (
@@ -56,16 +47,16 @@ export const newSharing = (
     openRequests: [],
   },
   checked: { day, numbers: [] },
-  undoable: [],
 });
 
 export function sharingAt(sharing: Sharing, nowMs: number): Sharing {
   const day = dayOf(nowMs);
   return {
-    settings: sharing.settings,
-    // A call from just before midnight can land after one from just after it.
+    ...sharing,
     today:
-      sharing.today.day >= day ? sharing.today : { day, sends: 0, requests: 0 },
+      sharing.today.day === day
+        ? sharing.today
+        : { day, sends: 0, requests: 0 },
     openRequests: sharing.openRequests.filter(
       request => request.expiresAtMs > nowMs,
     ),

@@ -1,6 +1,5 @@
-import { withParts } from '../line/lineAt';
-import { isPrepaid, type Product } from '../line/product';
-import { refuse, succeed } from '../result';
+import { addData } from '../line/holdings';
+import { isPrepaid, type Line, type Product } from '../line/product';
 import { DAY_MS } from '../time';
 import type { Package } from './collections';
 
@@ -25,39 +24,42 @@ export function checkPackage(line: Product, pack: Package) {
 export const packageEndMs = (pack: Package, startMs: number) =>
   startMs + pack.validityDays * DAY_MS;
 
+export interface Sale {
+  /** The id of the call or payment. */
+  id: string;
+  /** As it was sold: the catalogue may have changed since. */
+  pack: Package;
+  paidWith: 'balance' | 'payment';
+}
+
 /** The line with the package's data, which keeps its own expiry across renewals. */
-export const withPackage = <L extends Product>(
-  line: L,
-  pack: Package,
-  nowMs: number,
-) =>
-  withParts(
+export const withPackage = (line: Line, { id, pack, paidWith }: Sale) =>
+  addData(
     line,
+    {
+      kind: 'package',
+      ref: id,
+      note: pack.name,
+      balanceCents: paidWith === 'balance' ? 0 - pack.priceCents : 0,
+    },
     [
       {
         kind: 'package',
         remainingMB: pack.dataMB,
-        expiresAtMs: packageEndMs(pack, nowMs),
+        expiresAtMs: packageEndMs(pack, line.asOfMs),
       },
     ],
-    nowMs,
   );
 
 /** Negative when the balance is short. */
 export const balanceAfterCents = (line: Product, pack: Package) =>
   line.balanceCents - pack.priceCents;
 
-/** A prepaid line after paying for the package from its balance. */
-export function chargeBalance<L extends Product>(line: L, pack: Package) {
+/** Why the line cannot pay for the package from its balance. */
+export function checkBalanceSale(line: Product, pack: Package) {
   const reason = checkPackage(line, pack);
-  if (reason) {
-    return refuse(reason);
+  if (reason || !isPrepaid(line)) {
+    return reason ?? 'payment_required';
   }
-  if (!isPrepaid(line)) {
-    return refuse('payment_required');
-  }
-  const balanceCents = balanceAfterCents(line, pack);
-  return balanceCents < 0
-    ? refuse('not_enough_balance')
-    : succeed({ line: { ...line, balanceCents } });
+  return balanceAfterCents(line, pack) < 0 ? 'not_enough_balance' : null;
 }

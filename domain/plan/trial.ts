@@ -1,6 +1,6 @@
-import { cyclePart, trialPolicy } from '../line/cycle';
-import { withParts } from '../line/lineAt';
-import { isMobile, type Product } from '../line/product';
+import { trialPolicy } from '../line/cycle';
+import { isMobile, type Line, type Product } from '../line/product';
+import { grantTrial } from '../line/renewal';
 import { refuse, succeed } from '../result';
 import { addMonths, startOfDayMs } from '../time';
 
@@ -16,17 +16,16 @@ export function checkTrial(line: Product) {
 }
 
 /** The current cycle is the trial's first month; `renew` grants the others. */
-export function startTrial<L extends Product>(line: L, nowMs: number) {
+export function startTrial(line: Line, id: string) {
   const reason = checkTrial(line);
   if (reason) {
     return refuse(reason);
   }
-  const started: L = {
+  const started: Line = {
     ...line,
-    trial: { startedAtMs: nowMs, monthsUsed: 0, status: 'active' },
+    trial: { startedAtMs: line.asOfMs, monthsUsed: 0, status: 'active' },
   };
-  const grant = cyclePart('trial', trialPolicy.dataMB, line.cycle);
-  return succeed({ line: withParts(started, [grant], nowMs) });
+  return succeed({ line: grantTrial(started, id) });
 }
 
 /** When an active trial ends, or one started in this cycle would. */

@@ -1,3 +1,4 @@
+import { lineAt } from '../line/lineAt';
 import type { Line } from '../line/product';
 import { succeed } from '../result';
 import type { Sharing, TransferRole } from '../line/sharing';
@@ -18,6 +19,12 @@ export const pairOf = (ownRole: TransferRole, own: Line, other: Line): Pair =>
   ownRole === 'giver'
     ? { giver: own, receiver: other }
     : { giver: other, receiver: own };
+
+/** Both lines at one moment: `nowMs`, or a later one that either has seen. A step of a transfer happens then. */
+export function pairAt({ giver, receiver }: Pair, nowMs: number): Pair {
+  const atMs = Math.max(nowMs, giver.asOfMs, receiver.asOfMs);
+  return { giver: lineAt(giver, atMs), receiver: lineAt(receiver, atMs) };
+}
 
 /** All that one side learns about the other. */
 export function otherSide(pair: Pair, role: TransferRole) {

@@ -1,11 +1,10 @@
-import { partsAt, take, totalMB, type Part } from '../line/allowance';
+import { datedData, merged, take, totalMB, type Part } from '../line/allowance';
 import { forecastOf } from '../line/forecast';
 import type { Product } from '../line/product';
 import { HOUR_MS } from '../time';
 import { MB_PER_GB } from '../units';
 import { headroomOf } from './limits';
 import { sharePolicy } from './policy';
-import type { GiftPart } from './transfer';
 
 /**
  * Data as its receiver gets it. A part that is already a gift has had its one
@@ -14,27 +13,20 @@ import type { GiftPart } from './transfer';
 export function asGift(taken: readonly Part[], nowMs: number): Part[] {
   const soonestMs =
     Math.ceil((nowMs + sharePolicy.shortestGiftLifeMs) / HOUR_MS) * HOUR_MS;
-  return partsAt(
+  return merged(
     taken.map(({ kind, remainingMB, expiresAtMs }) => ({
       kind: 'gift',
       remainingMB,
       expiresAtMs:
         kind === 'gift' ? expiresAtMs : Math.max(expiresAtMs, soonestMs),
     })),
-    nowMs,
   );
 }
-
-export const describeGift = (gift: readonly Part[]): GiftPart[] =>
-  gift.map(part => ({
-    dataMB: part.remainingMB,
-    expiresAtMs: part.expiresAtMs,
-  }));
 
 /** What giving `gb` would mean for both sides: the facts of the Review screen. */
 export function previewGiving(giver: Product, gb: number, nowMs: number) {
   const { taken, left } = take(giver.parts, gb * MB_PER_GB);
-  const gift = describeGift(asGift(taken, nowMs));
+  const gift = datedData(asGift(taken, nowMs));
   const keptMB = totalMB(left);
   return {
     gift,

@@ -7,13 +7,13 @@ const asked = aLine('1155550102', { gb: 3 });
 const someone = n => aLine(String(1155560000 + n));
 
 const ask = (receiver, giver, gb = 2) =>
-  request({ giver, receiver }, { id: receiver.number + giver.number, gb }, NOW);
+  request({ giver, receiver }, { id: receiver.number + giver.number, gb });
 const linesOf = ({ giver, receiver }) => ({
   giver: giver.line,
   receiver: receiver.line,
 });
 const answer = (change, gb?) =>
-  accept(linesOf(change), change.giver.transfer, gb, NOW);
+  accept(linesOf(change), change.giver.transfer, gb);
 
 test('a request reserves nothing, and may ask for more than the other line has', () => {
   const { change } = ask(asker, asked, 100);

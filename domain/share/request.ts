@@ -7,14 +7,11 @@ import { sharePolicy } from './policy';
 import type { TransferRole } from '../line/sharing';
 import type { Transfer } from './transfer';
 
-// Lines come through `lineAt` and transfers through `transferAt`.
+// Lines come through `pairAt` and transfers through `transferAt`.
 
-export function request(
-  pair: Pair,
-  { id, gb }: { id: string; gb: number },
-  nowMs: number,
-) {
+export function request(pair: Pair, { id, gb }: { id: string; gb: number }) {
   const { giver, receiver } = pair;
+  const nowMs = giver.asOfMs;
   const reason =
     checkAsking(receiver, giver.number) ??
     checkLine(giver) ??
@@ -81,7 +78,6 @@ export function accept(
   pair: Pair,
   transfer: Transfer,
   partGB: number | null | undefined,
-  nowMs: number,
 ) {
   const { id, status, requestedGB } = transfer;
   if (requestedGB === null) {
@@ -95,7 +91,7 @@ export function accept(
   if (gb > requestedGB) {
     return refuse('invalid_input');
   }
-  const moved = moveData(withoutRequest(pair, id), { gb }, nowMs);
+  const moved = moveData(withoutRequest(pair, id), { id, gb });
   if (!moved.ok) {
     return moved;
   }
@@ -103,7 +99,7 @@ export function accept(
     ...transfer,
     status: 'accepted',
     amountGB: gb,
-    changedAtMs: nowMs,
+    changedAtMs: pair.giver.asOfMs,
     gift: moved.gift,
   });
 }

@@ -3,7 +3,7 @@ import { bills, charges, LEDGER_ID } from '@domain/billing/collections';
 import { pay } from '../../functions/src/billing/pay';
 import { rollOverCycles } from '../../functions/src/billing/rollOverCycles';
 import { billOrder, card, topUpOrder } from '../../test/bills';
-import { editLine, readAll, readDoc, seedCustomer } from '../../test/customers';
+import { handOver, readAll, readDoc, seedCustomer } from '../../test/customers';
 import { importProducts } from '../customers/importProducts';
 import { printNote } from '../output';
 import { importBills as importFile } from './importBills';
@@ -130,11 +130,7 @@ test.each([
 test("a number's new holder gets none of the old one's bills", async () => {
   const ana = await newCustomer();
   await importBills(file(ana.january()));
-  await editLine(ana.number, line => ({
-    ...line,
-    owner: { ...line.owner, uid: 'new-holder' },
-    handover: { day: '2030-02-01', used: { dataMB: 0, minutes: 0, sms: 0 } },
-  }));
+  await handOver(ana.number, Date.parse('2030-02-01T12:00:00-03:00'));
 
   await importBills(file(ana.january('20000', 'paid')));
   await expect(importBills(file(`X${ana.january()}`))).rejects.toThrow(

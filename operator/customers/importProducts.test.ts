@@ -2,6 +2,7 @@ import { logins } from '@domain/account/collections';
 import { bills } from '@domain/billing/collections';
 import { authPhoneOf } from '@domain/identity/login';
 import { products } from '@domain/line/collections';
+import { withTopUp } from '@domain/line/holdings';
 import { transfers } from '@domain/share/collections';
 import { startOfDayMs } from '@domain/time';
 import { findAccount } from '../../functions/src/account/startSignIn';
@@ -64,7 +65,7 @@ test('importing a file again writes nothing, whatever has happened since', async
     { id: newId(), line: giver.number, to: receiver.number, gb: 2 },
     at(NOW),
   );
-  await editLine(giver.number, line => ({ ...line, balanceCents: 7 }));
+  await editLine(giver.number, line => withTopUp(line, newId(), 700));
   const versions = () =>
     Promise.all(
       ['users', 'logins', 'lines', 'products'].map(async name =>
@@ -102,7 +103,7 @@ test('a cycle that began as prepaid is not billed when the line turns postpaid',
   await load(row);
   await load({ ...row, type: 'mobile_postpaid' });
   const { unbilled } = await show(row, '2026-05-01');
-  expect(unbilled.map(({ plan }) => plan.priceCents)).toEqual([0, 1_845_000]);
+  expect(unbilled.map(({ plan }) => plan.priceCents)).toEqual([1_845_000]);
 });
 
 test('a new cycle day lengthens the current cycle, but a short month is no new day', async () => {
@@ -203,7 +204,10 @@ describe('a number that moves to another DNI', () => {
     await importProducts(fileOf(next), startOfDayMs('2026-04-02'));
     expect(
       await readAll(bills((await importedAccount(old)).uid)),
-    ).toMatchObject([{ periodStart: '2026-03-01', amountCents: 1_845_000 }]);
+    ).toMatchObject([
+      { periodStart: '2026-03-01', amountCents: 1_845_000 },
+      { periodStart: '2026-04-01', amountCents: 123_000 },
+    ]);
     expect(await show(next, '2026-04-02')).toMatchObject({
       bills: [],
       unbilled: [],

@@ -1,25 +1,23 @@
 import { isDeepStrictEqual } from 'node:util';
 import { users } from '@domain/account/collections';
-import { lines, products } from '@domain/line/collections';
+import { lines } from '@domain/line/collections';
+import { closeLine } from '@domain/line/closeLine';
+import { newLine } from '@domain/line/newLine';
+import { reviseLine } from '@domain/line/reviseLine';
 import { lineAt } from '@domain/line/lineAt';
 import type { Line } from '@domain/line/product';
-import { dayOf } from '@domain/time';
 import { billClosedCycles } from '../../functions/src/billing/rollOverCycles';
 import type { Tx } from '../../functions/src/core/transact';
 import { putLine } from '../../functions/src/line/lineStore';
 import { cancelOpenRequests } from '../../functions/src/share/closeRequests';
-import { openedLine, revisedLine } from './lineFromRow';
+import { termsOf } from './lineFromRow';
 import type { ProductRow } from './readProducts';
-import { handoverOn, monthDocOf } from './usageHistory';
 
 /** Takes a line from its owner, who keeps its bills and history. */
 async function takeFromOwner(tx: Tx, line: Line, nowMs: number) {
-  await billClosedCycles(tx, lineAt(line, nowMs));
   await cancelOpenRequests(tx, line.number, nowMs);
-  tx.remove(products(line.owner.uid).doc(line.number));
-  const today = dayOf(nowMs);
-  const [month] = await tx.read(monthDocOf(line, today));
-  return handoverOn(today, line, month);
+  const current = lineAt(tx.known(lines().doc(line.number)) ?? line, nowMs);
+  return putLine(tx, await billClosedCycles(tx, closeLine(current)));
 }
 
 /** Changes the account, so that its deletion and its gaining a line cannot miss each other. */
@@ -39,21 +37,24 @@ export async function saveLine(
   nowMs: number,
 ) {
   const [stored] = await tx.read(lines().doc(row.number));
+  const opening = {
+    number: row.number,
+    owner,
+    balanceCents: row.balance ?? 0,
+    status: 'active' as const,
+    ...termsOf(row),
+  };
   if (!stored) {
-    await giveToOwner(tx, openedLine(row, owner, nowMs), nowMs);
+    await giveToOwner(tx, newLine(opening, nowMs), nowMs);
     return 'created';
   }
   if (stored.owner.uid !== owner.uid) {
-    const handover = await takeFromOwner(tx, stored, nowMs);
-    await giveToOwner(
-      tx,
-      { ...openedLine(row, owner, nowMs), handover },
-      nowMs,
-    );
+    const closed = await takeFromOwner(tx, stored, nowMs);
+    await giveToOwner(tx, newLine(opening, nowMs, closed), nowMs);
     return 'moved';
   }
   const line = lineAt(stored, nowMs);
-  const revised = revisedLine(line, row, nowMs);
+  const revised = reviseLine(line, termsOf(row));
   if (isDeepStrictEqual(revised, line)) {
     return 'unchanged';
   }

@@ -1,5 +1,4 @@
-import type { Usage } from '@domain/line/collections';
-import type { ProductType } from '@domain/line/product';
+import type { ProductType, Usage } from '@domain/line/product';
 import { MB_PER_GB } from '@domain/units';
 
 export const DEMO_PASSWORD = 'demo1234';

@@ -25,7 +25,8 @@ export const productsFile = (today: Day) =>
       type: product.type,
       number: product.number,
       ...product.terms,
-      cycle_start: cycleStart(product, today),
+      // Four years back, so that any day of the month exists and is past.
+      cycle_start: cycleStart(product, today, 48),
       balance: product.balancePesos,
       status: product.status,
     })),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { users } from '@domain/account/collections';
 import { products } from '@domain/line/collections';
-import { lineAt } from '@domain/line/lineAt';
+import { productAt } from '@domain/line/lineAt';
 import { PRODUCT_TYPES, type Product } from '@domain/line/product';
 import { useUid } from '../stores/session';
 import { createStored } from '../stores/storedState';
@@ -26,7 +26,7 @@ export function useProducts(): Live<Product[]> {
   const live = useLiveList(products(useUid()), { keep: true });
   const nowMs = useNow();
   const data = live.data
-    ?.map(product => lineAt(product, nowMs))
+    ?.map(product => productAt(product, nowMs))
     .sort((a, b) => rank(a) - rank(b));
   return { ...live, data };
 }

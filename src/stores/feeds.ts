@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Schema } from '@domain/collection';
+import { fromStored, type Doc } from '@domain/collection';
 import { readStored, writeStored } from '../services/deviceStorage';
 import {
   watchDoc,
@@ -22,9 +22,7 @@ export interface FeedState<T> {
   updatedAtMs: number | null;
 }
 
-export interface FeedSource {
-  path: string;
-  schema: Schema<unknown>;
+export interface FeedSource extends Doc<unknown> {
   /** Absent for a single document. */
   query?: ListQuery;
   /** Keeps a copy on the device, to draw from at once and offline. */
@@ -46,8 +44,12 @@ const feedName = ({ path, query }: FeedSource) =>
 function createFeed(source: FeedSource) {
   const { path, query, schema, keep } = source;
   const key = storageKey('copy', feedName(source));
+  const upgraded = (stored: unknown): unknown =>
+    Array.isArray(stored)
+      ? stored.map(upgraded)
+      : stored && fromStored(source, stored as object);
   const copySchema = z.object({
-    data: query ? z.array(schema) : schema.nullable(),
+    data: z.preprocess(upgraded, query ? z.array(schema) : schema.nullable()),
     updatedAtMs: z.number(),
   });
   const subscribers = new Set<() => void>();
@@ -65,7 +67,13 @@ function createFeed(source: FeedSource) {
   const observer: Observer = {
     onData(data, hasMore) {
       const updatedAtMs = serverNowMs();
-      update({ data, hasMore, updatedAtMs, live: true, failed: false });
+      update({
+        data: upgraded(data),
+        hasMore,
+        updatedAtMs,
+        live: true,
+        failed: false,
+      });
       if (keep) {
         const kept = Array.isArray(data)
           ? data.slice(0, query?.pageSize)

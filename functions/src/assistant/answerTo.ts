@@ -9,7 +9,8 @@ import type { Intent } from '@domain/assistant/intentOf';
 import { OPEN_BILL_STATUSES, type Bill } from '@domain/billing/bill';
 import { bills } from '@domain/billing/collections';
 import { products } from '@domain/line/collections';
-import { lineAt } from '@domain/line/lineAt';
+import { fromStored } from '@domain/collection';
+import { productAt } from '@domain/line/lineAt';
 import { isMobile, PRODUCT_TYPES, type Product } from '@domain/line/product';
 import { firestore } from '../core/admin';
 import type { Context } from '../core/handle';
@@ -22,7 +23,10 @@ async function firstMobile({ caller, nowMs }: Context) {
     .where('type', 'in', MOBILE_TYPES)
     .limit(1)
     .get();
-  return docs[0] && lineAt(docs[0].data() as Product, nowMs);
+  return (
+    docs[0] &&
+    productAt(fromStored(products(caller.uid), docs[0].data()), nowMs)
+  );
 }
 
 async function whatIsOwed({ caller, nowMs }: Context) {

@@ -10,7 +10,7 @@ import {
 import { chatMessages, chats } from '@domain/assistant/collections';
 import { intentOf } from '@domain/assistant/intentOf';
 import { products } from '@domain/line/collections';
-import { lineAt } from '@domain/line/lineAt';
+import { productAt } from '@domain/line/lineAt';
 import { refuse, succeed } from '@domain/result';
 import { about, checkMessage, type Written } from '@domain/support/thread';
 import { readAsCustomer } from '../account/readAsCustomer';
@@ -62,7 +62,7 @@ export const askAssistant = handle(
       if (!storedProduct) {
         return refuse('not_your_line');
       }
-      const product = lineAt(storedProduct, nowMs);
+      const product = productAt(storedProduct, nowMs);
       const customerName = found.user.name;
       const chat =
         storedChat ??

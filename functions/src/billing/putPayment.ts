@@ -1,7 +1,9 @@
 import { bills, payments } from '@domain/billing/collections';
 import { abandoned, type Payment } from '@domain/billing/payment';
 import { lines } from '@domain/line/collections';
+import { withTopUp } from '@domain/line/holdings';
 import { lineAt } from '@domain/line/lineAt';
+import { inService } from '@domain/line/product';
 import type { Tx } from '../core/transact';
 import { putLine } from '../line/lineStore';
 import { deliverPackage } from '../plan/deliverPackage';
@@ -26,15 +28,15 @@ async function applyToTarget(
   }
   if (status === 'succeeded') {
     const [stored] = await tx.read(lines().doc(target.line));
-    if (stored?.owner.uid !== uid) {
+    if (stored?.owner.uid !== uid || !inService(stored)) {
       return abandoned(payment, 'undeliverable');
     }
     const line = lineAt(stored, nowMs);
     if (target.kind === 'topup') {
-      putLine(tx, { ...line, balanceCents: line.balanceCents + amountCents });
+      putLine(tx, withTopUp(line, id, amountCents));
     } else {
       const { pack } = target;
-      deliverPackage(tx, { id, line, pack, paidWith: 'payment' }, nowMs);
+      deliverPackage(tx, line, { id, pack, paidWith: 'payment' });
     }
   }
   return payment;

@@ -13,7 +13,7 @@ export const rollOverCycles = defineJob({
   visit: ({ id }, nowMs) =>
     transact(async tx => {
       const [stored] = await tx.read(lines().doc(id));
-      if (stored && stored.dueAtMs <= nowMs) {
+      if (stored && (stored.dueAtMs ?? Infinity) <= nowMs) {
         putLine(tx, await billClosedCycles(tx, lineAt(stored, nowMs)));
       }
     }),

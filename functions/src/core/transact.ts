@@ -1,22 +1,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import {
-  FieldValue,
-  GrpcStatus,
-  type DocumentSnapshot,
-} from 'firebase-admin/firestore';
-import type { Doc } from '@domain/collection';
+import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { fromStored, toStored, type Doc } from '@domain/collection';
 import { firestore } from './admin';
 
 const MOST_ATTEMPTS = 14;
 const FIRST_BACKOFF_MS = 15;
 const LONGEST_BACKOFF_MS = 800;
 
-const LOST_RACE: unknown[] = [
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.NOT_FOUND,
-  GrpcStatus.ABORTED,
-];
+/** gRPC's codes. Reading the library's own list would load all of gRPC. */
+const LOST_RACE: unknown[] = Object.values({
+  notFound: 5,
+  alreadyExists: 6,
+  failedPrecondition: 9,
+  aborted: 10,
+});
 
 /** Every attempt lost a race. Nothing was written. */
 export class BusyError extends Error {}
@@ -32,35 +29,63 @@ type Values<Docs> = {
  */
 export class Tx {
   private readonly seen = new Map<string, DocumentSnapshot>();
-  private readonly writes = new Map<string, object | null>();
+  /** Each document that was read or written, as this attempt now has it. */
+  private readonly values = new Map<string, unknown>();
+  private readonly writes = new Map<string, Doc<object>>();
+  private readonly sums = new Map<
+    string,
+    { value: object; field: string; amount: number }
+  >();
   private readEarlier: DocumentSnapshot[] = [];
 
   /** One round trip for whatever has not been read yet. Sees this attempt's own writes. */
   async read<const Docs extends readonly Doc<unknown>[]>(...docs: Docs) {
     const db = firestore();
-    const unseen = [...new Set(docs.map(doc => doc.path))].filter(
-      path => !this.seen.has(path) && !this.writes.has(path),
-    );
+    const isNew = (path: string) =>
+      !this.seen.has(path) && !this.writes.has(path);
+    const unseen = [...new Set(docs.map(doc => doc.path))].filter(isNew);
     if (unseen.length > 0) {
       this.readEarlier = [...this.seen.values()];
       for (const snapshot of await db.getAll(...unseen.map(p => db.doc(p)))) {
-        this.seen.set(snapshot.ref.path, snapshot);
+        // A read that ran beside this one may have brought it first.
+        if (isNew(snapshot.ref.path)) {
+          this.seen.set(snapshot.ref.path, snapshot);
+        }
       }
     }
-    return docs.map(({ path }) =>
-      this.writes.has(path)
-        ? (this.writes.get(path) ?? undefined)
-        : this.seen.get(path)?.data(),
-    ) as Values<Docs>;
+    return docs.map(doc => this.known(doc)) as Values<Docs>;
+  }
+
+  /** A document that this attempt has already read or written. */
+  known<T>(doc: Doc<T>) {
+    const stored = this.values.has(doc.path)
+      ? null
+      : this.seen.get(doc.path)?.data();
+    if (stored) {
+      this.values.set(doc.path, fromStored(doc, stored));
+    }
+    return this.values.get(doc.path) as T | undefined;
   }
 
   /** Replaces the whole document. */
   put<T extends object>(doc: Doc<T>, value: NoInfer<T>) {
-    this.writes.set(doc.path, value);
+    this.writes.set(doc.path, doc);
+    this.values.set(doc.path, value);
   }
 
-  remove(doc: Doc<unknown>) {
-    this.writes.set(doc.path, null);
+  /** Writes a document without reading it, adding one field to what is stored there. */
+  addTo<Field extends string, T extends Record<Field, number>>(
+    doc: Doc<T>,
+    field: Field,
+    value: NoInfer<T>,
+  ) {
+    const amount = (this.sums.get(doc.path)?.amount ?? 0) + value[field];
+    this.sums.set(doc.path, { value, field, amount });
+  }
+
+  remove(doc: Doc<object>) {
+    this.writes.set(doc.path, doc);
+    this.values.set(doc.path, undefined);
   }
 
   /** True if a commit fell between this attempt's reads, so that they may show no single moment. */
@@ -78,7 +103,7 @@ export class Tx {
 
   /** False if another commit came first. */
   async commit(): Promise<boolean> {
-    if (this.writes.size === 0) {
+    if (this.writes.size + this.sums.size === 0) {
       return true;
     }
     try {
@@ -95,7 +120,13 @@ export class Tx {
   private toBatch() {
     const db = firestore();
     const batch = db.batch();
-    for (const [path, value] of this.writes) {
+    for (const [path, { value, field, amount }] of this.sums) {
+      const fields = { ...value, [field]: FieldValue.increment(amount) };
+      batch.set(db.doc(path), fields, { merge: true });
+    }
+    for (const [path, doc] of this.writes) {
+      const written = this.known(doc);
+      const value = written && toStored(doc, written);
       const ref = db.doc(path);
       const before = this.seen.get(path);
       const lastUpdateTime = before?.updateTime;

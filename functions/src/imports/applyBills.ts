@@ -6,6 +6,7 @@ import {
   type BillOutcome,
 } from '@domain/imports/importedBill';
 import { refused, unknownNumber, type Verdict } from '@domain/imports/verdict';
+import { handedOverOn } from '@domain/line/closeLine';
 import { lines } from '@domain/line/collections';
 import { billStrandedTopUps } from '../billing/billTopUps';
 import { openBillBook, readBillBooks } from '../billing/openBillBook';
@@ -30,8 +31,9 @@ async function findCustomer(tx: Tx, record: BillRecord) {
   if (known && known.number !== number) {
     return refused('id_taken', 'id', `is already a bill of ${known.number}`);
   }
-  if (!known && line.handover && periodEnd < line.handover.day) {
-    const cause = `is before ${line.handover.day}, when the number went to its present holder`;
+  const handoverDay = handedOverOn(line);
+  if (!known && handoverDay && periodEnd < handoverDay) {
+    const cause = `is before ${handoverDay}, when the number went to its present holder`;
     return refused('before_handover', 'periodEnd', cause);
   }
   return { line, uid: (known ?? line.owner).uid, number, wanted: [record] };

@@ -1,6 +1,6 @@
 import { totalMB } from '@domain/line/allowance';
 import { products } from '@domain/line/collections';
-import { lineAt } from '@domain/line/lineAt';
+import { productAt } from '@domain/line/lineAt';
 import { metersOf } from '@domain/line/meters';
 import { activations } from '@domain/plan/collections';
 import { MOST_HELD_PACKAGES } from '@domain/plan/packages';
@@ -29,7 +29,13 @@ const seedLine = (line = {}) =>
     products: [
       {
         type: 'mobile_prepaid',
-        gb: 5,
+        plan: {
+          name: 'Prepago',
+          priceCents: 0,
+          dataMB: 5 * MB_PER_GB,
+          minutes: 1000,
+          sms: 500,
+        },
         anchorDay: 31,
         balanceCents: 500_000,
         ...line,
@@ -55,7 +61,7 @@ const start = (customer, fields = {}, atMs = NOW_MS) =>
     customer.at(atMs),
   );
 
-const gbAt = (line, atMs) => totalMB(lineAt(line, atMs).parts) / MB_PER_GB;
+const gbAt = (line, atMs) => totalMB(productAt(line, atMs).parts) / MB_PER_GB;
 
 const race = (count, call) =>
   Promise.all(Array.from({ length: count }, () => call()));

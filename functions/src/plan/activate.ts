@@ -8,7 +8,7 @@ import {
   packages,
   type Activation,
 } from '@domain/plan/collections';
-import { chargeBalance } from '@domain/plan/packages';
+import { checkBalanceSale } from '@domain/plan/packages';
 import { startTrial, trialEndMs } from '@domain/plan/trial';
 import { refuse, succeed, type Result } from '@domain/result';
 import { handle, type Context } from '../core/handle';
@@ -67,15 +67,15 @@ export const activatePackage = handle(
       if (pack.priceCents !== priceCents) {
         return refuse('price_changed');
       }
-      const charged = chargeBalance(line, pack);
-      if (!charged.ok) {
-        return charged;
+      const reason = checkBalanceSale(line, pack);
+      if (reason) {
+        return refuse(reason);
       }
-      const activation = deliverPackage(
-        tx,
-        { id: input.id, line: charged.line, pack, paidWith: 'balance' },
-        context.nowMs,
-      );
+      const activation = deliverPackage(tx, line, {
+        id: input.id,
+        pack,
+        paidWith: 'balance',
+      });
       return succeed({ activation });
     });
   },
@@ -83,14 +83,14 @@ export const activatePackage = handle(
 
 export const activateTrial = handle(calls.activateTrial, (input, context) =>
   activate({ ...input, terms: ['trial'] }, context, async (tx, line) => {
-    const started = startTrial(line, context.nowMs);
+    const started = startTrial(line, input.id);
     if (!started.ok) {
       return started;
     }
     const activation: Activation = {
       ...input,
       kind: 'trial',
-      createdAtMs: context.nowMs,
+      createdAtMs: line.asOfMs,
       endsAtMs: trialEndMs(line),
       dataMB: trialPolicy.dataMB,
       priceCents: 0,

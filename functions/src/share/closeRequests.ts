@@ -9,7 +9,7 @@ import {
   type Transfer,
 } from '@domain/share/transfer';
 import { firestore } from '../core/admin';
-import { forEachDoc } from '../core/forEachDoc';
+import { defineJob } from '../core/job';
 import { transact, type Tx } from '../core/transact';
 import { commitChange } from './commitChange';
 
@@ -57,12 +57,10 @@ export async function cancelOpenRequests(
 }
 
 /** Writes down what `transferAt` already tells every reader. */
-export const expireRequests = (nowMs: number) =>
-  forEachDoc(
-    firestore()
-      .collectionGroup('transfers')
-      .where('status', '==', 'pending')
-      .where('expiresAtMs', '<=', nowMs),
-    ({ ref: { path } }) =>
-      transact(tx => closeRequest(tx, { path, schema: transferSchema }, nowMs)),
-  );
+export const expireRequests = defineJob({
+  among: () =>
+    firestore().collectionGroup('transfers').where('status', '==', 'pending'),
+  dueFrom: 'expiresAtMs',
+  visit: ({ path }, nowMs) =>
+    transact(tx => closeRequest(tx, { path, schema: transferSchema }, nowMs)),
+});

@@ -1,8 +1,7 @@
 import { lines } from '@domain/line/collections';
-import { lineAt } from '@domain/line/lineAt';
 import { refuse, succeed, type Result } from '@domain/result';
 import * as calls from '@domain/share/calls';
-import { pairOf, type Change, type Pair } from '@domain/share/change';
+import { pairAt, pairOf, type Change, type Pair } from '@domain/share/change';
 import { transfers } from '@domain/share/collections';
 import { accept, dismiss } from '@domain/share/request';
 import { undo } from '@domain/share/send';
@@ -37,9 +36,9 @@ const endTransfer = <
     if (!own || !storedOther) {
       return refuse(own ? 'not_found' : 'not_your_line');
     }
-    const other = lineAt(storedOther, context.nowMs);
-    const transfer = transferAt(stored, context.nowMs);
-    const decision = decide(pairOf(role, own, other), transfer);
+    const pair = pairAt(pairOf(role, own, storedOther), context.nowMs);
+    const transfer = transferAt(stored, pair.giver.asOfMs);
+    const decision = decide(pair, transfer);
     if (!decision.ok) {
       return decision as Extract<Decision, { ok: false }>;
     }
@@ -54,8 +53,8 @@ export const answerGbRequest = handle(
   ({ id, answer, gb }, context) =>
     endTransfer(id, 'giver', context, (pair, transfer) =>
       answer === 'accept'
-        ? accept(pair, transfer, gb, context.nowMs)
-        : dismiss(pair, transfer, 'declined', context.nowMs),
+        ? accept(pair, transfer, gb)
+        : dismiss(pair, transfer, 'declined', pair.giver.asOfMs),
     ),
 );
 
@@ -63,12 +62,10 @@ export const cancelGbRequest = handle(
   calls.cancelGbRequest,
   ({ id }, context) =>
     endTransfer(id, 'receiver', context, (pair, transfer) =>
-      dismiss(pair, transfer, 'cancelled', context.nowMs),
+      dismiss(pair, transfer, 'cancelled', pair.giver.asOfMs),
     ),
 );
 
 export const undoGbSend = handle(calls.undoGbSend, ({ id }, context) =>
-  endTransfer(id, 'giver', context, (pair, transfer) =>
-    undo(pair, transfer, context.nowMs),
-  ),
+  endTransfer(id, 'giver', context, (pair, transfer) => undo(pair, transfer)),
 );

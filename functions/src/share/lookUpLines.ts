@@ -1,11 +1,12 @@
 import { lines } from '@domain/line/collections';
-import { lineAt } from '@domain/line/lineAt';
-import type { Line } from '@domain/line/product';
+import { inService, type Line } from '@domain/line/product';
+import type { TransferRole } from '@domain/line/sharing';
 import { refuse, succeed } from '@domain/result';
+import { pairAt, pairOf } from '@domain/share/change';
 import { withNumberChecked } from '@domain/share/numberChecks';
 import type { Context } from '../core/handle';
 import type { Tx } from '../core/transact';
-import { ownLine } from '../line/lineStore';
+import { ownLine, putLine } from '../line/lineStore';
 
 /**
  * The caller's line and the one they named. The look-up counts even if the call
@@ -13,29 +14,31 @@ import { ownLine } from '../line/lineStore';
  */
 export async function lookUpLines<Reason extends string>(
   tx: Tx,
+  role: TransferRole,
   ownNumber: string,
   otherNumber: string,
   context: Context,
   checkOwn: (own: Line) => Reason | null,
 ) {
-  const ownDoc = lines().doc(ownNumber);
-  const [stored, other] = await tx.read(ownDoc, lines().doc(otherNumber));
+  const [stored, named] = await tx.read(
+    lines().doc(ownNumber),
+    lines().doc(otherNumber),
+  );
   const line = ownLine(stored, context);
-  if (!stored || !line) {
+  if (!line) {
     return refuse('not_your_line');
   }
   const reason = checkOwn(line);
   if (reason) {
     return refuse(reason);
   }
-  const own = withNumberChecked(line, otherNumber);
-  if (!own) {
+  const counted = withNumberChecked(line, otherNumber);
+  if (!counted) {
     return refuse('rate_limited');
   }
-  if (own !== line) {
-    tx.put(ownDoc, { ...stored, checked: own.checked });
-  }
+  const own = counted === line ? line : putLine(tx, counted);
+  const other = inService(named);
   return other
-    ? succeed({ own, other: lineAt(other, context.nowMs) })
+    ? succeed({ pair: pairAt(pairOf(role, own, other), context.nowMs) })
     : refuse('not_a_customer');
 }

@@ -16,25 +16,26 @@ export const previewGbSend = handle(
       if (!phone.ok) {
         return phone;
       }
-      const found = await lookUpLines(tx, line, phone.number, context, own =>
-        checkGiving(own, phone.number, gb),
+      const found = await lookUpLines(
+        tx,
+        'giver',
+        line,
+        phone.number,
+        context,
+        own => checkGiving(own, phone.number, gb),
       );
       if (!found.ok) {
         return found;
       }
-      const { own: giver, other: receiver } = found;
-      const rehearsal = moveData(
-        { giver, receiver },
-        { gb, undoId: 'preview' },
-        context.nowMs,
-      );
+      const { giver, receiver } = found.pair;
+      const rehearsal = moveData(found.pair, { id: 'preview', gb });
       if (!rehearsal.ok) {
         return rehearsal;
       }
       return succeed({
         to: receiver.number,
         initials: receiver.owner.initials,
-        ...previewGiving(giver, gb, context.nowMs),
+        ...previewGiving(giver, gb, giver.asOfMs),
       });
     }),
 );

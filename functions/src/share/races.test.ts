@@ -1,11 +1,6 @@
-import { NO_USAGE, withUsage } from '@domain/line/usage';
-import { dayOf, HOUR_MS } from '@domain/time';
-import {
-  editLine,
-  newId,
-  readLine,
-  seedCustomer,
-} from '../../../test/customers';
+import { spendData } from '../../../test/usage';
+import { HOUR_MS } from '@domain/time';
+import { newId, readLine, seedCustomer } from '../../../test/customers';
 import { GB, NOW } from '../../../test/lines';
 import {
   answer,
@@ -135,14 +130,9 @@ test("undo against the recipient's spending never returns spent data", () =>
   bothWays(async run => {
     const [ana, beto] = await customers(5, 0);
     const { transfer } = await send(ana, beto);
-    const usage = {
-      day: dayOf(NOW),
-      totals: { ...NO_USAGE, dataMB: GB / 2 },
-      peak: NO_USAGE,
-    };
     const [reply] = await run(
       () => undo(ana, transfer),
-      () => editLine(beto.number, line => withUsage(line, usage, NOW)),
+      () => spendData(beto.number, GB / 2, NOW + 1000),
     );
 
     expect(await heldGB(ana, beto)).toEqual(reply.ok ? [5, 0] : [4, 0.5]);

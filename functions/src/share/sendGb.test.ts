@@ -76,6 +76,8 @@ test('a preview tells what Review shows, and moves nothing', async () => {
     gift: [{ dataMB: 2 * GB, expiresAtMs: at('2027-01-18 00:00') }],
     keptMB: GB,
     daysOfDataLeft: null,
+    daysOfHistory: 0,
+    expiresUnused: null,
     daysToRenewal: 8,
     runsOut: false,
     giftExpiresSoon: false,

@@ -3,7 +3,7 @@ import { lines } from '@domain/line/collections';
 import type { Line } from '@domain/line/product';
 import { refuse, succeed, type Result } from '@domain/result';
 import * as calls from '@domain/share/calls';
-import type { Change } from '@domain/share/change';
+import type { Change, Pair } from '@domain/share/change';
 import { checkAsking, checkGiving } from '@domain/share/limits';
 import { request } from '@domain/share/request';
 import { send } from '@domain/share/send';
@@ -31,7 +31,7 @@ const startTransfer = <
   { id, line, role, other, gb }: Start,
   context: Context,
   checkOwn: (own: Line, otherNumber: string, gb: number) => Reason | null,
-  decide: (own: Line, other: Line) => Decision,
+  decide: (pair: Pair) => Decision,
 ) =>
   transact(async tx => {
     const phone = parsePhone(other);
@@ -49,13 +49,18 @@ const startTransfer = <
       const transfer = await call.replay(tx, earlier);
       return transfer ? succeed({ transfer }) : refuse('id_conflict');
     }
-    const found = await lookUpLines(tx, line, phone.number, context, own =>
-      checkOwn(own, phone.number, gb),
+    const found = await lookUpLines(
+      tx,
+      role,
+      line,
+      phone.number,
+      context,
+      own => checkOwn(own, phone.number, gb),
     );
     if (!found.ok) {
       return found;
     }
-    const decision = decide(found.own, found.other);
+    const decision = decide(found.pair);
     if (!decision.ok) {
       return decision as Extract<Decision, { ok: false }>;
     }
@@ -70,7 +75,7 @@ export const sendGb = handle(calls.sendGb, (input, context) =>
     { ...input, role: 'giver', other: input.to },
     context,
     checkGiving,
-    (giver, receiver) => send({ giver, receiver }, input, context.nowMs),
+    pair => send(pair, input),
   ),
 );
 
@@ -79,6 +84,6 @@ export const requestGb = handle(calls.requestGb, (input, context) =>
     { ...input, role: 'receiver', other: input.from },
     context,
     checkAsking,
-    (receiver, giver) => request({ giver, receiver }, input, context.nowMs),
+    pair => request(pair, input),
   ),
 );

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { products } from '@domain/line/collections';
-import { lineAt } from '@domain/line/lineAt';
+import { productAt } from '@domain/line/lineAt';
 import { refuse, succeed } from '@domain/result';
 import * as calls from '@domain/support/calls';
 import { casePhotos, cases } from '@domain/support/collections';
@@ -59,7 +59,12 @@ export const openCase = handle(calls.openCase, async (input, context) => {
       return refuse('rate_limited');
     }
     const customerName = found.user.name;
-    const opening = { id, uid, customerName, product: lineAt(product, nowMs) };
+    const opening = {
+      id,
+      uid,
+      customerName,
+      product: productAt(product, nowMs),
+    };
     const supportCase: SupportCase = {
       ...newThread(opening, nowMs),
       reference: newReference(),

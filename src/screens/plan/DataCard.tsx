@@ -26,8 +26,8 @@ export function DataCard({ parts }: { parts: readonly Part[] }) {
           {t(parts.length > 0 ? 'parts.order' : 'parts.none')}
         </Text>
       )}
-      {parts.map(({ kind, remainingMB, expiresAtMs, undo }) => (
-        <Row accessible key={`${kind} ${expiresAtMs} ${undo?.id}`}>
+      {parts.map(({ kind, remainingMB, expiresAtMs, ref }) => (
+        <Row accessible key={`${kind} ${expiresAtMs} ${ref}`}>
           <Circle icon={PART_ICONS[kind]} size={36} />
           <Stack fill gap="none">
             <Row wrap gap="xs" justify="space-between">
