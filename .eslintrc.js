@@ -31,7 +31,10 @@ module.exports = {
       rules: { 'no-console': 'error' },
     },
     { files: ['test/**'], env: { jest: true } },
-    { files: ['e2e/**'], rules: { 'jest/valid-expect': 'off' } },
+    {
+      files: ['e2e/**', 'test/browser/**'],
+      rules: { 'jest/valid-expect': 'off' },
+    },
     layer(['domain/**'], [...SERVER, 'react*', '**/src/**', 'node:*']),
     layer(
       ['functions/**'],

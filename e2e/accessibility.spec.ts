@@ -4,8 +4,8 @@ import { tabRootedAt } from '../src/navigation/tabs';
 import { seedAgent } from '../test/agents';
 import { newId } from '../test/customers';
 import { seedTour } from '../test/tour';
-import { DESKTOP, signInToConsole } from './console';
-import { expectUnclipped } from './layout';
+import { DESKTOP, signInToConsole } from '../test/browser/console';
+import { expectUnclipped } from '../test/browser/layout';
 import {
   button,
   expect,
@@ -14,7 +14,7 @@ import {
   tab,
   test,
   text,
-} from './support';
+} from '../test/browser/app';
 
 // Node cannot import the screens, so their routes are read as text.
 const routes = readdirSync('src/screens')

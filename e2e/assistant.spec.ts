@@ -2,8 +2,21 @@ import { formatPhone } from '@domain/identity/phone';
 import { seedAgent } from '../test/agents';
 import { newId, seedCustomer } from '../test/customers';
 import { sevenDaysLeft } from '../test/support';
-import { DESKTOP, openInQueue, send, signInToConsole } from './console';
-import { button, expect, field, signIn, tab, test, text } from './support';
+import {
+  DESKTOP,
+  openInQueue,
+  send,
+  signInToConsole,
+} from '../test/browser/console';
+import {
+  button,
+  expect,
+  field,
+  signIn,
+  tab,
+  test,
+  text,
+} from '../test/browser/app';
 
 test('acceptance 9: 1,400 MB at 200 MB a day is "about 7 days"', async ({
   page,

@@ -12,8 +12,8 @@ import {
   tab,
   test,
   text,
-} from './support';
-import { typeCard } from './typeCard';
+} from '../test/browser/app';
+import { typeCard } from '../test/browser/typeCard';
 
 const PAY_CALL = '**/southamerica-east1/pay';
 const CHECK_CALL = '**/checkPayment';

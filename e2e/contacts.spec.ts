@@ -11,7 +11,7 @@ import {
   tab,
   test,
   text,
-} from './support';
+} from '../test/browser/app';
 
 const row = (page: Page, name: string) =>
   button(page, new RegExp(`^${name} \\d`));

@@ -4,9 +4,17 @@ import { seedBill } from '../test/bills';
 import { seedPackage } from '../test/catalogue';
 import { readAll, seedCustomer } from '../test/customers';
 import { ask, heldGB, statusesOf } from '../test/sharing';
-import { shown } from './sharing';
-import { button, expect, field, signIn, tab, test, text } from './support';
-import { typeCard } from './typeCard';
+import { shown } from '../test/browser/sharing';
+import {
+  button,
+  expect,
+  field,
+  signIn,
+  tab,
+  test,
+  text,
+} from '../test/browser/app';
+import { typeCard } from '../test/browser/typeCard';
 
 /**
  * Gives the function that taps a control twice, and expects one tap to reach

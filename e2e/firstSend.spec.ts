@@ -2,8 +2,15 @@ import { addDays, dayOf } from '@domain/time';
 import { importProducts } from '../operator/customers/importProducts';
 import { passwordLink } from '../operator/customers/passwordLink';
 import { newDni, newNumber, PASSWORD } from '../test/customers';
-import { expectDataLeft, transfer } from './sharing';
-import { button, field, signIn, tab, test, typeShownCode } from './support';
+import { expectDataLeft, transfer } from '../test/browser/sharing';
+import {
+  button,
+  field,
+  signIn,
+  tab,
+  test,
+  typeShownCode,
+} from '../test/browser/app';
 
 test('two customers from a CSV sign in, by code and by password, and 2 GB move with no reload', async ({
   page,

@@ -2,8 +2,16 @@ import { DAY_MS, wallClock } from '@domain/time';
 import { seedContacts } from '../test/contacts';
 import { seedCustomer } from '../test/customers';
 import { answer, ask, send } from '../test/sharing';
-import { shown } from './sharing';
-import { button, expect, field, signIn, tab, test, text } from './support';
+import { shown } from '../test/browser/sharing';
+import {
+  button,
+  expect,
+  field,
+  signIn,
+  tab,
+  test,
+  text,
+} from '../test/browser/app';
 
 test('History is live, paged, filtered and readable offline', async ({
   page,

@@ -1,8 +1,16 @@
 import { DAY_MS } from '@domain/time';
 import { seedCustomer } from '../test/customers';
 import { ask, send } from '../test/sharing';
-import { shown } from './sharing';
-import { button, expect, field, signIn, tab, test, text } from './support';
+import { shown } from '../test/browser/sharing';
+import {
+  button,
+  expect,
+  field,
+  signIn,
+  tab,
+  test,
+  text,
+} from '../test/browser/app';
 
 const customers = (count: number) =>
   Promise.all(Array.from({ length: count }, () => seedCustomer()));

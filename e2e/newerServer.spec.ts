@@ -1,6 +1,6 @@
 import { version } from '../package.json';
 import { seedCustomer } from '../test/customers';
-import { compose } from './sharing';
+import { compose } from '../test/browser/sharing';
 import {
   button,
   expect,
@@ -8,7 +8,7 @@ import {
   signIn,
   test,
   text,
-} from './support';
+} from '../test/browser/app';
 
 test('a reason or status that the app does not know reads as a general sentence', async ({
   page,

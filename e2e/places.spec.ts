@@ -3,7 +3,14 @@ import { stores } from '@domain/places/collections';
 import { transact } from '../functions/src/core/transact';
 import bundledStores from '../src/assets/places/stores.json';
 import { newId } from '../test/customers';
-import { button, expect, expectAccessible, field, test, text } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  test,
+  text,
+} from '../test/browser/app';
 
 const IN_ROSARIO = {
   permissions: ['geolocation'],

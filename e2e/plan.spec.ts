@@ -14,7 +14,7 @@ import {
 } from '../test/customers';
 import { afterUsing } from '../test/lines';
 import { seedUsageMonth } from '../test/usage';
-import { typeCard } from './typeCard';
+import { typeCard } from '../test/browser/typeCard';
 import {
   button,
   expect,
@@ -24,7 +24,7 @@ import {
   tab,
   test,
   text,
-} from './support';
+} from '../test/browser/app';
 
 // Other tests add to the catalogue, and a list draws only the rows in view.
 test.use({ viewport: { width: 390, height: 3000 } });

@@ -4,8 +4,8 @@ import { moveSimOrder } from '../functions/src/prospect';
 import { seedAgent } from '../test/agents';
 import { readAll, readDoc, seedCustomer } from '../test/customers';
 import { orderInput, seedDevice } from '../test/prospects';
-import { DESKTOP, signInToConsole } from './console';
-import { expectUnclipped } from './layout';
+import { DESKTOP, signInToConsole } from '../test/browser/console';
+import { expectUnclipped } from '../test/browser/layout';
 import {
   button,
   expect,
@@ -15,7 +15,7 @@ import {
   tab,
   test,
   text,
-} from './support';
+} from '../test/browser/app';
 
 const ordersOf = async ({ dni }) =>
   (await readAll(simOrders())).filter(order => order.dni === dni);

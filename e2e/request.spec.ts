@@ -1,8 +1,21 @@
 import { HOUR_MS, MINUTE_MS } from '@domain/time';
 import { seedCustomer } from '../test/customers';
 import { ask, send } from '../test/sharing';
-import { compose, expectDataLeft, shown, transfer } from './sharing';
-import { button, expect, field, signIn, tab, test, text } from './support';
+import {
+  compose,
+  expectDataLeft,
+  shown,
+  transfer,
+} from '../test/browser/sharing';
+import {
+  button,
+  expect,
+  field,
+  signIn,
+  tab,
+  test,
+  text,
+} from '../test/browser/app';
 
 const pair = (nowMs = Date.now()) =>
   Promise.all([

@@ -2,8 +2,21 @@ import { spendData } from '../test/usage';
 import { seedContacts } from '../test/contacts';
 import { newNumber, readLine, seedCustomer } from '../test/customers';
 import { heldGB, historyOf, statusesOf } from '../test/sharing';
-import { compose, expectDataLeft, shown, transfer } from './sharing';
-import { button, expect, field, signIn, tab, test, text } from './support';
+import {
+  compose,
+  expectDataLeft,
+  shown,
+  transfer,
+} from '../test/browser/sharing';
+import {
+  button,
+  expect,
+  field,
+  signIn,
+  tab,
+  test,
+  text,
+} from '../test/browser/app';
 
 const pair = (gb = 15) =>
   Promise.all([

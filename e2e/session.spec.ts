@@ -3,8 +3,16 @@ import { HOUR_MS, MINUTE_MS } from '@domain/time';
 import { firestore } from '../functions/src/core/admin';
 import { seedCustomer } from '../test/customers';
 import { send } from '../test/sharing';
-import { expectDataLeft, transfer } from './sharing';
-import { button, expect, field, signIn, tab, test, text } from './support';
+import { expectDataLeft, transfer } from '../test/browser/sharing';
+import {
+  button,
+  expect,
+  field,
+  signIn,
+  tab,
+  test,
+  text,
+} from '../test/browser/app';
 
 const BACKEND = (url: URL) => url.origin !== process.env.WEB_URL;
 

@@ -2,7 +2,15 @@ import type { Page } from '@playwright/test';
 import { askAssistant } from '../functions/src';
 import { seedContacts } from '../test/contacts';
 import { newId, seedCustomer } from '../test/customers';
-import { button, expect, field, signIn, tab, test, text } from './support';
+import {
+  button,
+  expect,
+  field,
+  signIn,
+  tab,
+  test,
+  text,
+} from '../test/browser/app';
 
 const storedText = (page: Page) =>
   page.evaluate(() => JSON.stringify(localStorage));

@@ -7,7 +7,7 @@ import {
   test,
   text,
   typeShownCode,
-} from './support';
+} from '../test/browser/app';
 
 const LOGIN = 'DNI or mobile number';
 

@@ -4,8 +4,21 @@ import { answerCase } from '../functions/src/support/workOnCase';
 import { seedAgent } from '../test/agents';
 import { newId, PASSWORD, readAll, seedCustomer } from '../test/customers';
 import { openCaseAs } from '../test/support';
-import { DESKTOP, openInQueue, send, signInToConsole } from './console';
-import { button, expect, field, signIn, tab, test, text } from './support';
+import {
+  DESKTOP,
+  openInQueue,
+  send,
+  signInToConsole,
+} from '../test/browser/console';
+import {
+  button,
+  expect,
+  field,
+  signIn,
+  tab,
+  test,
+  text,
+} from '../test/browser/app';
 
 const MARKUP = '<b>Restart</b> it <img src=x onerror="throw 1"> $t(title)';
 

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
-import { outputOf } from './outputOf';
+import { outputOf } from '../test/release/outputOf';
 
 const BUILDS = {
   web: 'npm run build:web',

@@ -6,7 +6,7 @@ import { REGION, type Contract } from '../domain/contract';
 import { DAY_MS } from '../domain/time';
 import { functions } from '../firebase.json';
 import { engines } from '../functions/package.json';
-import { outputOf } from './outputOf';
+import { outputOf } from '../test/release/outputOf';
 
 /** The most that Cloud Run lets one function of a new project scale to. */
 const NEW_PROJECT_CPUS = 10;

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { dependencies } from '../package.json';
-import { outputOf } from './outputOf';
+import { outputOf } from '../test/release/outputOf';
 
 const nativeLibraries = Object.keys(dependencies).filter(
   name =>

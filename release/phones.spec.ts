@@ -1,9 +1,9 @@
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
-import { demoTraces } from './demoTraces';
-import { outputOf } from './outputOf';
-import { returningCustomer } from './returningCustomer';
-import { startBundle } from './startBundle';
+import { demoTraces } from '../test/release/demoTraces';
+import { outputOf } from '../test/release/outputOf';
+import { returningCustomer } from '../test/release/returningCustomer';
+import { startBundle } from '../test/release/startBundle';
 
 const FOLDER = '.run/release/phones';
 const MAX_BYTECODE_BYTES = 7_000_000;

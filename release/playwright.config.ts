@@ -1,7 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { browserOptions } from '../scripts/lib/browser';
 
-process.env.STAND_IN_PROJECT = require.resolve('./standInProject.json');
+process.env.STAND_IN_PROJECT =
+  require.resolve('../test/release/standInProject.json');
 
 /** Builds what a release ships, and checks it. None of it needs the emulators. */
 export default defineConfig({

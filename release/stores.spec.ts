@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { dependencies } from '../package.json';
-import { outputOf } from './outputOf';
+import { outputOf } from '../test/release/outputOf';
 
 const read = (file: string) => readFileSync(file, 'utf8');
 const manifest = read('android/app/src/main/AndroidManifest.xml');

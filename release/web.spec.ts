@@ -4,8 +4,8 @@ import { expect, test } from '@playwright/test';
 import { preview, type PreviewServer } from 'vite';
 import { version } from '../package.json';
 import { HOST } from '../scripts/lib/ports';
-import { demoTraces } from './demoTraces';
-import { outputOf } from './outputOf';
+import { demoTraces } from '../test/release/demoTraces';
+import { outputOf } from '../test/release/outputOf';
 
 const FOLDER = '.run/release/web';
 const MAX_SIGN_IN_SCRIPT_BYTES = 500_000;

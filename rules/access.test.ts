@@ -1,6 +1,10 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { CALLERS, OPERATIONS, type AccessTable } from './access';
-import { isAllowed, SIGNED_IN_AT_MS, withRules } from './environment';
+import { CALLERS, OPERATIONS, type AccessTable } from '../test/rules/access';
+import {
+  isAllowed,
+  SIGNED_IN_AT_MS,
+  withRules,
+} from '../test/rules/environment';
 
 const { clients, seed } = withRules();
 

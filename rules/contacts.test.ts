@@ -2,7 +2,11 @@ import { serverTimestamp, Timestamp } from 'firebase/firestore';
 import { contactsPolicy } from '@domain/contacts/policy';
 import { HOUR_MS } from '@domain/time';
 import { newId } from '../test/customers';
-import { isAllowed, SIGNED_IN_AT_MS, withRules } from './environment';
+import {
+  isAllowed,
+  SIGNED_IN_AT_MS,
+  withRules,
+} from '../test/rules/environment';
 import { sampleContact } from './tables/contacts';
 
 const { clients, seed } = withRules();

@@ -1,5 +1,5 @@
-import { CALLERS } from './access';
-import { isAllowed, withRules } from './environment';
+import { CALLERS } from '../test/rules/access';
+import { isAllowed, withRules } from '../test/rules/environment';
 import { firestore } from '../functions/src/core/admin';
 
 const { clients, seed } = withRules();

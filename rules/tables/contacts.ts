@@ -1,5 +1,5 @@
 import { serverTimestamp } from 'firebase/firestore';
-import type { AccessTable } from '../access';
+import type { AccessTable } from '../../test/rules/access';
 
 export const sampleContact = (id: string) => ({
   id,

@@ -1,4 +1,8 @@
-import { ownerReads, serverOnly, type AccessTable } from '../access';
+import {
+  ownerReads,
+  serverOnly,
+  type AccessTable,
+} from '../../test/rules/access';
 
 export const table: AccessTable = {
   users: { allowed: { owner: ['get'] }, sample: () => ({ sessionsFromMs: 0 }) },

@@ -1,3 +1,3 @@
-import { everyoneReads, type AccessTable } from '../access';
+import { everyoneReads, type AccessTable } from '../../test/rules/access';
 
 export const table: AccessTable = { stores: everyoneReads };

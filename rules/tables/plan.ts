@@ -1,4 +1,9 @@
-import { everyoneReads, ownerReads, READ, type AccessTable } from '../access';
+import {
+  everyoneReads,
+  ownerReads,
+  READ,
+  type AccessTable,
+} from '../../test/rules/access';
 
 export const table: AccessTable = {
   packages: everyoneReads,

@@ -1,4 +1,9 @@
-import { everyoneReads, READ, serverOnly, type AccessTable } from '../access';
+import {
+  everyoneReads,
+  READ,
+  serverOnly,
+  type AccessTable,
+} from '../../test/rules/access';
 
 export const table: AccessTable = {
   devices: everyoneReads,

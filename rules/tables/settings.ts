@@ -1,3 +1,3 @@
-import { serverOnly, type AccessTable } from '../access';
+import { serverOnly, type AccessTable } from '../../test/rules/access';
 
 export const table: AccessTable = { deletions: serverOnly };

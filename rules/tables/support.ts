@@ -4,7 +4,7 @@ import {
   serverOnly,
   type Access,
   type AccessTable,
-} from '../access';
+} from '../../test/rules/access';
 
 const ownerAndAgentsRead: Access = { allowed: { owner: READ, agent: READ } };
 

@@ -3,8 +3,8 @@ import {
   AGENT_EMAIL,
   ALL_PRODUCTS,
   DEMO_PASSWORD,
-} from '../scripts/demo/customers';
-import { DEMO_PROJECT } from '../operator/emulatorEnv';
+} from '../../scripts/demo/customers';
+import { DEMO_PROJECT } from '../../operator/emulatorEnv';
 
 const TRACES = [
   ...[DEMO_PROJECT, '127.0.0.1', '10.0.2.2', '/emulator/v1'],

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { PASSWORD } from '../test/customers';
-import { button, expect, field, tab } from './support';
+import { PASSWORD } from '../customers';
+import { button, expect, field, tab } from './app';
 
 /** For `newDevice`: the window that an agent works in. */
 export const DESKTOP = { viewport: { width: 1280, height: 900 } };

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { CARDS } from '../test/bills';
-import { field } from './support';
+import { CARDS } from '../bills';
+import { field } from './app';
 
 /** Fills Payment's card form, by default with the sandbox card that succeeds. */
 export async function typeCard(page: Page, number = CARDS.succeeds) {

@@ -6,7 +6,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { PASSWORD } from '../test/customers';
+import { PASSWORD } from '../customers';
 
 export { expect };
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { runInNewContext } from 'node:vm';
-import { name } from '../app.json';
+import { name } from '../../app.json';
 import { standInPhone } from './standInPhone';
 
 /** The files of a bundle by module id. The source map lists them in that order, from the entry. */

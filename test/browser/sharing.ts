@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { formatPhone } from '@domain/identity/phone';
-import { button, expect, field, tab } from './support';
+import { button, expect, field, tab } from './app';
 
 type Someone = { number: string };
 

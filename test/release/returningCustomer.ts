@@ -1,4 +1,4 @@
-import { newLine } from '../domain/line/newLine';
+import { newLine } from '../../domain/line/newLine';
 
 const line = newLine(
   {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
-import { firestore } from '../functions/src/core/admin';
+import { firestore } from '../../functions/src/core/admin';
 
 export const SIGNED_IN_AT_MS = 1_000_000;
 
