@@ -4,8 +4,10 @@ import {
   bills,
   sandboxCharges,
 } from '@domain/billing/collections';
+import type { BillRecord } from '@domain/imports/billRecord';
 import { addDays, dayOf } from '@domain/time';
 import { transact } from '../functions/src/core/transact';
+import { applyBills } from '../functions/src/imports/applyBills';
 import { newId, readDoc, type Customer } from './customers';
 
 export const CARDS = {
@@ -53,6 +55,20 @@ export async function seedBill(customer: Customer, fields: Partial<Bill> = {}) {
     tx.put(bills(customer.uid).doc(id), bill);
   });
   return bill;
+}
+
+/** Imports a bill again, with these fields changed. */
+export function reimport(bill: Bill, changes: Partial<BillRecord>) {
+  const { id, number, periodStart, periodEnd } = bill;
+  const record = {
+    id,
+    number,
+    periodStart,
+    periodEnd,
+    dueDate: bill.dueOn,
+    amountCents: bill.serviceCents,
+  };
+  return applyBills([{ ...record, ...changes }], { nowMs: Date.now() });
 }
 
 export const billOrder = (bill: Bill, method: object = card()) => ({

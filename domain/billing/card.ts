@@ -18,6 +18,9 @@ validator.creditCardType.addCard({
   code: { name: 'CVV', size: USUAL_CODE_LENGTH },
 });
 
+/** Naranja's own range, whose older cards have no check digit. Its Visa and Mastercard ones do. */
+const WITHOUT_CHECK_DIGIT = /^589562/;
+
 const typed = z.string().max(CARD_FIELD_LENGTH);
 
 /** A card as it was typed. It goes to the gateway and nowhere else. */
@@ -87,7 +90,8 @@ export function cardFaults(card: Card, nowMs: number) {
   const { number, expiry, cvv, holder } = cleanCard(card);
   const faults: [keyof Card, CardFault][] = [];
   const expiryFault = checkExpiry(expiry, nowMs);
-  if (!validator.number(tidy(card.number)).isValid) {
+  const skipLuhnValidation = WITHOUT_CHECK_DIGIT.test(number);
+  if (!validator.number(tidy(card.number), { skipLuhnValidation }).isValid) {
     faults.push(['number', 'number']);
   }
   if (expiryFault) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { PRODUCT_TYPES } from '../line/product';
 import { packages } from '../plan/collections';
-import type { Bill } from './bill';
+import { billSchema, type Bill } from './bill';
 import { billingPolicy } from './policy';
 import { refundSchema } from './refund';
 
@@ -23,6 +23,9 @@ const purchaseSchema = z.discriminatedUnion('kind', [
     line: z.string(),
     productType: z.enum(PRODUCT_TYPES),
     billId: z.string(),
+    dates: billSchema
+      .pick({ periodStart: true, periodEnd: true, dueOn: true })
+      .optional(),
     /** The next-bill top-ups that the bill carried. */
     topUpIds: z.array(z.string()).optional(),
   }),
@@ -43,6 +46,11 @@ export const purchaseOf = (bill: Bill): BillPurchase => ({
   line: bill.number,
   productType: bill.productType,
   billId: bill.id,
+  dates: {
+    periodStart: bill.periodStart,
+    periodEnd: bill.periodEnd,
+    dueOn: bill.dueOn,
+  },
   topUpIds: bill.topUps.map(({ paymentId }) => paymentId),
 });
 

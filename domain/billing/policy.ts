@@ -18,6 +18,9 @@ export const billingPolicy = {
   deadlineMs: { created: 15 * MINUTE_MS, authorised: DAY_MS },
   /** From a cycle's renewal to its bill's due date. */
   daysToPay: 15,
+  /** How long Home tells of a payment that failed, or that cleared a debt. */
+  newsLifeMs: 30 * DAY_MS,
+  refundShownMs: 90 * DAY_MS,
   ivaPercent: 21,
   pdfLinkLifeMs: 5 * MINUTE_MS,
 } as const;

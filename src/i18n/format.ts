@@ -26,9 +26,10 @@ export function formatNumber(value: number, decimals = 0) {
 
 /** "$ 18.450", with centavos only when there are any. */
 export const formatMoney = (cents: number) =>
+  (cents < 0 ? '−' : '') +
   i18n.t('format.money', {
     amount: formatNumber(
-      cents / CENTS_PER_PESO,
+      Math.abs(cents) / CENTS_PER_PESO,
       cents % CENTS_PER_PESO ? 2 : 0,
     ),
   });

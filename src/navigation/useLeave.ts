@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   StackActions,
   useNavigation,
   useRoute,
@@ -25,6 +26,16 @@ export function useLeave() {
     back: () => act(StackActions.pop()),
     /** Ends a flow, returning to where its tab starts. */
     toStart: () => act(StackActions.popToTop()),
+    /** Closes an earlier step of this flow, so that Back skips it. */
+    forget(screen: Destination[0]) {
+      const stack = navigation.getState();
+      const routes = stack?.routes.filter(({ name }) => name !== screen) ?? [];
+      if (stack && routes.length < stack.routes.length) {
+        act(
+          CommonActions.reset({ ...stack, routes, index: routes.length - 1 }),
+        );
+      }
+    },
     /** Opens a screen in this one's place, so that Back skips it. */
     replace: (...[screen, params]: Destination) =>
       act(StackActions.replace(screen, params)),

@@ -11,7 +11,41 @@ export const billing = defineMessages({
     wasDueOn: 'Venció el {{day}}',
     otherBills_one: 'Tenés 1 factura por pagar de otro producto',
     otherBills_other: 'Tenés {{count}} facturas por pagar de otros productos',
-    nothingDue: 'Estás al día: no hay nada por pagar',
+    nothingDue: {
+      atAll: 'Estás al día: no hay nada por pagar',
+      forNow: 'Tus facturas están al día',
+      here: 'Este producto no tiene facturas por pagar',
+    },
+    negativeBalance: 'Saldo negativo: sale de tu próxima recarga',
+    waiting: {
+      total: 'Recargas para tu próxima factura',
+      hint: 'Va en tu próxima factura',
+      badge: 'A facturar',
+    },
+    alerts: {
+      failed: 'Tu pago de {{amount}} no se hizo ({{title}}, {{service}}).',
+      seeFailed: 'Ver el pago que no se hizo',
+      overdue_one: 'Tenés una factura vencida de {{amount}} ({{service}}).',
+      overdue_other: 'Tenés {{count}} facturas vencidas, por {{amount}}.',
+      payOverdue: 'Pagar la factura vencida',
+      suspended: {
+        owed: 'Este servicio está suspendido y tiene una deuda vencida de {{amount}}. Pagala para que podamos reactivarlo.',
+        pending:
+          'Este servicio sigue suspendido mientras esperamos la confirmación de tu pago.',
+        paid: 'Ya pagaste la deuda vencida. El servicio sigue suspendido hasta que procesemos el pago. Si no vuelve, llamanos al {{help}}.',
+        none: 'Este servicio está suspendido. Para reactivarlo, llamanos al {{help}}.',
+      },
+    },
+    refund: {
+      title: 'Reintegro',
+      sentence:
+        '{{why}} Te corresponde un reintegro de {{amount}}. Si no lo recibís, llamanos al {{help}}.',
+      causes: {
+        paid_twice: 'La factura se pagó dos veces.',
+        bill_void: 'Anulamos la factura que pagaste.',
+        balance_left: 'Quedó saldo en una línea que ya no tenés.',
+      },
+    },
     nextToPay: 'Por pagar: {{service}}',
     awaitingConfirmation:
       '{{what}} de {{amount}}: esperamos la confirmación del pago.',
@@ -41,6 +75,12 @@ export const billing = defineMessages({
       total: 'Total',
       iva: 'IVA incluido ({{percent}}\u00a0%)',
       seePayment: 'Ver el comprobante',
+      about: {
+        reversed:
+          'El pago de esta factura fue rechazado o devuelto, así que quedó por pagar.',
+        credit: 'Es un saldo a tu favor: no hay nada por pagar.',
+        void: 'Anulamos esta factura: no hay nada por pagar.',
+      },
     },
     pdf: {
       download: 'Descargar PDF',
@@ -66,6 +106,7 @@ export const billing = defineMessages({
       method: 'Medio de pago',
       pay: 'Pagar {{amount}}',
       charge: 'Cargar {{amount}} a mi factura',
+      changed: 'El importe cambió: era {{from}} y ahora es {{to}}.',
       methods: {
         card: 'Tarjeta',
         wallet: 'Billetera',
@@ -107,6 +148,7 @@ export const billing = defineMessages({
         pending: 'Pago pendiente',
         succeeded: 'Pago aprobado',
         failed: 'El pago no se hizo',
+        reversed: 'Pago devuelto',
         unknown: 'Hay novedades de este pago',
       },
       pendingHint:
@@ -114,9 +156,12 @@ export const billing = defineMessages({
       delivered: {
         bill: 'Tu factura quedó pagada.',
         topup: 'El saldo ya está en tu línea.',
+        next_bill: 'El saldo ya está en tu línea. Lo pagás con tu factura.',
         package: 'El pack ya está activo.',
       },
       for: 'Concepto',
+      reversedHint:
+        'Tu banco o tu billetera devolvió este pago, así que no cuenta para la factura.',
       date: 'Fecha',
       reference: 'Operación',
       tryAgain: 'Probar de nuevo',
@@ -130,6 +175,7 @@ export const billing = defineMessages({
         pending: 'Pendiente',
         succeeded: 'Aprobado',
         failed: 'No se hizo',
+        reversed: 'Devuelto',
         unknown: common.es.unknown.label,
       },
     },
@@ -158,7 +204,7 @@ export const billing = defineMessages({
         'Esa línea tiene demasiados packs sin usar. Usá alguno y volvé a comprar.',
       payments_unavailable:
         'Por ahora no podemos cobrar con tarjeta ni billetera. Escribinos desde Ayuda.',
-      not_owed: 'No tenés nada por pagar de esa factura',
+      not_owed: 'Esa factura ya no está por pagar. Revisá tus facturas.',
       nothing_owed: 'No tenés facturas por pagar',
       not_saved:
         'No pudimos guardarla. Revisá el espacio y el permiso de almacenamiento.',
@@ -173,7 +219,41 @@ export const billing = defineMessages({
     wasDueOn: 'Was due {{day}}',
     otherBills_one: '1 bill to pay for another product',
     otherBills_other: '{{count}} bills to pay for other products',
-    nothingDue: "You're up to date: nothing to pay",
+    nothingDue: {
+      atAll: "You're up to date: nothing to pay",
+      forNow: 'Your bills are up to date',
+      here: 'This product has no bills to pay',
+    },
+    negativeBalance: 'Negative balance: it comes out of your next top-up',
+    waiting: {
+      total: 'Top-ups for your next bill',
+      hint: 'Goes on your next bill',
+      badge: 'Waiting',
+    },
+    alerts: {
+      failed: 'Your payment of {{amount}} failed ({{title}}, {{service}}).',
+      seeFailed: 'View the failed payment',
+      overdue_one: 'You have an overdue bill of {{amount}} ({{service}}).',
+      overdue_other: 'You have {{count}} overdue bills, for {{amount}}.',
+      payOverdue: 'Pay the overdue bill',
+      suspended: {
+        owed: 'This service is suspended, and has {{amount}} overdue. Pay it so that we can restore the service.',
+        pending:
+          'This service stays suspended while we wait for your payment to be confirmed.',
+        paid: "You've paid what was overdue. The service stays suspended until we process the payment. If it doesn't come back, call {{help}}.",
+        none: 'This service is suspended. To restore it, call {{help}}.',
+      },
+    },
+    refund: {
+      title: 'Refund',
+      sentence:
+        "{{why}} You're due a refund of {{amount}}. If it doesn't reach you, call {{help}}.",
+      causes: {
+        paid_twice: 'The bill was paid twice.',
+        bill_void: 'We voided the bill that you paid.',
+        balance_left: 'A line that you no longer have had a balance.',
+      },
+    },
     nextToPay: 'Next to pay: {{service}}',
     awaitingConfirmation:
       '{{what}} of {{amount}}: the payment awaits confirmation.',
@@ -203,6 +283,12 @@ export const billing = defineMessages({
       total: 'Total',
       iva: 'IVA included ({{percent}}%)',
       seePayment: 'View the receipt',
+      about: {
+        reversed:
+          "This bill's payment bounced or was returned, so it is owed again.",
+        credit: 'This is credit in your favour: there is nothing to pay.',
+        void: 'We voided this bill: there is nothing to pay.',
+      },
     },
     pdf: {
       download: 'Download PDF',
@@ -228,6 +314,7 @@ export const billing = defineMessages({
       method: 'Payment method',
       pay: 'Pay {{amount}}',
       charge: 'Charge {{amount}} to my bill',
+      changed: 'The amount has changed from {{from}} to {{to}}.',
       methods: {
         card: 'Card',
         wallet: 'Wallet',
@@ -268,6 +355,7 @@ export const billing = defineMessages({
         pending: 'Payment pending',
         succeeded: 'Payment succeeded',
         failed: 'Payment failed',
+        reversed: 'Payment reversed',
         unknown: 'There is news of this payment',
       },
       pendingHint:
@@ -275,9 +363,13 @@ export const billing = defineMessages({
       delivered: {
         bill: 'Your bill is paid.',
         topup: 'The balance is on your line.',
+        next_bill:
+          'The balance is on your line. You pay for it with your bill.',
         package: 'The package is active.',
       },
       for: 'For',
+      reversedHint:
+        "Your bank or wallet returned this payment, so it doesn't count towards the bill.",
       date: 'Date',
       reference: 'Reference',
       tryAgain: 'Try again',
@@ -291,6 +383,7 @@ export const billing = defineMessages({
         pending: 'Pending',
         succeeded: 'Succeeded',
         failed: 'Failed',
+        reversed: 'Reversed',
         unknown: common.en.unknown.label,
       },
     },
@@ -320,7 +413,7 @@ export const billing = defineMessages({
         'That line has too many unused packages. Use one, then buy again.',
       payments_unavailable:
         "We can't take cards or wallets for now. Write to us from Help.",
-      not_owed: 'You owe nothing on that bill',
+      not_owed: 'That bill is no longer owed. Check your bills.',
       nothing_owed: 'You have no bills to pay',
       not_saved:
         "We couldn't save it. Check free space and storage permission.",

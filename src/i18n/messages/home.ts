@@ -11,8 +11,6 @@ export const home = defineMessages({
     unlimited: 'usados · sin límite',
     spokenLeft: '{{name}}: te quedan {{amount}} de {{total}}',
     spokenUsed: '{{name}}: usaste {{amount}}, sin límite',
-    suspended:
-      'Este servicio está suspendido. Para reactivarlo, llamanos al {{help}}.',
   },
   en: {
     hello: 'Hello,',
@@ -24,6 +22,5 @@ export const home = defineMessages({
     unlimited: 'used · no limit',
     spokenLeft: '{{name}}: {{amount}} left of {{total}}',
     spokenUsed: '{{name}}: {{amount}} used, no limit',
-    suspended: 'This service is suspended. To restore it, call {{help}}.',
   },
 });

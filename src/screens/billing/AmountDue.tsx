@@ -3,8 +3,6 @@ import { isPastDue, totalCents, type Bill } from '@domain/billing/bill';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Fact } from '../../components/Fact';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { formatDay, formatMoney } from '../../i18n/format';
@@ -12,6 +10,7 @@ import { go } from '../../navigation/go';
 import { useOnline } from '../../stores/connection';
 import { AmountRow } from './AmountRow';
 import { billBadge, serviceLabel } from './labels';
+import { NothingDue } from './NothingDue';
 
 interface Props {
   openBills: Bill[];
@@ -26,12 +25,7 @@ export function AmountDue({ openBills, namesService }: Props) {
   const unpaid = openBills.filter(({ status }) => status === 'unpaid');
   const bill = unpaid[0] ?? openBills[0];
   if (!bill) {
-    return (
-      <Row gap="sm">
-        <Icon name="check-circle" color="good" />
-        <Text variant="label">{t('nothingDue')}</Text>
-      </Row>
-    );
+    return <NothingDue />;
   }
 
   const late = isPastDue(bill, nowMs);

@@ -17,7 +17,7 @@ import { useOnline } from '../../stores/connection';
 import { AmountRow } from './AmountRow';
 import { BillItems } from './BillItems';
 import { BillPdfButton } from './BillPdfButton';
-import { billBadge, periodLabel, serviceLabel } from './labels';
+import { billBadge, hasDueDate, periodLabel, serviceLabel } from './labels';
 import { useBill } from './useBills';
 
 export function BillDetailScreen({ route }: ScreenProps<'BillDetail'>) {
@@ -59,6 +59,12 @@ export function BillDetailScreen({ route }: ScreenProps<'BillDetail'>) {
       {status === 'pending' && (
         <Banner tone="caution" icon="clock" text={t('receipt.pendingHint')} />
       )}
+      {status === 'unpaid' && bill.reversed && (
+        <Banner tone="caution" text={t('bill.about.reversed')} />
+      )}
+      {(status === 'credit' || status === 'void') && (
+        <Banner tone="brand" text={t(`bill.about.${status}`)} />
+      )}
       <Card>
         <AmountRow
           caption={serviceLabel(bill.productType, bill.number)}
@@ -67,7 +73,9 @@ export function BillDetailScreen({ route }: ScreenProps<'BillDetail'>) {
           <Badge {...billBadge(bill, nowMs)} />
         </AmountRow>
         <Fact label={t('bill.period')} value={periodLabel(bill)} />
-        <Fact label={t('bill.dueDate')} value={formatDay(bill.dueOn)} />
+        {hasDueDate(bill) && (
+          <Fact label={t('bill.dueDate')} value={formatDay(bill.dueOn)} />
+        )}
         <Fact label={t('bill.number')} value={id} />
       </Card>
       <BillItems bill={bill} />

@@ -10,8 +10,10 @@ import { useNow } from '../../hooks/useNow';
 import { formatDay, formatMoney } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import { AmountDue } from './AmountDue';
-import { billBadge, periodLabel, serviceLabel } from './labels';
+import { billBadge, hasDueDate, periodLabel, serviceLabel } from './labels';
+import { Refunds } from './Refunds';
 import { useBills, useOpenBills } from './useBills';
+import { WaitingTopUps } from './WaitingTopUps';
 
 export function BillsScreen() {
   const { t } = useTranslation('billing');
@@ -36,12 +38,15 @@ export function BillsScreen() {
         live={live}
         keyOf={bill => bill.id}
         header={
-          openBills &&
-          !!live.data?.length && (
-            <Card>
-              <AmountDue openBills={openBills} namesService />
-            </Card>
-          )
+          <>
+            {openBills && !!live.data?.length && (
+              <Card>
+                <AmountDue openBills={openBills} namesService />
+              </Card>
+            )}
+            <WaitingTopUps />
+            <Refunds />
+          </>
         }
         empty={
           <EmptyState
@@ -54,7 +59,11 @@ export function BillsScreen() {
           <ListCard
             icon={PRODUCT_ICONS[bill.productType]}
             title={serviceLabel(bill.productType, bill.number)}
-            subtitle={`${periodLabel(bill)}\n${t('bills.dueDate', { day: formatDay(bill.dueOn) })}`}
+            subtitle={
+              !hasDueDate(bill)
+                ? periodLabel(bill)
+                : `${periodLabel(bill)}\n${t('bills.dueDate', { day: formatDay(bill.dueOn) })}`
+            }
             value={formatMoney(bill.amountCents)}
             badge={billBadge(bill, nowMs)}
             onPress={() => go('BillDetail', { id: bill.id })}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import type { MethodKind } from '@domain/billing/payment';
-import type { Quote } from '@domain/billing/quote';
 import { nextBillCeilingCents } from '@domain/billing/topUp';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -8,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { Circle } from '../../components/Circle';
 import { DiscardGuard } from '../../components/DiscardGuard';
+import { Fact } from '../../components/Fact';
 import type { IconName } from '../../components/Icon';
 import { NeedsConnection } from '../../components/NeedsConnection';
 import { Screen } from '../../components/Screen';
@@ -17,9 +17,10 @@ import { useLeave } from '../../navigation/useLeave';
 import { useOnline } from '../../stores/connection';
 import { AmountRow } from './AmountRow';
 import { CardFields } from './CardFields';
-import { describePurchase } from './labels';
+import { describePurchase, periodLabel } from './labels';
 import { PendingPurchases } from './PendingPurchases';
 import { usePaymentForm } from './usePaymentForm';
+import type { Offer, QuoteRefusal } from './useQuote';
 
 const METHOD_ICONS: Record<MethodKind, IconName> = {
   card: 'credit-card',
@@ -28,19 +29,27 @@ const METHOD_ICONS: Record<MethodKind, IconName> = {
 };
 
 interface Props {
-  quote: Quote;
+  quote: Offer;
+  /** Why it can no longer be paid for. */
+  refusal: QuoteRefusal;
   forPackageId?: string;
 }
 
-export function PaymentForm({ quote, forPackageId }: Props) {
+export function PaymentForm({ quote, refusal, forPackageId }: Props) {
   const { t } = useTranslation(['billing', 'common']);
   const settings = useCarrierSettings();
   const online = useOnline();
   const leave = useLeave();
-  const { form, kind, busy, ...payment } = usePaymentForm(quote, id =>
-    leave.replace('Receipt', forPackageId ? { id, forPackageId } : { id }),
+  const { form, kind, busy, ...payment } = usePaymentForm(
+    quote,
+    refusal,
+    id => {
+      leave.forget('TopUp');
+      leave.replace('Receipt', forPackageId ? { id, forPackageId } : { id });
+    },
   );
-  const { icon, title, service } = describePurchase(quote.target);
+  const { target, earlierCents } = quote;
+  const { icon, title, service } = describePurchase(target);
 
   return (
     <Screen
@@ -55,13 +64,22 @@ export function PaymentForm({ quote, forPackageId }: Props) {
           {online && payment.problem && (
             <Banner tone="bad" text={payment.problem} />
           )}
+          {earlierCents !== undefined && !refusal && (
+            <Banner
+              tone="caution"
+              text={t('payment.changed', {
+                from: formatMoney(earlierCents),
+                to: formatMoney(quote.amountCents),
+              })}
+            />
+          )}
           <Button
             icon="lock"
             label={t(kind === 'next_bill' ? 'payment.charge' : 'payment.pay', {
               amount: formatMoney(quote.amountCents),
             })}
             busy={busy}
-            disabled={!online}
+            disabled={!online || refusal !== null}
             onPress={form.submitForm}
           />
         </>
@@ -74,8 +92,11 @@ export function PaymentForm({ quote, forPackageId }: Props) {
         >
           <Circle icon={icon} />
         </AmountRow>
+        {target.kind === 'bill' && target.dates && (
+          <Fact label={t('bill.period')} value={periodLabel(target.dates)} />
+        )}
       </Card>
-      {!busy && <PendingPurchases line={quote.target.line} />}
+      {!busy && <PendingPurchases line={target.line} />}
       <Chips
         label={t('payment.method')}
         value={kind}
@@ -99,7 +120,7 @@ export function PaymentForm({ quote, forPackageId }: Props) {
           })}
         />
       )}
-      <DiscardGuard when={form.dirty && !busy} />
+      <DiscardGuard when={form.dirty && !busy && !refusal} />
     </Screen>
   );
 }

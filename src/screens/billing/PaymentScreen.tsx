@@ -13,18 +13,21 @@ import { useQuote } from './useQuote';
 function Checkout(params: NonNullable<BillingParams['Payment']>) {
   const { t } = useTranslation('billing');
   const leave = useLeave();
-  const { awaited, quote } = useQuote(params);
-  if (!awaited && quote.ok) {
-    return <PaymentForm quote={quote} forPackageId={params.forPackageId} />;
+  const { awaited, offer, refusal } = useQuote(params);
+  if (!awaited && offer) {
+    return (
+      <PaymentForm
+        quote={offer}
+        refusal={refusal}
+        forPackageId={params.forPackageId}
+      />
+    );
   }
   return (
     <Screen title={t('payment.title')}>
       {awaited && <Awaiting live={awaited} />}
-      {!awaited && !quote.ok && (
-        <EmptyState
-          icon="info"
-          title={t(`reasons.${quote.reason}`, topUpRange())}
-        >
+      {!awaited && refusal && (
+        <EmptyState icon="info" title={t(`reasons.${refusal}`, topUpRange())}>
           {!params.line && (
             <Button
               variant="secondary"

@@ -5,7 +5,8 @@ import { announce } from '../../hooks/useNotices';
 import { i18n } from '../../i18n/i18n';
 import { navigationRef, targetOf } from '../../navigation/go';
 import { call } from '../../stores/connection';
-import { usePendingPayments } from './usePendingPayments';
+import { useBills, useRefunds, useWaitingTopUps } from './useBills';
+import { usePayments, usePendingPayments } from './usePayments';
 
 const FIRST_WAIT_MS = 2 * SECOND_MS;
 const LONGEST_WAIT_MS = 15 * SECOND_MS;
@@ -45,6 +46,13 @@ function PaymentChecker({ id }: { id: string }) {
   return null;
 }
 
-/** Has the server ask the gateway about each pending payment, whichever screen is open. */
-export const PaymentWatcher = () =>
-  usePendingPayments().map(({ id }) => <PaymentChecker key={id} id={id} />);
+/** Whichever screen is open: keeps bills and receipts stored for offline use, and has the server ask the gateway about each pending payment. */
+export function PaymentWatcher() {
+  useBills();
+  usePayments();
+  useRefunds();
+  useWaitingTopUps();
+  return usePendingPayments().map(({ id }) => (
+    <PaymentChecker key={id} id={id} />
+  ));
+}

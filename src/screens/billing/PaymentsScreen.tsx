@@ -1,21 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { payments } from '@domain/billing/collections';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCard } from '../../components/ListCard';
 import { LiveList } from '../../components/LiveList';
 import { Screen } from '../../components/Screen';
-import { useLiveList } from '../../hooks/useLive';
 import { formatMoment, formatMoney } from '../../i18n/format';
 import { go } from '../../navigation/go';
-import { useUid } from '../../stores/session';
 import { describePurchase, outcomeOf } from './labels';
+import { usePayments } from './usePayments';
 
 export function PaymentsScreen() {
   const { t } = useTranslation('billing');
-  const live = useLiveList(payments(useUid()), {
-    orderBy: ['createdAtMs', 'desc'],
-    pageSize: 20,
-  });
+  const live = usePayments();
   return (
     <Screen title={t('history.title')} scroll={false}>
       <LiveList

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { formatMoney } from '../../i18n/format';
 import { describePurchase } from './labels';
-import { usePendingPayments } from './usePendingPayments';
+import { usePendingPayments } from './usePayments';
 
 /** A line's top-ups and packages that await the gateway, so that nobody buys them twice. */
 export function PendingPurchases({ line }: { line: string }) {

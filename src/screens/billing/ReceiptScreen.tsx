@@ -1,26 +1,38 @@
 import { useTranslation } from 'react-i18next';
-import { payments } from '@domain/billing/collections';
-import { callId } from '@domain/contract';
 import { Awaiting } from '../../components/Awaiting';
 import { Card } from '../../components/Card';
 import { Circle } from '../../components/Circle';
 import { EmptyState } from '../../components/EmptyState';
 import { Fact } from '../../components/Fact';
+import { LastUpdated } from '../../components/LastUpdated';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useLinkedDoc } from '../../hooks/useLinkedDoc';
+import { useProducts } from '../../hooks/useAccount';
 import { formatMoney, formatReference } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
-import { useUid } from '../../stores/session';
-import { describePurchase, fullMoment, methodLabel, outcomeOf } from './labels';
+import {
+  describePurchase,
+  fullMoment,
+  methodLabel,
+  outcomeOf,
+  periodLabel,
+  refundSentence,
+} from './labels';
 import { ReceiptActions } from './ReceiptActions';
+import { useTellsFailure } from './seenFailures';
+import { Suspension } from './Suspension';
+import { usePayment } from './usePayments';
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
   const { t } = useTranslation(['billing', 'common']);
   const { id, forPackageId } = route.params;
-  const live = useLinkedDoc(payments(useUid()), callId, id);
+  const live = usePayment(id);
   const payment = live.data;
+  const product = useProducts().data?.find(
+    ({ number }) => number === payment?.target.line,
+  );
+  useTellsFailure(payment);
   if (!payment) {
     return (
       <Screen title={t('receipt.title')}>
@@ -33,12 +45,16 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
     );
   }
 
-  const { target, cause } = payment;
+  const { target, cause, refund, method } = payment;
+  const delivery = method.kind === 'next_bill' ? method.kind : target.kind;
   const outcome = outcomeOf(payment);
   const { title, service } = describePurchase(target);
   const hint = {
     pending: t('receipt.pendingHint'),
-    succeeded: t(`receipt.delivered.${target.kind}`),
+    succeeded: refund
+      ? refundSentence(refund)
+      : t(`receipt.delivered.${delivery}`),
+    reversed: t('receipt.reversedHint'),
     failed: cause && t(`causes.${cause}`),
     unknown: t('common:unknown.sentence'),
   }[outcome.name];
@@ -47,6 +63,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
       title={t('receipt.title')}
       footer={<ReceiptActions payment={payment} forPackageId={forPackageId} />}
     >
+      <LastUpdated live={live} />
       <Stack gap="sm" role="status" aria-live="polite">
         <Stack align="center">
           <Circle icon={outcome.icon} tone={outcome.tone} size={72} />
@@ -61,13 +78,19 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
           {hint}
         </Text>
       </Stack>
+      {target.kind === 'bill' && outcome.name === 'succeeded' && (
+        <Suspension product={product} />
+      )}
       <Card>
         <Fact label={t('receipt.for')} value={title} />
         <Fact label={t('service')} value={service} />
         {target.kind === 'bill' && (
           <Fact label={t('bill.number')} value={target.billId} />
         )}
-        <Fact label={t('payment.method')} value={methodLabel(payment.method)} />
+        {target.kind === 'bill' && target.dates && (
+          <Fact label={t('bill.period')} value={periodLabel(target.dates)} />
+        )}
+        <Fact label={t('payment.method')} value={methodLabel(method)} />
         <Fact
           label={t('receipt.date')}
           value={fullMoment(payment.createdAtMs)}

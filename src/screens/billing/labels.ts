@@ -1,14 +1,17 @@
 import { billStatusAt, type Bill, type BillStatus } from '@domain/billing/bill';
+import type { Period } from '@domain/billing/billBook';
 import {
   isPending,
   type Payment,
   type Purchase,
 } from '@domain/billing/payment';
 import { billingPolicy } from '@domain/billing/policy';
+import type { Refund } from '@domain/billing/refund';
 import { formatPhone } from '@domain/identity/phone';
 import { isMobile, type ProductType } from '@domain/line/product';
 import { wallClock } from '@domain/time';
 import type { IconName } from '../../components/Icon';
+import { brand } from '../../config/brand';
 import { formatDay, formatMoney } from '../../i18n/format';
 import { i18n } from '../../i18n/i18n';
 import type { Tone } from '../../theme/palettes';
@@ -30,7 +33,10 @@ export function billBadge(bill: Bill, nowMs: number) {
   };
 }
 
-export const periodLabel = ({ periodStart, periodEnd }: Bill) =>
+export const hasDueDate = ({ status }: Bill) =>
+  status !== 'credit' && status !== 'void';
+
+export const periodLabel = ({ periodStart, periodEnd }: Period) =>
   `${formatDay(periodStart)} – ${formatDay(periodEnd)}`;
 
 /** For a receipt, whose screenshot must still make sense next year. */
@@ -79,12 +85,16 @@ const OUTCOMES = {
   pending: { name: 'pending', icon: 'clock', tone: 'caution' },
   succeeded: { name: 'succeeded', icon: 'check', tone: 'good' },
   failed: { name: 'failed', icon: 'x', tone: 'bad' },
+  reversed: { name: 'reversed', icon: 'rotate-ccw', tone: 'caution' },
   unknown: { name: 'unknown', icon: 'help-circle', tone: 'quiet' },
 } as const;
 
 export function outcomeOf(payment: Payment) {
   if (isPending(payment)) {
     return OUTCOMES.pending;
+  }
+  if (payment.reversedAtMs) {
+    return OUTCOMES.reversed;
   }
   const { status } = payment;
   return status === 'failed' || status === 'succeeded'
@@ -96,3 +106,13 @@ export const topUpRange = () => ({
   min: formatMoney(billingPolicy.topUp.minCents),
   max: formatMoney(billingPolicy.topUp.maxCents),
 });
+
+export const refundSentence = ({
+  amountCents,
+  cause,
+}: Pick<Refund, 'amountCents' | 'cause'>) =>
+  i18n.t('billing:refund.sentence', {
+    why: i18n.t(`billing:refund.causes.${cause}`),
+    amount: formatMoney(amountCents),
+    help: brand.helpNumbers.fromAnywhere,
+  });

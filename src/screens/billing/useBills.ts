@@ -1,8 +1,14 @@
 import { billId, OPEN_BILL_STATUSES, type Bill } from '@domain/billing/bill';
-import { bills } from '@domain/billing/collections';
+import {
+  bills,
+  charges,
+  LEDGER_ID,
+  refunds,
+} from '@domain/billing/collections';
 import { useLinkedDoc } from '../../hooks/useLinkedDoc';
-import { useLiveList, type Live } from '../../hooks/useLive';
+import { useLiveDoc, useLiveList, type Live } from '../../hooks/useLive';
 import { useUid } from '../../stores/session';
+import { orListed } from './orListed';
 
 /** What is still owed, in the order in which it falls due. */
 export const useOpenBills = () =>
@@ -26,13 +32,17 @@ export function useBills(): Live<Bill[]> {
     : { ...all, data: [...open.data].reverse(), updatedAtMs: open.updatedAtMs };
 }
 
-/** One bill. Until the server answers it comes from the stored list, so it opens offline. */
-export function useBill(id: string): Live<Bill | null> {
-  const list = useBills();
-  const live = useLinkedDoc(bills(useUid()), billId, id);
-  if (live.data !== undefined) {
-    return live;
-  }
-  const listed = list.data?.find(bill => bill.id === id);
-  return { ...live, data: listed, updatedAtMs: list.updatedAtMs };
-}
+export const useBill = (id: string) =>
+  orListed(useLinkedDoc(bills(useUid()), billId, id), useBills(), id);
+
+/** Next-bill top-ups that no bill carries yet. */
+export const useWaitingTopUps = () =>
+  useLiveDoc(charges(useUid()).doc(LEDGER_ID), { keep: true }).data?.waiting ??
+  [];
+
+export const useRefunds = () =>
+  useLiveList(refunds(useUid()), {
+    orderBy: ['createdAtMs', 'desc'],
+    pageSize: 10,
+    keep: true,
+  }).data ?? [];

@@ -3,23 +3,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pay } from '@domain/billing/calls';
 import { CARD_FIELD_LENGTH, cardFaults, type Card } from '@domain/billing/card';
-import { charges, LEDGER_ID } from '@domain/billing/collections';
 import type { MethodKind, Payment } from '@domain/billing/payment';
 import type { Quote } from '@domain/billing/quote';
 import { nextBillObstacle } from '@domain/billing/topUp';
 import { useUser } from '../../hooks/useAccount';
 import { useCallOnce } from '../../hooks/useAction';
 import { useCarrierSettings } from '../../hooks/useCarrierSettings';
-import { useLiveDoc } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
-import { useUid } from '../../stores/session';
 import { topUpRange } from './labels';
-import { useOpenBills } from './useBills';
+import { useTellsFailure } from './seenFailures';
+import { useOpenBills, useWaitingTopUps } from './useBills';
+import type { QuoteRefusal } from './useQuote';
 
 function useNextBillObstacle({ methods, amountCents }: Quote, nowMs: number) {
   const offered = methods.includes('next_bill');
-  const ledgerDoc = charges(useUid()).doc(LEDGER_ID);
-  const waiting = useLiveDoc(offered ? ledgerDoc : null).data?.waiting ?? [];
+  const waiting = useWaitingTopUps();
   const openBills = useOpenBills().data ?? [];
   const settings = useCarrierSettings();
   return offered
@@ -28,13 +26,18 @@ function useNextBillObstacle({ methods, amountCents }: Quote, nowMs: number) {
 }
 
 /** A payment that fails at once keeps the form, so that another card can be tried. */
-export function usePaymentForm(quote: Quote, onMade: (id: string) => void) {
+export function usePaymentForm(
+  quote: Quote,
+  withdrawn: QuoteRefusal,
+  onMade: (id: string) => void,
+) {
   const { t } = useTranslation('billing');
   const nowMs = useNow();
   const call = useCallOnce(pay);
   const [chosen, setChosen] = useState<MethodKind>('card');
   const [made, setMade] = useState<Payment | null>(null);
   const busy = call.busy || (made !== null && made.status !== 'failed');
+  useTellsFailure(made);
 
   // The top-up under way counts towards the limit as soon as it is recorded.
   const found = useNextBillObstacle(quote, nowMs);
@@ -73,7 +76,8 @@ export function usePaymentForm(quote: Quote, onMade: (id: string) => void) {
     },
   });
 
-  const refusal = call.reason && t(`reasons.${call.reason}`, topUpRange());
+  const reason = busy ? null : (withdrawn ?? call.reason);
+  const refusal = reason && t(`reasons.${reason}`, topUpRange());
   return {
     form,
     methods,

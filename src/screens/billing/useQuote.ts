@@ -6,13 +6,18 @@ import {
   type Quote,
 } from '@domain/billing/quote';
 import { catalogueId, packages } from '@domain/plan/collections';
-import { refuse, succeed } from '@domain/result';
+import { refuse } from '@domain/result';
 import { useSelectedProduct } from '../../hooks/useAccount';
 import { useLinkedDoc } from '../../hooks/useLinkedDoc';
 import type { BillingParams } from './feature';
 import { useOpenBills } from './useBills';
 
 type Params = NonNullable<BillingParams['Payment']>;
+
+export interface Offer extends Quote {
+  /** The price before it changed on screen. */
+  earlierCents?: number;
+}
 
 /** Its data is null when no package is named. */
 export const usePackage = (id: string | undefined) =>
@@ -54,14 +59,13 @@ function useCurrentQuote({ billId, line, packageId, amountCents }: Params) {
  * current price: paying a bill changes its status under the form.
  */
 export function useQuote(params: Params) {
-  const [offered, setOffered] = useState<Quote | null>(null);
+  const [offer, setOffer] = useState<Offer | null>(null);
   const { awaited, quote } = useCurrentQuote(
-    offered?.target.kind === 'bill'
-      ? { billId: offered.target.billId }
-      : params,
+    offer?.target.kind === 'bill' ? { billId: offer.target.billId } : params,
   );
-  if (!awaited && quote.ok && quote.amountCents !== offered?.amountCents) {
-    setOffered(quote);
+  if (!awaited && quote.ok && quote.amountCents !== offer?.amountCents) {
+    setOffer({ ...quote, earlierCents: offer?.amountCents });
   }
-  return { awaited, quote: offered ? succeed(offered) : quote };
+  return { awaited, offer, refusal: quote.ok ? null : quote.reason };
 }
+export type QuoteRefusal = ReturnType<typeof useQuote>['refusal'];
