@@ -15,6 +15,7 @@ export interface Doc<T> {
   path: string;
   schema: Schema<T>;
   format?: Format<T>;
+  keptUntilMs?(value: T): number | null;
 }
 
 export interface Collection<T> extends Doc<T> {
@@ -36,20 +37,42 @@ export const collection = <T>(
   doc: id => ({ path: `${path}/${id}`, schema, format }),
 });
 
+/**
+ * Has Firestore delete each document some time after `keptUntilMs`, or never
+ * while that is null. The collection needs a TTL on `deleteAt` in firestore.indexes.json.
+ */
+export const expiring = <T>(
+  all: Collection<T>,
+  keptUntilMs: (value: T) => number | null,
+): Collection<T> => ({
+  ...all,
+  keptUntilMs,
+  doc: id => ({ ...all.doc(id), keptUntilMs }),
+});
+
 /** The one place where stored documents are upgraded. A later release's format only adds to the last one known. */
 export function fromStored<T>(
   { format }: Pick<Doc<T>, 'format'>,
   stored: object,
 ): T {
+  const kept: { format?: number; deleteAt?: unknown } = { ...stored };
+  delete kept.deleteAt;
   if (!format) {
-    return stored as T;
+    return kept as T;
   }
-  const { format: number = 1, ...fields } = stored as { format?: number };
+  const { format: number = 1, ...fields } = kept;
   const read = format.readers[number - 1] ?? format.readers.at(-1)!;
   return read(fields as never);
 }
 
-export const toStored = <T extends object>({ format }: Doc<T>, value: T) =>
-  format
+export function toStored<T extends object>(doc: Doc<T>, value: T): object {
+  const { format } = doc;
+  const fields = format
     ? { ...(format.write?.(value) ?? value), format: format.readers.length }
     : value;
+  if (!doc.keptUntilMs) {
+    return fields;
+  }
+  const untilMs = doc.keptUntilMs(value);
+  return { ...fields, deleteAt: untilMs === null ? null : new Date(untilMs) };
+}

@@ -29,7 +29,7 @@ async function exportsOf(bundle: BuildOptions) {
 
 /**
  * Writes a bundle for each function, so that none starts slower for the others'
- * code. An instance has its function's name in FUNCTION_TARGET; a deploy has none.
+ * code. An instance has NAME or GROUP.NAME in FUNCTION_TARGET; a deploy has neither.
  */
 export async function bundleFunctions(folder: string, entry = ENTRY) {
   const main = `${folder}/${manifest.main}`;
@@ -42,7 +42,7 @@ export async function bundleFunctions(folder: string, entry = ENTRY) {
   await Promise.all([all, ...each].map(bundle => build(bundle)));
   writeFileSync(
     main,
-    "module.exports = require(`./${process.env.FUNCTION_TARGET || 'all'}.js`);\n",
+    "module.exports = require(`./${process.env.FUNCTION_TARGET?.split('.')[0] || 'all'}.js`);\n",
   );
 }
 

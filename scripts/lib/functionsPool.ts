@@ -9,8 +9,9 @@ import {
 import { REGION } from '@domain/contract';
 import { firestore } from '../../functions/src/core/admin';
 
-const takesHttp = ({ __endpoint }: HttpsFunction) =>
-  Boolean(__endpoint.httpsTrigger ?? __endpoint.callableTrigger);
+/** A group of functions has no endpoint. */
+const takesHttp = ({ __endpoint }: Partial<HttpsFunction>) =>
+  Boolean(__endpoint?.httpsTrigger ?? __endpoint?.callableTrigger);
 
 /** Leaves the request with the path that it has in a real project. */
 function takeNameFrom(request: Request) {

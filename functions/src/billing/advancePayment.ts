@@ -4,11 +4,16 @@ import {
   type ChargeState,
   type Payment,
 } from '@domain/billing/payment';
+import { SECOND_MS } from '@domain/time';
 import { logFailure } from '../core/logFailure';
 import { transact } from '../core/transact';
+import { withinMs } from '../core/withinMs';
 import { currentGateway } from './gateway/currentGateway';
 import type { FundingSource } from './gateway/PaymentGateway';
 import { putPayment, targetDocOf } from './putPayment';
+
+/** A gateway that hangs counts as one that is down, so deadlines still pass. */
+const ANSWER_LIMIT_MS = 12 * SECOND_MS;
 
 const recordAnswer = (
   uid: string,
@@ -45,7 +50,11 @@ export async function advancePayment(
   let payment = from;
 
   async function record(asked: Promise<ChargeState | null> | undefined) {
-    const answer = await asked?.catch(error => logFailure('gateway', error));
+    const answer =
+      asked &&
+      (await withinMs(ANSWER_LIMIT_MS, asked).catch(error =>
+        logFailure('gateway', error),
+      ));
     payment = await recordAnswer(uid, payment, answer ?? null, nowMs);
   }
 

@@ -21,6 +21,8 @@ import { pay } from './pay';
 import { settlePayments } from './settlePayments';
 
 jest.mock('firebase-functions/logger', () => ({ error() {} }));
+// A process that crashed has no timers left to end its wait.
+jest.mock('../core/withinMs', () => ({ withinMs: (_, work) => work }));
 afterEach(() => jest.restoreAllMocks());
 
 const NOW_MS = Date.parse('2030-03-10T12:00:00-03:00');

@@ -7,6 +7,8 @@ import { advancePayment } from './advancePayment';
 export const settlePayments = defineJob({
   among: () =>
     firestore().collectionGroup('payments').where('awaitsGateway', '==', true),
+  // Few enough that each has its turn, even if the gateway answers none.
+  sliceSize: 250,
   async visit(ref, nowMs) {
     const payment = (await ref.get()).data() as Payment;
     await advancePayment(ref.parent.parent!.id, payment, nowMs);

@@ -7,6 +7,7 @@ import pMap from 'p-map';
 import type { Shift } from '@domain/schedule/collections';
 import { SECOND_MS } from '@domain/time';
 import { firestore } from './admin';
+import { withinMs } from './withinMs';
 
 const DEFAULTS = {
   /** How many documents one instance takes. */
@@ -27,14 +28,14 @@ interface JobSpec extends Partial<typeof DEFAULTS> {
 type Cursor = Shift['after'];
 
 interface Slice {
-  after?: Cursor;
+  after: Cursor;
   /** No visit begins once the real clock has passed this. */
   untilMs?: number;
   /** Is told where the next slice begins, before this one is worked. */
   handOn(after: Cursor): unknown;
 }
 
-function dueQuery({ among, dueFrom }: JobSpec, nowMs: number, after?: Cursor) {
+function dueQuery({ among, dueFrom }: JobSpec, nowMs: number, after: Cursor) {
   const due = dueFrom
     ? among().where(dueFrom, '<=', nowMs).orderBy(dueFrom).select(dueFrom)
     : among().select();
@@ -45,14 +46,6 @@ function dueQuery({ among, dueFrom }: JobSpec, nowMs: number, after?: Cursor) {
   return due
     .orderBy(FieldPath.documentId())
     .startAfter(...(dueFrom ? [after.dueAtMs, last] : [last]));
-}
-
-function withinMs(limitMs: number, work: Promise<unknown>) {
-  let timer: NodeJS.Timeout;
-  const late = new Promise((_, reject) => {
-    timer = setTimeout(() => reject(new Error('It took too long')), limitMs);
-  });
-  return Promise.race([work, late]).finally(() => clearTimeout(timer));
 }
 
 /**
@@ -99,7 +92,7 @@ export function defineJob(spec: JobSpec) {
   }
 
   async function workAll(nowMs: number) {
-    const starts: (Cursor | undefined)[] = [undefined];
+    const starts: Cursor[] = [null];
     const handOn = (after: Cursor) => starts.push(after);
     const slices = [];
     for (const after of starts) {

@@ -1,38 +1,21 @@
-import { rollOverCycles } from '../billing/rollOverCycles';
-import { settlePayments } from '../billing/settlePayments';
 import { logFailure } from '../core/logFailure';
-import { dropEndedRateWindows } from '../core/rateLimit';
-import { finishDeletions } from '../settings/finishDeletion';
-import { expireRequests } from '../share/closeRequests';
-import { closeResolvedCases } from '../support/closeResolvedCases';
+import { JOBS } from './jobs';
 
-/** Writes down what is due at `nowMs`, and gives how many things it looked at. Safe to repeat. */
-export type Job = (nowMs: number) => Promise<number>;
-
-const jobs: Record<string, Job> = {
-  settlePayments,
-  expireRequests,
-  closeResolvedCases,
-  finishDeletions,
-  dropEndedRateWindows,
-  // Last, because after midnight it can use up the time of many runs.
-  rollOverCycles,
-};
-
-/** Runs every job, also after one fails. */
+/** Runs every job to its end in this process, and gives how many documents each visited. */
 export async function runDue(nowMs: number) {
-  const counts: Record<string, number> = {};
   const failed: string[] = [];
-  for (const [name, job] of Object.entries(jobs)) {
-    try {
-      counts[name] = await job(nowMs);
-    } catch (error) {
-      logFailure(name, error);
-      failed.push(name);
-    }
-  }
+  const counts = await Promise.all(
+    Object.entries(JOBS).map(async ([name, job]) => {
+      const count = await job(nowMs).catch(error => {
+        logFailure(name, error);
+        failed.push(name);
+        return 0;
+      });
+      return [name, count] as const;
+    }),
+  );
   if (failed.length > 0) {
     throw new Error(`Scheduled work failed: ${failed.join(', ')}`);
   }
-  return counts;
+  return Object.fromEntries(counts);
 }
