@@ -9,6 +9,7 @@ export type Role = 'customer' | 'agent';
 export const COMMON_REASONS = [
   'invalid_input',
   'not_signed_in',
+  'holder_only',
   'rate_limited',
   'busy',
   'update_required',
@@ -21,7 +22,10 @@ export interface Contract<
   Reason extends string = string,
 > {
   name: string;
-  access: Role | 'anyone';
+  /** A `customer` is an account's holder or a line's member. */
+  access: Role | 'holder' | 'anyone';
+  /** It gives nothing away, so the app makes it without confirming who an idle customer is. */
+  harmless?: true;
   input: Input;
   /** The fields beside `ok: true`. */
   output: Output;
@@ -35,6 +39,9 @@ export const defineCall = <
 >(
   contract: Contract<Input, Output, Reason>,
 ) => contract;
+
+export const isCustomers = ({ access }: Contract) =>
+  access === 'customer' || access === 'holder';
 
 export type InputOf<C extends Contract> = z.input<C['input']>;
 export type OutputOf<C extends Contract> = z.output<C['output']>;

@@ -1,18 +1,19 @@
 import { users } from '@domain/account/collections';
-import { HOUR_MS, MINUTE_MS } from '@domain/time';
+import { HOUR_MS } from '@domain/time';
 import { firestore } from '../functions/src/core/admin';
-import { seedCustomer } from '../test/customers';
+import { PASSWORD, seedCustomer } from '../test/customers';
 import { send } from '../test/sharing';
-import { expectDataLeft, transfer } from '../test/browser/sharing';
+import { expectDataLeft, transfer } from './sharing';
 import {
   button,
   expect,
+  expectAccessible,
   field,
   signIn,
   tab,
   test,
   text,
-} from '../test/browser/app';
+} from './support';
 
 const BACKEND = (url: URL) => url.origin !== process.env.WEB_URL;
 
@@ -64,27 +65,75 @@ test('after sign-out the device holds nothing of the customer', async ({
   await expectDataLeft(page, 4);
 });
 
-test('30 idle minutes end the session on a sensitive screen, open or closed, and not on Home', async ({
+const CONFIRM = "Confirm it's you";
+
+async function confirmByPassword(page) {
+  await expect(text(page, CONFIRM)).toBeVisible();
+  await button(page, 'Use my password').click();
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign in').click();
+}
+
+test('after 30 idle minutes on any screen, open or closed, a sensitive one confirms first and then goes on', async ({
   page,
 }) => {
-  const customer = await seedCustomer();
   await page.clock.install();
-  await signIn(page, customer);
+  await signIn(page, await seedCustomer());
   await page.clock.fastForward('31:00');
+  await expectDataLeft(page, 15);
   await tab(page, 'Bills').click();
-  await page.clock.fastForward('20:00');
-  await expect(text(page, 'No bills yet')).toBeVisible();
-  await page.clock.fastForward('10:10');
-  await expectSignInForm(page);
+  await expect(text(page, CONFIRM)).toBeVisible();
+  await expect(text(page, 'No bills yet')).toHaveCount(0);
+  await expectAccessible(page);
+  await button(page, 'Not now').click();
+  await expectDataLeft(page, 15);
 
-  await signIn(page, customer);
-  await tab(page, 'Bills').click();
-  await expect(text(page, 'No bills yet')).toBeVisible();
+  await tab(page, 'Menu').click();
+  await button(page, 'Settings').click();
+  await confirmByPassword(page);
+  await button(page, /^Delete account/).click();
+  await button(page, 'Delete my account').click();
+  await page.clock.fastForward('29:00');
+  await expect(button(page, 'Yes, delete it')).toBeVisible();
+  await page.clock.fastForward('01:10');
+  await expect(button(page, 'Yes, delete it')).toHaveCount(0);
+  await confirmByPassword(page);
+  await expect(button(page, 'Yes, delete it')).toBeVisible();
+
   const closedAtMs = await page.evaluate(() => Date.now());
   await page.goto('about:blank');
-  await page.clock.setSystemTime(closedAtMs + 31 * MINUTE_MS);
+  await page.clock.setSystemTime(closedAtMs + 72 * HOUR_MS);
   await page.goto('/');
-  await expectSignInForm(page);
+  await expectDataLeft(page, 15);
+  await page.clock.setSystemTime(closedAtMs);
+  await tab(page, 'Bills').click();
+  await expect(text(page, CONFIRM)).toBeVisible();
+});
+
+test('a new password signs the other devices out, and "Sign out everywhere" signs out all', async ({
+  page,
+  newDevice,
+}) => {
+  const [lucia, tomas] = await Promise.all([seedCustomer(), seedCustomer()]);
+  const other = await newDevice();
+  await Promise.all([signIn(page, lucia), signIn(other, lucia)]);
+
+  await tab(page, 'Menu').click();
+  await button(page, 'Settings').click();
+  await button(page, /^Password/).click();
+  await field(page, 'New password').fill(PASSWORD);
+  await button(page, 'Save password').click();
+  await expect(text(page, 'Your password is saved')).toBeVisible();
+  await expectSignInForm(other);
+  await send(tomas, lucia);
+  await tab(page, 'Home').click();
+  await expectDataLeft(page, 16);
+
+  await signIn(other, lucia);
+  await tab(page, 'Menu').click();
+  await button(page, /^Sign out everywhere/).click();
+  await button(page, 'Yes, sign out everywhere').click();
+  await Promise.all([page, other].map(expectSignInForm));
 });
 
 test('permission-denied signs the customer out', async ({ page }) => {

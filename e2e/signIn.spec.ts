@@ -90,7 +90,19 @@ test('an unreachable service says "try again" and keeps the form', async ({
   await expect(page.getByRole('alert')).toContainText('try again');
   await expect(field(page, LOGIN)).toHaveValue(customer.dni);
   await button(page, 'Text me a code').click();
-  await expect(
-    text(page, `ending in ${customer.number.slice(-2)}`),
-  ).toBeVisible();
+  await expect(text(page, "code to the account holder's mobile")).toBeVisible();
+});
+
+test('a wrong password tells a customer with no mobile how to get a link', async ({
+  page,
+}) => {
+  const customer = await seedCustomer({ products: [{ type: 'landline' }] });
+  await page.goto('/sign-in');
+  await field(page, LOGIN).fill(customer.dni);
+  await button(page, 'Use my password').click();
+  await field(page, 'Password').fill('not the one');
+  await button(page, 'Sign in').click();
+
+  await expect(page.getByRole('alert')).toContainText(/call .+ for a link/);
+  await expect(button(page, 'Set or recover my password')).toHaveCount(0);
 });

@@ -8,6 +8,7 @@ import { addCustomerCommands } from './customers/commands';
 import { OperatorError } from './OperatorError';
 import { addProspectCommands } from './prospect/commands';
 import { addScheduleCommands } from './schedule/commands';
+import { addSessionCommands } from './sessions/commands';
 import { addSettingsCommands } from './settings/commands';
 
 const program = new Command('npm run operator --')
@@ -23,6 +24,7 @@ const commands = {
 };
 
 addCustomerCommands(commands);
+addSessionCommands(commands);
 addBillingCommands(commands);
 addCatalogueCommands(commands);
 addCarrierCommands(commands);

@@ -26,5 +26,10 @@ export const logins = () => collection('logins', z.object({ uid: z.string() }));
 export const rateWindows = () =>
   collection(
     'rateWindows',
-    z.object({ count: z.number(), endsAtMs: z.number() }),
+    z.object({
+      count: z.number(),
+      endsAtMs: z.number(),
+      /** The sign-in code that stands for as long as this window does. */
+      sessionInfo: z.string().optional(),
+    }),
   );

@@ -49,6 +49,7 @@ export type Order = z.infer<typeof pay.input>;
 export const checkPayment = defineCall({
   name: 'checkPayment',
   access: 'customer',
+  harmless: true,
   input: z.object({ id: callId }),
   output: z.object({ payment: paymentSchema }),
   reasons: ['not_found'],

@@ -26,6 +26,7 @@ const GIVING_REASONS = [
 export const previewGbSend = defineCall({
   name: 'previewGbSend',
   access: 'customer',
+  harmless: true,
   input: z.object({ line: lineNumber, to: typedNumber, gb }),
   output: z.object({
     to: z.string(),
@@ -52,6 +53,7 @@ export const sendGb = defineCall({
 export const requestGb = defineCall({
   name: 'requestGb',
   access: 'customer',
+  harmless: true,
   input: z.object({
     id: callId,
     line: lineNumber,
@@ -92,6 +94,7 @@ export const answerGbRequest = defineCall({
 export const cancelGbRequest = defineCall({
   name: 'cancelGbRequest',
   access: 'customer',
+  harmless: true,
   input: z.object({ id: callId }),
   output: withTransfer,
   reasons: ['not_found', 'not_your_line', 'request_expired', 'already_settled'],

@@ -1,7 +1,6 @@
-export { serverTime } from './account/serverTime';
-export { startSignIn } from './account/startSignIn';
 export { settleCall } from './once/settleCall';
 export { scheduledWork } from './schedule/scheduledWork';
+export * from './account';
 export * from './billing';
 export * from './plan';
 export * from './prospect';

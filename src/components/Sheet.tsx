@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, radius, space } from '../theme/tokens';
 import { themedStyles } from '../theme/useColors';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { useTapGuard } from './tapGuard/useTapGuard';
 import { Text } from './Text';
 
@@ -22,12 +23,7 @@ export function Sheet({ title, onClose, closeLabel, children }: Props) {
   const { bottom } = useSafeAreaInsets();
   const pressOutside = useTapGuard(onClose);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay transparent aria-label={title} onRequestClose={onClose}>
       <View style={styles.scrim}>
         <Pressable
           aria-hidden
@@ -49,7 +45,7 @@ export function Sheet({ title, onClose, closeLabel, children }: Props) {
           </ScrollView>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

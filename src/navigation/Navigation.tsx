@@ -5,10 +5,11 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { brand } from '../config/brand';
-import { noteScreen } from '../stores/idle';
+import { noteScreen } from '../stores/confirmation';
 import { useColors, useScheme } from '../theme/useColors';
 import { CustomerTabs } from './CustomerTabs';
 import { navigationRef } from './go';
+import { IdleGuard } from './IdleGuard';
 import { customerLinks, visitorLinks } from './links';
 import { customerRoutes, visitorRoutes } from './routes';
 import { RouteStack } from './RouteStack';
@@ -34,31 +35,36 @@ interface Props {
 /** Mount it afresh for each user, so that no screen's state reaches the next. */
 export function Navigation({ signedIn, sessionExpired, atStart }: Props) {
   const [ready, setReady] = useState(false);
+  const [restarts, setRestarts] = useState(0);
   const { page } = useColors();
   const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
-  const start = atStart
-    ? { routes: [{ name: signedIn ? TABS[0].name : 'Welcome' }] }
-    : undefined;
+  const start =
+    atStart || restarts > 0
+      ? { routes: [{ name: signedIn ? TABS[0].name : 'Welcome' }] }
+      : undefined;
   return (
     <RoutesContext value={signedIn ? customerRoutes : visitorRoutes}>
-      <NavigationContainer
-        ref={navigationRef}
-        linking={signedIn ? customerLinks : visitorLinks}
-        initialState={sessionExpired ? AT_SIGN_IN : start}
-        theme={{ ...theme, colors: { ...theme.colors, background: page } }}
-        documentTitle={DOCUMENT_TITLE}
-        onStateChange={noteOpenScreen}
-        onReady={() => {
-          noteOpenScreen();
-          setReady(true);
-        }}
-      >
-        {signedIn ? (
-          <CustomerTabs />
-        ) : (
-          <RouteStack routes={visitorRoutes} first="Welcome" />
-        )}
-      </NavigationContainer>
+      <IdleGuard onLeave={() => setRestarts(restarts + 1)}>
+        <NavigationContainer
+          key={restarts}
+          ref={navigationRef}
+          linking={signedIn ? customerLinks : visitorLinks}
+          initialState={sessionExpired ? AT_SIGN_IN : start}
+          theme={{ ...theme, colors: { ...theme.colors, background: page } }}
+          documentTitle={DOCUMENT_TITLE}
+          onStateChange={noteOpenScreen}
+          onReady={() => {
+            noteOpenScreen();
+            setReady(true);
+          }}
+        >
+          {signedIn ? (
+            <CustomerTabs />
+          ) : (
+            <RouteStack routes={visitorRoutes} first="Welcome" />
+          )}
+        </NavigationContainer>
+      </IdleGuard>
       {signedIn && ready && <Watchers />}
     </RoutesContext>
   );

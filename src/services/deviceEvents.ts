@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 
 // NetInfo's own probe asks a Google host, which a line with no data cannot reach.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -17,4 +17,16 @@ export function onForeground(listener: () => void) {
     }
   });
   return () => subscription.remove();
+}
+
+/** Takes Android's Back button from the screens until the returned function is called. */
+export function takeBackButton(listener: () => void) {
+  const subscription =
+    Platform.OS === 'android'
+      ? BackHandler.addEventListener('hardwareBackPress', () => {
+          listener();
+          return true;
+        })
+      : null;
+  return () => subscription?.remove();
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 import { firebaseOptions } from '../config/backend';
+import { auth } from './firebase/app';
 
 interface Challenge {
   page: { html: string; baseUrl: string };
@@ -18,7 +19,7 @@ const pageFor = (siteKey: string) => `<!doctype html>
 </script>
 <div class="g-recaptcha" data-sitekey="${encodeURIComponent(siteKey)}" data-size="invisible"
   data-callback="finish" data-error-callback="finish"></div>
-<script src="https://www.google.com/recaptcha/api.js?onload=start" onerror="finish()"></script>`;
+<script src="https://www.google.com/recaptcha/api.js?onload=start&hl=${auth.languageCode}" onerror="finish()"></script>`;
 
 /** The token that Firebase Auth wants before it texts a code. */
 export async function solveRecaptcha(): Promise<string> {

@@ -119,6 +119,7 @@ function createFeed(source: FeedSource) {
       update({ failed: false });
       start();
     },
+    isWatched: () => subscribers.size > 0,
     loadMore: () => watch?.loadMore?.(),
     stop,
   };
@@ -132,6 +133,10 @@ export function feedOf(source: FeedSource) {
   feeds.set(name, feed);
   return feed;
 }
+
+/** After the session is renewed, since the old one's listeners are denied. */
+export const restartFeeds = () =>
+  feeds.forEach(feed => feed.isWatched() && feed.retry());
 
 useSession.subscribe((session, before) => {
   if (session.uid !== before.uid) {

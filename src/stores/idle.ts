@@ -1,32 +1,31 @@
 import { signInPolicy } from '@domain/account/policy';
 import { SECOND_MS } from '@domain/time';
-import { expireSession, useSession } from './session';
+import { useSession } from './session';
 
 /** How finely idleness is stored and checked. */
 export const IDLE_STEP_MS = 5 * SECOND_MS;
 
-function idleMs() {
+// Setting the clock back must not buy time.
+const msSince = (atMs: number) => Math.abs(Date.now() - atMs);
+
+/** True from when the customer has been away too long until they confirm who they are. */
+export function checkIdle() {
   const { idleSinceMs } = useSession.getState();
-  // Setting the clock back must not buy time.
-  return idleSinceMs === null ? 0 : Math.abs(Date.now() - idleSinceMs);
+  if (idleSinceMs === null) {
+    return true;
+  }
+  const tooLong = msSince(idleSinceMs) >= signInPolicy.idleLimitMs;
+  if (tooLong) {
+    useSession.save({ idleSinceMs: null });
+  }
+  return tooLong;
 }
 
-export function expireIfIdle() {
-  if (idleMs() >= signInPolicy.idleLimitMs) {
-    expireSession();
-  }
-}
+export const resetIdle = () => useSession.save({ idleSinceMs: Date.now() });
 
 export function noteActivity() {
-  expireIfIdle();
-  if (idleMs() >= IDLE_STEP_MS) {
-    useSession.save({ idleSinceMs: Date.now() });
+  const { idleSinceMs } = useSession.getState();
+  if (!checkIdle() && msSince(idleSinceMs ?? 0) >= IDLE_STEP_MS) {
+    resetIdle();
   }
-}
-
-/** Idleness counts only while a sensitive screen is the open one. */
-export function noteScreen(sensitive: boolean) {
-  expireIfIdle();
-  const { uid } = useSession.getState();
-  useSession.save({ idleSinceMs: uid && sensitive ? Date.now() : null });
 }

@@ -7,7 +7,7 @@ import {
 } from '../services/firebase/signIn';
 import { syncClock } from './clock';
 import { useOnline } from './connection';
-import { expireIfIdle, IDLE_STEP_MS } from './idle';
+import { checkIdle, IDLE_STEP_MS } from './idle';
 import { expireSession, useSession } from './session';
 import { reloadStores, switchStoredUser } from './storedState';
 
@@ -20,7 +20,7 @@ export async function restoreFromDevice() {
   const { uid } = useSession.getState();
   await switchStoredUser(uid);
   if (uid) {
-    expireIfIdle();
+    checkIdle();
   } else {
     signOutOfFirebase();
   }
@@ -29,7 +29,7 @@ export async function restoreFromDevice() {
 /** Keeps the session, the connection state and the clock true while the app runs. */
 export function watchDevice() {
   const timers = [
-    setInterval(expireIfIdle, IDLE_STEP_MS),
+    setInterval(checkIdle, IDLE_STEP_MS),
     // NetInfo can be wrong, as on a line that reaches only the carrier's hosts.
     setInterval(() => useOnline.getState() || syncClock(), OFFLINE_PROBE_MS),
   ];
@@ -40,7 +40,7 @@ export function watchDevice() {
         syncClock();
       }
     }),
-    onForeground(expireIfIdle),
+    onForeground(checkIdle),
     watchFirebaseUser(uid => {
       if (uid !== useSession.getState().uid) {
         expireSession();

@@ -71,7 +71,8 @@ async function settle(pending: PendingCall, session: { ended: boolean }) {
 
 export type OnceInput<C extends Contract> = Omit<InputOf<C>, 'id'>;
 export type OnceReply<C extends Contract> =
-  ReplyOf<C> | Refusal<'not_sent' | 'storage_full' | 'not_signed_in'>;
+  | ReplyOf<C>
+  | Refusal<'not_sent' | 'not_confirmed' | 'storage_full' | 'not_signed_in'>;
 
 /**
  * Makes a call that must happen at most once, and resolves only when its

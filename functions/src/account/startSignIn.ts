@@ -1,15 +1,20 @@
 import * as calls from '@domain/account/calls';
-import { logins, users } from '@domain/account/collections';
+import { logins, users, type User } from '@domain/account/collections';
 import { signInPolicy } from '@domain/account/policy';
+import type { InputOf } from '@domain/contract';
 import { parseLogin } from '@domain/identity/login';
+import { parsePhone } from '@domain/identity/phone';
 import { lines } from '@domain/line/collections';
 import { isMobile } from '@domain/line/product';
 import { refuse, succeed } from '@domain/result';
-import { handle } from '../core/handle';
+import { HOUR_MS } from '@domain/time';
+import { readSettings } from '../carrier/carrierSettings';
+import { handle, type Context } from '../core/handle';
 import { withinLimits } from '../core/rateLimit';
 import { transact } from '../core/transact';
-import { sendCode } from './sendCode';
+import { checkPassword } from './identityToolkit';
 import { syncSignIn } from './syncSignIn';
+import { textCode } from './textCode';
 
 /** A number that gets one holder's codes is theirs, even if somebody else pays for the line. */
 export const findAccount = (login: string) =>
@@ -26,39 +31,63 @@ export const findAccount = (login: string) =>
     return user ? { uid, user } : null;
   });
 
-export const startSignIn = handle(
-  calls.startSignIn,
-  async (input, { address, nowMs }) => {
-    const parsed = parseLogin(input.login);
-    if (!parsed.ok) {
-      return parsed;
-    }
-    const { login } = parsed;
-    const limits = [
-      { key: `sign-in as ${login}`, ...signInPolicy.startsPerLogin },
-      { key: `sign-in from ${address}`, ...signInPolicy.startsPerCaller },
-    ];
-    if (!(await withinLimits(limits, nowMs))) {
-      return refuse('rate_limited');
-    }
-    const account = await findAccount(login);
-    if (!account) {
-      return refuse('unknown_login');
-    }
-    await syncSignIn(account.uid, account.user);
+type Start = InputOf<typeof calls.startSignIn>;
 
-    const { method } = input;
-    const { alias, mobile } = account.user;
-    if (method === 'password') {
-      return succeed({ method, alias });
-    }
-    if (!mobile) {
-      return refuse('no_mobile');
-    }
-    const sent =
-      input.canRequestCode && login === mobile
-        ? succeed({ sessionInfo: null })
-        : await sendCode(mobile, input.recaptchaToken);
-    return sent.ok ? { ...sent, method, lastDigits: mobile.slice(-2) } : sent;
-  },
-);
+/** A DNI and its numbers share one alias, so a number gets it only for the right password. */
+async function startByPassword(
+  { login, password }: Start,
+  { alias, mobile }: User,
+  { address, nowMs }: Context,
+) {
+  const started = { method: 'password' as const, hasMobile: mobile !== null };
+  if (!parsePhone(login).ok) {
+    return succeed({ ...started, alias });
+  }
+  if (!password) {
+    return succeed({ ...started, alias: null });
+  }
+  const limit = {
+    key: `passwords for ${login} from ${address}`,
+    ...signInPolicy.passwordTriesPerNumberAndAddress,
+  };
+  const checked = (await withinLimits([limit], nowMs))
+    ? await checkPassword(alias, password)
+    : refuse('rate_limited');
+  return checked.ok ? succeed({ ...started, alias }) : checked;
+}
+
+async function startByCode(start: Start, { mobile }: User, { nowMs }: Context) {
+  if (!mobile) {
+    return refuse('no_mobile');
+  }
+  const typedIt = start.login === mobile;
+  const sent =
+    typedIt && start.canRequestCode
+      ? succeed({ sessionInfo: null })
+      : await textCode(start.login, mobile, start, nowMs);
+  const lastDigits = typedIt ? mobile.slice(-2) : '';
+  return sent.ok ? { ...sent, method: 'code' as const, lastDigits } : sent;
+}
+
+export const startSignIn = handle(calls.startSignIn, async (input, context) => {
+  const parsed = parseLogin(input.login);
+  if (!parsed.ok) {
+    return parsed;
+  }
+  const limit = {
+    key: `sign-in from ${context.address}`,
+    most: (await readSettings()).signIn.hourlyStartsPerAddress,
+    windowMs: HOUR_MS,
+  };
+  if (!(await withinLimits([limit], context.nowMs))) {
+    return refuse('rate_limited');
+  }
+  const { login } = parsed;
+  const account = await findAccount(login);
+  if (!account) {
+    return refuse('unknown_login');
+  }
+  await syncSignIn(account.uid, account.user);
+  const start = input.method === 'code' ? startByCode : startByPassword;
+  return start({ ...input, login }, account.user, context);
+});

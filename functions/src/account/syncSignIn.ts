@@ -1,8 +1,17 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { User } from '@domain/account/collections';
 import { authPhoneOf } from '@domain/identity/login';
+import { SECOND_MS } from '@domain/time';
 import { auth } from '../core/admin';
 import { currentSignIn, ignoring } from './authUser';
+
+/** A cutoff can be a second ahead, and would end a session that began before it. */
+async function outlastCutoff(cutoffMs: number) {
+  const aheadMs = cutoffMs - Date.now();
+  if (aheadMs > 0) {
+    await sleep(Math.min(aheadMs, SECOND_MS));
+  }
+}
 
 /** Anyone can register a number through Firebase's public API; the carrier's records come first. */
 async function releasePhone(phoneNumber: string, rightfulUid: string) {
@@ -20,12 +29,11 @@ async function releasePhone(phoneNumber: string, rightfulUid: string) {
  */
 export async function syncSignIn(
   uid: string,
-  { mobile, alias, erasedAtMs = 0 }: User,
+  { mobile, alias, erasedAtMs, sessionsFromMs }: User,
 ) {
+  await outlastCutoff(sessionsFromMs);
   const existing = await currentSignIn(uid, erasedAtMs);
   if (!existing) {
-    // A deletion's cutoff can be a second ahead, and would take this user with it.
-    await sleep(Math.max(0, erasedAtMs - Date.now()));
     await auth()
       .createUser({ uid, email: alias })
       .catch(ignoring('uid-already-exists', 'email-already-exists'));

@@ -83,6 +83,9 @@ export const common = defineMessages({
       missing_area_code:
         'Falta el código de área. Escribilo adelante, como 11 5555-0142.',
       not_signed_in: 'Tu sesión terminó. Ingresá de nuevo.',
+      not_confirmed:
+        'No hicimos nada: primero tenés que confirmar que sos vos.',
+      holder_only: 'Esto lo puede hacer solo quien es titular de la cuenta.',
       not_your_line: 'Esa línea ya no está en tu cuenta. Elegí otra.',
       line_suspended: 'La línea está suspendida. Escribinos desde Ayuda.',
       not_found: 'No lo encontramos en tu cuenta. Volvé y elegilo de nuevo.',
@@ -180,6 +183,8 @@ export const common = defineMessages({
       missing_area_code:
         'The area code is missing. Type it first, like 11 5555-0142.',
       not_signed_in: 'Your session has ended. Sign in again.',
+      not_confirmed: "Nothing was done: first confirm that it's you.",
+      holder_only: "Only the account's holder can do this.",
       not_your_line: 'That line is no longer on your account. Choose another.',
       line_suspended: 'The line is suspended. Write to us from Help.',
       not_found:

@@ -27,6 +27,15 @@ export const settings = defineMessages({
       allSent: 'Tus cambios de contactos ya se enviaron.',
       anyway: 'Cerrar sesión igual',
     },
+    everywhere: {
+      title: 'Cerrar todas las sesiones',
+      hint: 'Si perdiste un teléfono o te lo robaron',
+      ask: '¿Cerrar tu sesión en todos los dispositivos?',
+      explain:
+        'También en este. Si te robaron el teléfono, llamá además al {{help}} para bloquear el chip, porque recibe tus códigos.',
+      confirm: 'Sí, cerrar todas',
+      done: 'Cerramos tu sesión en todos los dispositivos',
+    },
     deletion: {
       title: 'Eliminar la cuenta',
       hint: 'Borrá tus datos de la app',
@@ -80,6 +89,15 @@ export const settings = defineMessages({
         'You have {{count}} unsent contact changes. Signing out now loses them. To keep them, connect first.',
       allSent: 'Your contact changes have now been sent.',
       anyway: 'Sign out anyway',
+    },
+    everywhere: {
+      title: 'Sign out everywhere',
+      hint: 'If a phone was lost or stolen',
+      ask: 'Sign out on every device?',
+      explain:
+        'This one too. If your phone was stolen, also call {{help}} to block its SIM, which gets your codes.',
+      confirm: 'Yes, sign out everywhere',
+      done: "You're signed out on every device",
     },
     deletion: {
       title: 'Delete account',

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import type PdfView from 'react-native-pdf';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Overlay } from '../../components/Overlay';
 import { Row, Stack } from '../../components/Stack';
 import { useAction } from '../../hooks/useAction';
 import { space } from '../../theme/tokens';
@@ -31,7 +32,7 @@ export function PdfViewer({ file, onClose }: Props) {
   }
 
   return (
-    <Modal statusBarTranslucent animationType="slide" onRequestClose={onClose}>
+    <Overlay animationType="slide" onRequestClose={onClose}>
       <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
         <Pdf
           source={{ uri: file.uri }}
@@ -61,7 +62,7 @@ export function PdfViewer({ file, onClose }: Props) {
           </Row>
         </Stack>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

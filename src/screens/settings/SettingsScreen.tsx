@@ -9,6 +9,7 @@ import { useUser } from '../../hooks/useAccount';
 import { go } from '../../navigation/go';
 import { NotificationsCard } from './NotificationsCard';
 import { SignOutButton } from './SignOutButton';
+import { SignOutEverywhere } from './SignOutEverywhere';
 
 export function SettingsScreen() {
   const { t } = useTranslation(['settings', 'common']);
@@ -39,6 +40,7 @@ export function SettingsScreen() {
         subtitle={t('passwordHint')}
         onPress={() => go('SetPassword')}
       />
+      <SignOutEverywhere />
       <ListCard
         icon="trash-2"
         tone="bad"

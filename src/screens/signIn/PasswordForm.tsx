@@ -4,14 +4,19 @@ import { Button } from '../../components/Button';
 import { PasswordField } from '../../components/PasswordField';
 import { Text } from '../../components/Text';
 import type { FormProps } from './IdForm';
+import type { PasswordStep } from './useSignIn';
 
-export function PasswordForm({ flow, error }: FormProps) {
+export function PasswordForm({
+  step,
+  flow,
+  error,
+}: FormProps & { step: PasswordStep }) {
   const { t } = useTranslation('signIn');
   const [password, setPassword] = useState('');
   const submit = () => password && flow.finish(password);
   return (
     <>
-      <Text color="quiet">{flow.login}</Text>
+      {flow.login !== null && <Text color="quiet">{flow.login}</Text>}
       <PasswordField
         label={t('password')}
         error={error}
@@ -30,12 +35,14 @@ export function PasswordForm({ flow, error }: FormProps) {
         busy={flow.finishing}
         onPress={submit}
       />
-      <Button
-        variant="link"
-        label={t('recover')}
-        busy={flow.starting === 'code'}
-        onPress={flow.recoverPassword}
-      />
+      {step.hasMobile && (
+        <Button
+          variant="link"
+          label={t('recover')}
+          busy={flow.starting === 'code'}
+          onPress={flow.recoverPassword}
+        />
+      )}
     </>
   );
 }

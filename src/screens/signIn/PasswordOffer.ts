@@ -1,19 +1,19 @@
 import { useEffect } from 'react';
+import { create } from 'zustand';
 import { go } from '../../navigation/go';
 
-let wanted = false;
+const useWanted = create(() => false);
 
-/** The sign-in screen is gone by the time the session opens, so it leaves word here. */
-export function offerPasswordAfterSignIn(offer: boolean) {
-  wanted = offer;
-}
+/** The sign-in form is gone by the time the session opens, so it leaves word here. */
+export const offerPassword = () => useWanted.setState(true);
 
 export function PasswordOffer() {
+  const wanted = useWanted();
   useEffect(() => {
     if (wanted) {
-      wanted = false;
+      useWanted.setState(false);
       go('SetPassword');
     }
-  }, []);
+  }, [wanted]);
   return null;
 }

@@ -8,7 +8,6 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showDone } from '../../components/Toasts';
 import { useLeave } from '../../navigation/useLeave';
-import { expireSession } from '../../stores/session';
 import { useSetPassword } from './useSetPassword';
 
 const { min, max } = signInPolicy.passwordLength;
@@ -44,11 +43,7 @@ export function SetPasswordScreen() {
           maxLength={max}
           autoFocus
         />
-        {reason === 'sign_in_again' ? (
-          <Button label={t('setPassword.again')} onPress={expireSession} />
-        ) : (
-          <Button label={t('setPassword.save')} busy={busy} onPress={save} />
-        )}
+        <Button label={t('setPassword.save')} busy={busy} onPress={save} />
       </Card>
     </Screen>
   );

@@ -4,6 +4,7 @@ import * as Keychain from 'react-native-keychain';
 import { WebView } from 'react-native-webview';
 import { PASSWORD, seedCustomer } from '../../../test/customers';
 import { launch, launchAs, press, type } from '../../../test/native/app';
+import { setSignInLanguage } from '../../services/firebase/signIn';
 import { solveRecaptcha } from '../../services/recaptcha';
 
 test.each(['dni', 'number'])('signs in by %s and code', async login => {
@@ -18,6 +19,21 @@ test.each(['dni', 'number'])('signs in by %s and code', async login => {
   expect(
     await screen.findByLabelText('Data: 15 GB left of 15 GB'),
   ).toBeOnTheScreen();
+});
+
+test('a number signs in with the right password only', async () => {
+  const customer = await seedCustomer({ products: [{}, {}] });
+  await launch();
+  await press("I'm a customer");
+  await type('DNI or mobile number', customer.numbers[1]);
+  await press('Use my password');
+  await type('Password', 'not the one');
+  await press('Sign in');
+  await screen.findByText(/password isn't right/);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+
+  expect(await screen.findByText('Hello,')).toBeOnTheScreen();
 });
 
 test('keeps the session in the keychain, and the password nowhere', async () => {
@@ -41,11 +57,13 @@ test("a real project's reCAPTCHA runs in a web view, which hands back its token"
     .mockResolvedValueOnce(Response.json({ recaptchaSiteKey: 'site-key' }));
   let token;
   await act(async () => {
+    setSignInLanguage('es');
     token = solveRecaptcha();
   });
 
   const view = await waitFor(() => screen.UNSAFE_getByType(WebView));
   expect(view.props.source.html).toContain('data-sitekey="site-key"');
+  expect(view.props.source.html).toContain('hl=es-419');
   fireEvent(view, 'message', { nativeEvent: { data: 'solved' } });
   expect(await token).toBe('solved');
   expect(screen.UNSAFE_queryByType(WebView)).toBeNull();

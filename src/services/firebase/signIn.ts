@@ -4,7 +4,6 @@ import {
   signInWithCredential,
   signInWithEmailAndPassword,
   signOut,
-  updatePassword,
   type UserCredential,
 } from 'firebase/auth';
 import type { Role } from '@domain/contract';
@@ -20,9 +19,7 @@ const REASON_BY_CODE = {
   'auth/wrong-password': 'wrong_password',
   'auth/user-not-found': 'wrong_password',
   'auth/invalid-credential': 'wrong_password',
-  'auth/weak-password': 'weak_password',
-  'auth/password-does-not-meet-requirements': 'weak_password',
-  'auth/requires-recent-login': 'sign_in_again',
+  'auth/captcha-check-failed': 'check_failed',
   'auth/too-many-requests': 'rate_limited',
   'auth/quota-exceeded': 'rate_limited',
   'auth/network-request-failed': 'unreachable',
@@ -64,6 +61,12 @@ export const signInWithPassword = (
   role: Role,
 ) => admit(signInWithEmailAndPassword(auth, address, password), role);
 
+/** Sets the language of reCAPTCHA and of the text message, and gives Google's name for it. */
+export function setSignInLanguage(language: string) {
+  auth.languageCode = language === 'es' ? 'es-419' : language;
+  return auth.languageCode;
+}
+
 export function requestCode(mobile: string, recaptchaToken: string) {
   // The SDK also calls a verifier's undeclared `_reset`.
   const verifier = {
@@ -74,16 +77,6 @@ export function requestCode(mobile: string, recaptchaToken: string) {
   return new PhoneAuthProvider(auth)
     .verifyPhoneNumber(authPhoneOf(mobile), verifier)
     .then(sessionInfo => succeed({ sessionInfo }), toRefusal);
-}
-
-export async function changePassword(password: string) {
-  await auth.authStateReady();
-  return auth.currentUser
-    ? updatePassword(auth.currentUser, password).then(
-        () => succeed({}),
-        toRefusal,
-      )
-    : refuse('sign_in_again');
 }
 
 export const watchFirebaseUser = (listener: (uid: string | null) => void) =>

@@ -1,0 +1,4 @@
+export { serverTime } from './serverTime';
+export { setPassword } from './setPassword';
+export { signOutEverywhere } from './signOutEverywhere';
+export { startSignIn } from './startSignIn';

@@ -1,0 +1,28 @@
+import * as calls from '@domain/account/calls';
+import { signInPolicy } from '@domain/account/policy';
+import { refuse, succeed } from '@domain/result';
+import { auth } from '../core/admin';
+import { handle } from '../core/handle';
+import { transact } from '../core/transact';
+import { endSessions } from './endSessions';
+import { readAsCustomer } from './readAsCustomer';
+
+export const setPassword = handle(
+  calls.setPassword,
+  async ({ password }, context) => {
+    const { caller, nowMs } = context;
+    const found = await transact(tx => readAsCustomer(tx, context));
+    if (!found.ok) {
+      return found;
+    }
+    if (password.length < signInPolicy.passwordLength.min) {
+      return refuse('weak_password');
+    }
+    if (nowMs - caller.signedInAtMs > signInPolicy.freshSignInMs) {
+      return refuse('sign_in_again');
+    }
+    await auth().updateUser(caller.uid, { password });
+    await endSessions(caller.uid, nowMs);
+    return succeed({ alias: found.user.alias });
+  },
+);
