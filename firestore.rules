@@ -28,6 +28,16 @@ service cloud.firestore {
       return isCustomer(uid) && sessionIsOpen(get(/databases/$(database)/documents/users/$(uid)));
     }
 
+    // A member's uid is the holder's, an underscore and more. Only the server chooses uids.
+    function isInAccount(account) {
+      return request.auth != null
+        && request.auth.uid.split('_')[0] == account && isOwner(request.auth.uid);
+    }
+
+    function isHolder(account) {
+      return isCustomer(account) && isInAccount(account);
+    }
+
     match /{catalogue}/{id} {
       allow read: if catalogue in ['packages', 'stores', 'devices'];
     }
@@ -36,9 +46,9 @@ service cloud.firestore {
       allow read: if true;
     }
 
-    // Their codes are for customers.
+    // Their codes are for accounts' holders.
     match /benefits/{id} {
-      allow read: if request.auth != null && isOwner(request.auth.uid);
+      allow read: if request.auth != null && isHolder(request.auth.uid);
     }
 
     match /agents/{uid} {
@@ -62,10 +72,13 @@ service cloud.firestore {
       allow get: if isCustomer(uid) && (resource == null || sessionIsOpen(resource));
 
       match /{owned}/{id} {
-        allow read: if isOwner(uid) && owned in [
-          'products', 'usage', 'movements', 'transfers', 'contacts', 'bills', 'payments',
-          'charges', 'refunds', 'activations', 'redemptions', 'cases', 'chats'
-        ];
+        allow read: if owned in [
+          'products', 'usage', 'movements', 'transfers', 'contacts', 'payments', 'cases', 'chats'
+        ] && isOwner(uid);
+        allow read: if owned in [
+          'bills', 'charges', 'refunds', 'activations', 'redemptions'
+        ] && isHolder(uid);
+        allow read: if owned == 'namedLines' && isInAccount(uid);
       }
 
       match /cases/{caseId}/{part}/{id} {

@@ -24,6 +24,8 @@ export interface Contract<
   name: string;
   /** A `customer` is an account's holder or a line's member. */
   access: Role | 'holder' | 'anyone';
+  /** The uses of a customer's call that are the holder's alone. */
+  holderOnly?(input: z.output<Input>): boolean;
   /** It gives nothing away, so the app makes it without confirming who an idle customer is. */
   harmless?: true;
   input: Input;
@@ -42,6 +44,9 @@ export const defineCall = <
 
 export const isCustomers = ({ access }: Contract) =>
   access === 'customer' || access === 'holder';
+
+export const isHoldersOnly = (contract: Contract, input: unknown) =>
+  contract.access === 'holder' || Boolean(contract.holderOnly?.(input));
 
 export type InputOf<C extends Contract> = z.input<C['input']>;
 export type OutputOf<C extends Contract> = z.output<C['output']>;

@@ -3,7 +3,7 @@ import { HOUR_MS } from '@domain/time';
 import { firestore } from '../functions/src/core/admin';
 import { PASSWORD, seedCustomer } from '../test/customers';
 import { send } from '../test/sharing';
-import { expectDataLeft, transfer } from './sharing';
+import { expectDataLeft, transfer } from '../test/browser/sharing';
 import {
   button,
   expect,
@@ -13,7 +13,7 @@ import {
   tab,
   test,
   text,
-} from './support';
+} from '../test/browser/app';
 
 const BACKEND = (url: URL) => url.origin !== process.env.WEB_URL;
 

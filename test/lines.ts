@@ -49,7 +49,7 @@ export const aLine = (
         sms: 50,
       },
       balanceCents: 0,
-      owner: { uid: `owner-of-${number}`, initials: 'AB', sessionsFromMs: 0 },
+      owner: { uid: `owner-of-${number}`, initials: 'AB' },
       ...fields,
     },
     anchorDay,

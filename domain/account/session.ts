@@ -6,6 +6,9 @@ export const sessionIsOpen = (
   { signedInAtMs }: { signedInAtMs: number },
 ) => signedInAtMs >= sessionsFromMs;
 
+/** The `sessionsFromMs` of somebody who can no longer sign in. */
+export const NO_SESSIONS = Number.MAX_SAFE_INTEGER;
+
 /** The `sessionsFromMs` that ends every session so far. A token tells its sign-in only to the second. */
 export const sessionCutoffMs = (nowMs: number) =>
   (Math.floor(nowMs / SECOND_MS) + 1) * SECOND_MS;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { User } from '../account/collections';
+import type { Person } from '../account/collections';
 import { refuse, succeed } from '../result';
 import { supportPolicy } from '../support/policy';
 import {
@@ -40,7 +40,7 @@ export const isWithAgents = ({ status }: Chat) =>
   AGENT_CHAT_STATUSES.includes(status);
 
 /** It went with a deleted account, and only waits for scheduled work to remove it. */
-export const isErased = (chat: Chat, user?: User | null) =>
+export const isErased = (chat: Chat, user?: Person | null) =>
   chat.createdAtMs < (user?.erasedAtMs ?? 0);
 
 /** The chat that the Assistant opens on: one that agents have, or else a recent one. */

@@ -26,8 +26,11 @@ export const pay = defineCall({
       z.object({ kind: z.literal('next_bill') }),
     ]),
   }),
+  holderOnly: ({ target, method }) =>
+    target.kind === 'bill' || method.kind === 'next_bill',
   output: z.object({ payment: paymentSchema }),
   reasons: [
+    'not_your_line',
     'amount_mismatch',
     'amount_out_of_range',
     'invalid_card',
@@ -57,7 +60,7 @@ export const checkPayment = defineCall({
 
 export const billPdfLink = defineCall({
   name: 'billPdfLink',
-  access: 'customer',
+  access: 'holder',
   input: z.object({ billId }),
   output: z.object({
     /** Under the address at which the caller reaches the functions. */

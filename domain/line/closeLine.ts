@@ -25,6 +25,8 @@ export function closeLine(line: Line): Line {
   return {
     ...startPeriod(emptied, asOfMs, false),
     status: 'cancelled',
+    name: null,
+    member: null,
     billedFrom: tomorrow,
   };
 }

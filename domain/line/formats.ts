@@ -15,7 +15,10 @@ import { newSharing } from './sharing';
 
 type Part1 = Part & { undo?: { id: string } };
 
-type Product1 = Omit<Product, 'asOfMs' | 'owedMB' | 'billedFrom' | 'parts'> & {
+type Product1 = Omit<
+  Product,
+  'name' | 'member' | 'asOfMs' | 'owedMB' | 'billedFrom' | 'parts'
+> & {
   parts: Part1[];
 };
 
@@ -40,6 +43,8 @@ function productFrom1<P extends Product1>(stored: P) {
   const overageMB = isUnlimited(stored, 'dataMB') ? 0 : cycle.overageMB;
   return {
     ...stored,
+    name: null,
+    member: null,
     // It kept only the day on which it was last written.
     asOfMs: startOfDayMs(sharing.today.day),
     cycle: {
@@ -70,6 +75,7 @@ function lineFrom1({ undoable = [], ...stored }: Line1): Line {
   return {
     ...newSharing(cycle.startsOn),
     ...product,
+    owner: { uid: owner.uid, initials: owner.initials },
     books: booksFor(product, owner.uid, { fromMs, shared }),
   };
 }

@@ -44,6 +44,8 @@ export function newLine(
     ...opening,
     ...newSharing(today),
     ...(closed?.handover && { handover: closed.handover }),
+    name: null,
+    member: null,
     asOfMs,
     nextPlan: null,
     cycle,

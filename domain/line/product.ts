@@ -37,6 +37,16 @@ export type Plan = z.infer<typeof planSchema>;
 export const productSchema = z.object({
   number: z.string(),
   type: z.enum(PRODUCT_TYPES),
+  /** What the account calls it. */
+  name: z.string().nullable(),
+  /** The last person to have been given its own sign-in. Read it through `memberOf`. */
+  member: z
+    .object({
+      uid: z.string(),
+      sinceMs: z.number(),
+      endedAtMs: z.number().nullable(),
+    })
+    .nullable(),
   /** Its owner has no copy of a cancelled line. */
   status: z.enum(['active', 'suspended', 'cancelled']),
   /** The line's own time, which never runs backwards. Whatever is done to it happens then. */
@@ -98,11 +108,7 @@ export type Booked = Product & { books: Books };
 
 /** The server's record of a product: everything that a send must check. Read it through `lineAt`. */
 export const lineSchema = productSchema.merge(sharingSecretsSchema).extend({
-  owner: z.object({
-    uid: z.string(),
-    initials: z.string(),
-    sessionsFromMs: z.number(),
-  }),
+  owner: z.object({ uid: z.string(), initials: z.string() }),
   books: z.custom<Books>(),
   /** All that format 1 kept of a number's earlier holders: their last day, and what they used on it. */
   handover: z.object({ day: z.string(), used: usageSchema }).optional(),

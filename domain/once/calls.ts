@@ -5,6 +5,7 @@ import { callId, defineCall } from '../contract';
 export const settleCall = defineCall({
   name: 'settleCall',
   access: 'customer',
+  harmless: true,
   input: z.object({ id: callId }),
   output: z.object({ outcome: z.enum(['done', 'voided']) }).passthrough(),
   reasons: ['id_conflict'],

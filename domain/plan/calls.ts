@@ -43,7 +43,7 @@ export const activateTrial = defineCall({
 /** Safe to repeat: it gives the same code again. */
 export const redeemBenefit = defineCall({
   name: 'redeemBenefit',
-  access: 'customer',
+  access: 'holder',
   input: z.object({ benefitId: catalogueId }),
   output: z.object({ redemption: redemptionSchema }),
   reasons: ['benefit_unavailable', 'benefit_expired'],

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { sessionCutoffMs } from '../account/session';
 import type { Line } from '../line/product';
 import { withSharing } from '../share/change';
 import { newSharing } from '../line/sharing';
-import { SECOND_MS } from '../time';
 
 export const deletionSchema = z.object({
   id: z.string(),
@@ -22,8 +22,7 @@ export function newDeletion(
   account: Pick<Deletion, 'uid' | 'dni' | 'numbers'>,
   nowMs: number,
 ): Deletion {
-  // A token tells the time of its sign-in only to the second.
-  const cutoffMs = (Math.floor(nowMs / SECOND_MS) + 1) * SECOND_MS;
+  const cutoffMs = sessionCutoffMs(nowMs);
   return {
     ...account,
     id: `${account.uid}-${cutoffMs}`,
@@ -34,11 +33,8 @@ export function newDeletion(
   };
 }
 
-/** The line with its sessions ended and its owner's settings forgotten. The carrier's daily counts stay. */
-export function lineAfter({ cutoffMs }: Deletion, line: Line): Line {
+/** The line with no member, and its name and settings forgotten. The carrier's daily counts stay. */
+export function lineAfterDeletion(line: Line): Line {
   const { settings } = newSharing(line.sharing.today.day).sharing;
-  return {
-    ...withSharing(line, { settings }),
-    owner: { ...line.owner, sessionsFromMs: cutoffMs },
-  };
+  return { ...withSharing(line, { settings }), name: null, member: null };
 }

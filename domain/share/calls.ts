@@ -120,6 +120,8 @@ export const setGbLimits = defineCall({
     block: typedNumber.optional(),
     unblock: typedNumber.optional(),
   }),
+  holderOnly: ({ reserveGB, cycleCapGB }) =>
+    [reserveGB, cycleCapGB].some(limit => limit !== undefined),
   output: z.object({}),
   reasons: [
     ...PHONE_REASONS,

@@ -1,3 +1,4 @@
+import { initialsOfLine } from '../account/access';
 import { lineAt } from '../line/lineAt';
 import type { Line } from '../line/product';
 import { succeed } from '../result';
@@ -29,7 +30,7 @@ export function pairAt({ giver, receiver }: Pair, nowMs: number): Pair {
 /** All that one side learns about the other. */
 export function otherSide(pair: Pair, role: TransferRole) {
   const other = role === 'giver' ? pair.receiver : pair.giver;
-  return { otherNumber: other.number, otherInitials: other.owner.initials };
+  return { otherNumber: other.number, otherInitials: initialsOfLine(other) };
 }
 
 function filtersOf({ kind, status }: TransferFacts, role: TransferRole) {

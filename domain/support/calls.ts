@@ -8,7 +8,7 @@ import { MESSAGE_REASONS } from './thread';
 export const draftSchema = z.object({ id: callId, text: z.string() });
 export type Draft = z.infer<typeof draftSchema>;
 
-export const customerUid = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
+export const customerUid = z.string().regex(/^[\w-]{1,128}$/);
 
 export const openCase = defineCall({
   name: 'openCase',

@@ -2,6 +2,7 @@ export { settleCall } from './once/settleCall';
 export { scheduledWork } from './schedule/scheduledWork';
 export * from './account';
 export * from './billing';
+export * from './family';
 export * from './plan';
 export * from './prospect';
 export * from './settings';

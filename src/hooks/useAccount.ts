@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { users } from '@domain/account/collections';
+import { isMember } from '@domain/account/access';
+import { people } from '@domain/account/collections';
 import { products } from '@domain/line/collections';
 import { productAt } from '@domain/line/lineAt';
 import { PRODUCT_TYPES, type Product } from '@domain/line/product';
@@ -17,7 +18,10 @@ const useSelection = createStored(
 
 export const selectProduct = (number: string) => useSelection.save({ number });
 
-export const useUser = () => useLiveDoc(users().doc(useUid()), { keep: true });
+/** Whoever is signed in: an account's holder, or a line's member. */
+export const useUser = () => useLiveDoc(people().doc(useUid()), { keep: true });
+
+export const useIsHolder = () => !isMember(useUid());
 
 const rank = ({ type }: Product) => PRODUCT_TYPES.indexOf(type);
 

@@ -1,8 +1,12 @@
-import { users } from '@domain/account/collections';
+import pMap from 'p-map';
+import { people } from '@domain/account/collections';
 import { sessionCutoffMs } from '@domain/account/session';
 import { auth } from '../core/admin';
 import { transact, type Tx } from '../core/transact';
 import { ignoring } from './authUser';
+import { peopleOf } from './peopleOf';
+
+const CONCURRENCY = 10;
 
 /**
  * Signs one person out on every device.
@@ -16,7 +20,7 @@ export async function endSessions(
 ) {
   await transact(async tx => {
     await cause?.(tx);
-    const doc = users().doc(uid);
+    const doc = people().doc(uid);
     const [person] = await tx.read(doc);
     if (person) {
       const cutoffMs = Math.max(person.sessionsFromMs, sessionCutoffMs(nowMs));
@@ -29,5 +33,7 @@ export async function endSessions(
 
 /** Signs out an account's holder and all of its members. */
 export async function endAccountSessions(holderUid: string, nowMs: number) {
-  await endSessions(holderUid, nowMs);
+  await pMap(await peopleOf(holderUid), uid => endSessions(uid, nowMs), {
+    concurrency: CONCURRENCY,
+  });
 }

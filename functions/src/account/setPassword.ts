@@ -1,20 +1,16 @@
 import * as calls from '@domain/account/calls';
+import { people } from '@domain/account/collections';
 import { signInPolicy } from '@domain/account/policy';
 import { refuse, succeed } from '@domain/result';
 import { auth } from '../core/admin';
 import { handle } from '../core/handle';
 import { transact } from '../core/transact';
 import { endSessions } from './endSessions';
-import { readAsCustomer } from './readAsCustomer';
 
 export const setPassword = handle(
   calls.setPassword,
-  async ({ password }, context) => {
-    const { caller, nowMs } = context;
-    const found = await transact(tx => readAsCustomer(tx, context));
-    if (!found.ok) {
-      return found;
-    }
+  async ({ password }, { caller, nowMs }) => {
+    const [person] = await transact(tx => tx.read(people().doc(caller.uid)));
     if (password.length < signInPolicy.passwordLength.min) {
       return refuse('weak_password');
     }
@@ -23,6 +19,6 @@ export const setPassword = handle(
     }
     await auth().updateUser(caller.uid, { password });
     await endSessions(caller.uid, nowMs);
-    return succeed({ alias: found.user.alias });
+    return succeed({ alias: person!.alias });
   },
 );

@@ -1,11 +1,12 @@
+import { memberOf } from '@domain/account/access';
 import * as calls from '@domain/account/calls';
-import { logins, users, type User } from '@domain/account/collections';
+import { logins, people, type Person } from '@domain/account/collections';
 import { signInPolicy } from '@domain/account/policy';
 import type { InputOf } from '@domain/contract';
 import { parseLogin } from '@domain/identity/login';
 import { parsePhone } from '@domain/identity/phone';
 import { lines } from '@domain/line/collections';
-import { isMobile } from '@domain/line/product';
+import { inService, isMobile } from '@domain/line/product';
 import { refuse, succeed } from '@domain/result';
 import { HOUR_MS } from '@domain/time';
 import { readSettings } from '../carrier/carrierSettings';
@@ -19,15 +20,16 @@ import { textCode } from './textCode';
 /** A number that gets one holder's codes is theirs, even if somebody else pays for the line. */
 export const findAccount = (login: string) =>
   transact(async tx => {
-    const [known, line] = await tx.read(
+    const [known, stored] = await tx.read(
       logins().doc(login),
       lines().doc(login),
     );
-    const uid = known?.uid ?? (line && isMobile(line) ? line.owner.uid : null);
+    const line = stored && isMobile(stored) ? inService(stored) : undefined;
+    const uid = (known ?? memberOf(line) ?? line?.owner)?.uid;
     if (!uid) {
       return null;
     }
-    const [user] = await tx.read(users().doc(uid));
+    const [user] = await tx.read(people().doc(uid));
     return user ? { uid, user } : null;
   });
 
@@ -36,7 +38,7 @@ type Start = InputOf<typeof calls.startSignIn>;
 /** A DNI and its numbers share one alias, so a number gets it only for the right password. */
 async function startByPassword(
   { login, password }: Start,
-  { alias, mobile }: User,
+  { alias, mobile }: Person,
   { address, nowMs }: Context,
 ) {
   const started = { method: 'password' as const, hasMobile: mobile !== null };
@@ -56,7 +58,11 @@ async function startByPassword(
   return checked.ok ? succeed({ ...started, alias }) : checked;
 }
 
-async function startByCode(start: Start, { mobile }: User, { nowMs }: Context) {
+async function startByCode(
+  start: Start,
+  { mobile }: Person,
+  { nowMs }: Context,
+) {
   if (!mobile) {
     return refuse('no_mobile');
   }

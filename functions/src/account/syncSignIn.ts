@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { User } from '@domain/account/collections';
+import type { Person } from '@domain/account/collections';
 import { authPhoneOf } from '@domain/identity/login';
 import { SECOND_MS } from '@domain/time';
 import { auth } from '../core/admin';
@@ -24,12 +24,12 @@ async function releasePhone(phoneNumber: string, rightfulUid: string) {
 }
 
 /**
- * Makes the Firebase Auth user match the account, creating it if need be. It
+ * Makes the Firebase Auth user match the person, creating it if need be. It
  * runs at each sign-in, so imports need no Auth call for a new customer.
  */
 export async function syncSignIn(
   uid: string,
-  { mobile, alias, erasedAtMs, sessionsFromMs }: User,
+  { mobile, alias, erasedAtMs, sessionsFromMs }: Person,
 ) {
   await outlastCutoff(sessionsFromMs);
   const existing = await currentSignIn(uid, erasedAtMs);

@@ -1,4 +1,4 @@
-import { users } from '@domain/account/collections';
+import { isMember } from '@domain/account/access';
 import { OPEN_BILL_STATUSES, type Bill } from '@domain/billing/bill';
 import type { Order } from '@domain/billing/calls';
 import { cardFaults, cardSummary } from '@domain/billing/card';
@@ -22,7 +22,6 @@ import type { Doc } from '@domain/collection';
 import { lines } from '@domain/line/collections';
 import { packages } from '@domain/plan/collections';
 import { refuse, succeed } from '@domain/result';
-import { readAsCustomer } from '../account/readAsCustomer';
 import { readSettings } from '../carrier/carrierSettings';
 import { firestore } from '../core/admin';
 import type { Context } from '../core/handle';
@@ -45,14 +44,20 @@ async function readQuote(
     const [bill] = await tx.read(doc, ...alongside);
     return quoteBill(bill);
   }
-  const lineDoc = lines().doc(target.line);
-  if (target.kind === 'topup') {
-    const [line] = await tx.read(lineDoc, ...alongside);
-    return quoteTopUp(ownLine(line, context), amountCents);
+  const packDocs =
+    target.kind === 'package' ? [packages().doc(target.packageId)] : [];
+  const [stored] = await tx.read(
+    lines().doc(target.line),
+    ...packDocs,
+    ...alongside,
+  );
+  const line = ownLine(stored, context);
+  if (!line && isMember(context.caller.uid)) {
+    return refuse('not_your_line');
   }
-  const packDoc = packages().doc(target.packageId);
-  const [line, pack] = await tx.read(lineDoc, packDoc, ...alongside);
-  return quotePackage(ownLine(line, context), pack);
+  return packDocs[0]
+    ? quotePackage(line, tx.known(packDocs[0]))
+    : quoteTopUp(line, amountCents);
 }
 
 async function mayChargeNextBill(tx: Tx, quote: Quote, context: Context) {
@@ -119,19 +124,14 @@ export async function createPayment(tx: Tx, order: Order, context: Context) {
       : order.method;
   const terms = [order.target, amountCents, method];
   const call = once<Payment>(id, 'payment', terms, context);
-  const userDoc = users().doc(caller.uid);
   const limit = {
     key: `payments ${caller.uid}`,
     ...billingPolicy.paymentsPerCustomer,
   };
 
-  const alongside = [call.doc, userDoc, rateWindowDoc(limit)];
+  const alongside = [call.doc, rateWindowDoc(limit)];
   const quote = await readQuote(tx, order, context, alongside);
-  const found = await readAsCustomer(tx, context, call.doc);
-  if (!found.ok) {
-    return found;
-  }
-  const [earlier] = found.docs;
+  const earlier = tx.known(call.doc);
   if (earlier) {
     const payment = await call.replay(tx, earlier);
     return payment ? succeed({ payment, isNew: false }) : refuse('id_conflict');

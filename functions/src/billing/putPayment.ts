@@ -1,3 +1,4 @@
+import { accountOf } from '@domain/account/access';
 import { bills, payments } from '@domain/billing/collections';
 import { abandoned, type Payment } from '@domain/billing/payment';
 import { lines } from '@domain/line/collections';
@@ -28,7 +29,7 @@ async function applyToTarget(
   }
   if (status === 'succeeded') {
     const [stored] = await tx.read(lines().doc(target.line));
-    if (stored?.owner.uid !== uid || !inService(stored)) {
+    if (stored?.owner.uid !== accountOf(uid) || !inService(stored)) {
       return abandoned(payment, 'undeliverable');
     }
     const line = lineAt(stored, nowMs);

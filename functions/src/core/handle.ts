@@ -5,13 +5,27 @@ import {
   type CallableRequest,
 } from 'firebase-functions/https';
 import type { z } from 'zod';
-import type { Contract, ReplyOf } from '@domain/contract';
+import { isMember } from '@domain/account/access';
+import { people, type Person } from '@domain/account/collections';
+import { sessionIsOpen } from '@domain/account/session';
+import {
+  isCustomers,
+  isHoldersOnly,
+  type Contract,
+  type ReplyOf,
+} from '@domain/contract';
 import { refuse } from '@domain/result';
+import { agents } from '@domain/support/collections';
 import { SECOND_MS } from '@domain/time';
 import { logFailure } from './logFailure';
 import { refusingDeepInput } from './refusingDeepInput';
 import { RUNTIME } from './runtime';
-import { BusyError } from './transact';
+import {
+  sessionChecks,
+  SessionEndedError,
+  type SessionCheck,
+} from './sessionCheck';
+import { BusyError, Tx } from './transact';
 
 export interface Caller {
   uid: string;
@@ -28,11 +42,26 @@ export interface Context {
 
 export const NOBODY: Caller = { uid: '', role: null, signedInAtMs: 0 };
 
-/** A token outlives its account by up to an hour, so calls check this in the read they already make. */
-export const sessionIsOpen = (
-  account: { sessionsFromMs: number },
-  caller: Caller,
-) => caller.signedInAtMs >= account.sessionsFromMs;
+/** An agent's session lasts for as long as their grant. */
+const sessionCheckOf = (caller: Caller): SessionCheck =>
+  caller.role === 'agent'
+    ? { doc: agents().doc(caller.uid), isOpen: () => true }
+    : {
+        doc: people().doc(caller.uid),
+        isOpen: (person: Person) => sessionIsOpen(person, caller),
+      };
+
+/** Throws, before `work` has committed or replied, if the caller's session has ended. */
+function inSession<R>(caller: Caller, work: () => Promise<R>) {
+  const check = sessionCheckOf(caller);
+  return sessionChecks.run(check, async () => {
+    const reply = await work();
+    if (!check.passed) {
+      await new Tx().read();
+    }
+    return reply;
+  });
+}
 
 function contextOf({ auth, rawRequest }: CallableRequest): Context {
   // Google's front end appends the real address; earlier entries are the caller's word.
@@ -52,7 +81,8 @@ function contextOf({ auth, rawRequest }: CallableRequest): Context {
 
 /**
  * A callable function that keeps its contract: `run` sees only a caller with
- * the right role and valid input. `invoke` is the same call without HTTP.
+ * the right role and valid input, and gets past its first `tx.read` only in an
+ * open session. `invoke` is the same call without HTTP.
  */
 export function handle<C extends Contract>(
   contract: C,
@@ -60,17 +90,25 @@ export function handle<C extends Contract>(
   options: CallableOptions = {},
 ) {
   async function invoke(data: unknown, context: Context): Promise<ReplyOf<C>> {
-    const { access } = contract;
-    if (access !== 'anyone' && context.caller.role !== access) {
+    const { caller } = context;
+    const role = isCustomers(contract) ? 'customer' : contract.access;
+    if (role !== 'anyone' && caller.role !== role) {
       return refuse('not_signed_in');
     }
     const input = contract.input.safeParse(data);
     if (!input.success) {
       return refuse('invalid_input');
     }
+    const answer = async () =>
+      isMember(caller.uid) && isHoldersOnly(contract, input.data)
+        ? refuse('holder_only')
+        : run(input.data, context);
     try {
-      return await run(input.data, context);
+      return await (role === 'anyone' ? answer() : inSession(caller, answer));
     } catch (error) {
+      if (error instanceof SessionEndedError) {
+        return refuse('not_signed_in');
+      }
       if (error instanceof BusyError) {
         return refuse('busy');
       }

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { fromStored, toStored, type Doc } from '@domain/collection';
 import { firestore } from './admin';
+import { judgeSession, sessionChecks } from './sessionCheck';
 
 const MOST_ATTEMPTS = 14;
 const FIRST_BACKOFF_MS = 15;
@@ -36,14 +37,18 @@ export class Tx {
     string,
     { value: object; field: string; amount: number }
   >();
+  private readonly patches = new Map<string, object>();
   private readEarlier: DocumentSnapshot[] = [];
+  private readonly session = sessionChecks.getStore();
 
   /** One round trip for whatever has not been read yet. Sees this attempt's own writes. */
   async read<const Docs extends readonly Doc<unknown>[]>(...docs: Docs) {
     const db = firestore();
     const isNew = (path: string) =>
       !this.seen.has(path) && !this.writes.has(path);
-    const unseen = [...new Set(docs.map(doc => doc.path))].filter(isNew);
+    const session = this.session?.committed ? null : this.session;
+    const wanted = session ? [session.doc, ...docs] : docs;
+    const unseen = [...new Set(wanted.map(doc => doc.path))].filter(isNew);
     if (unseen.length > 0) {
       this.readEarlier = [...this.seen.values()];
       for (const snapshot of await db.getAll(...unseen.map(p => db.doc(p)))) {
@@ -52,6 +57,9 @@ export class Tx {
           this.seen.set(snapshot.ref.path, snapshot);
         }
       }
+    }
+    if (session) {
+      judgeSession(session, this.seen.get(session.doc.path)?.data());
     }
     return docs.map(doc => this.known(doc)) as Values<Docs>;
   }
@@ -83,6 +91,11 @@ export class Tx {
     this.sums.set(doc.path, { value, field, amount });
   }
 
+  /** Sets some fields of a document without reading it. This attempt's reads do not show them. */
+  patch<T extends object>({ path }: Doc<T>, fields: Partial<NoInfer<T>>) {
+    this.patches.set(path, { ...this.patches.get(path), ...fields });
+  }
+
   remove(doc: Doc<object>) {
     this.writes.set(doc.path, doc);
     this.values.set(doc.path, undefined);
@@ -103,11 +116,16 @@ export class Tx {
 
   /** False if another commit came first. */
   async commit(): Promise<boolean> {
-    if (this.writes.size + this.sums.size === 0) {
+    if (this.writes.size + this.sums.size + this.patches.size === 0) {
       return true;
     }
+    // An attempt that has read nothing has yet to check the session.
+    await this.read();
     try {
       await this.toBatch().commit();
+      if (this.session) {
+        this.session.committed = true;
+      }
       return true;
     } catch (error) {
       if (LOST_RACE.includes((error as { code?: unknown }).code)) {
@@ -145,6 +163,9 @@ export class Tx {
         const fields = { ...Object.fromEntries(dropped), ...value };
         batch.update(ref, fields, { lastUpdateTime });
       }
+    }
+    for (const [path, fields] of this.patches) {
+      batch.set(db.doc(path), fields, { merge: true });
     }
     return batch;
   }

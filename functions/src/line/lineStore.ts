@@ -1,33 +1,31 @@
 import { isDeepStrictEqual } from 'node:util';
-import { journal, movements } from '@domain/books/collections';
-import type { Entry } from '@domain/books/entry';
-import { isSummedByDay, movementOf, seqId } from '@domain/books/movement';
+import { viewersOf } from '@domain/account/access';
+import { journal } from '@domain/books/collections';
+import { seqId } from '@domain/books/movement';
 import { lines, products } from '@domain/line/collections';
 import { lineAt, nextChangeMs } from '@domain/line/lineAt';
 import { writtenTotalsOf } from '@domain/line/post';
-import { inService, productSchema, type Line } from '@domain/line/product';
+import { inService, type Line } from '@domain/line/product';
 import { startOfDayMs } from '@domain/time';
 import { firestore } from '../core/admin';
-import { sessionIsOpen, type Context } from '../core/handle';
+import type { Context } from '../core/handle';
 import type { Tx } from '../core/transact';
+import { putCopies, putMovement } from './putCopies';
 
-/** The line as of now, if the caller owns it and their session is still open. */
-export function ownLine(stored: Line | undefined, { caller, nowMs }: Context) {
+/**
+ * The line as of now, if the caller is its holder or its member.
+ *
+ * @param aboutMs When the thing that the call is about began: a member has no say in what is from before their time.
+ */
+export function ownLine(
+  stored: Line | undefined,
+  { caller, nowMs }: Context,
+  aboutMs?: number,
+) {
   const line = inService(stored);
-  return line?.owner.uid === caller.uid && sessionIsOpen(line.owner, caller)
+  return line && viewersOf(line, aboutMs).includes(caller.uid)
     ? lineAt(line, nowMs)
     : null;
-}
-
-function putEntry(tx: Tx, entry: Entry) {
-  tx.put(journal(entry.number).doc(seqId(entry.seq)), entry);
-  const movement = movementOf(entry);
-  const doc = movements(entry.uid).doc(movement.id);
-  if (isSummedByDay(movement)) {
-    tx.addTo(doc, 'dataMB', movement);
-  } else {
-    tx.put(doc, movement);
-  }
 }
 
 function dueAtMsOf(line: Line) {
@@ -39,18 +37,19 @@ function dueAtMsOf(line: Line) {
 }
 
 /**
- * The one function that writes lines: with their new journal entries, and the
- * owner's copy. To change the line further, go on from the one that it gives.
+ * The one function that writes lines: with their new journal entries, and its
+ * people's copies. To change the line further, go on from the one that it gives.
  */
 export function putLine(tx: Tx, changed: Line): Line {
   const doc = lines().doc(changed.number);
-  if (
-    !isDeepStrictEqual(writtenTotalsOf(changed), writtenTotalsOf(tx.known(doc)))
-  ) {
+  const before = tx.known(doc);
+  if (!isDeepStrictEqual(writtenTotalsOf(changed), writtenTotalsOf(before))) {
     throw new Error("A line's data or balance changed with no journal entry");
   }
-  for (const entry of changed.books.unwritten) {
-    putEntry(tx, { ...entry, recordedAtMs: changed.asOfMs });
+  for (const unwritten of changed.books.unwritten) {
+    const entry = { ...unwritten, recordedAtMs: changed.asOfMs };
+    tx.put(journal(entry.number).doc(seqId(entry.seq)), entry);
+    putMovement(tx, changed, entry);
   }
   const line = {
     ...changed,
@@ -58,14 +57,7 @@ export function putLine(tx: Tx, changed: Line): Line {
     dueAtMs: dueAtMsOf(changed),
   };
   tx.put(doc, line);
-
-  const copyDoc = products(line.owner.uid).doc(line.number);
-  if (inService(line)) {
-    // Parsing drops the server's fields.
-    tx.put(copyDoc, productSchema.parse(line));
-  } else {
-    tx.remove(copyDoc);
-  }
+  putCopies(tx, line, before);
   return line;
 }
 

@@ -1,4 +1,7 @@
+import { memberOf } from '@domain/account/access';
 import { lateUsage } from '@domain/books/collections';
+import { usageSince } from '@domain/family/memberCopies';
+import { usageMonths, type UsageMonth } from '@domain/line/collections';
 import type { Line } from '@domain/line/product';
 import {
   lineForReports,
@@ -25,6 +28,16 @@ const monthDocsOf = ({ line, reports }: LineReports) =>
     stretchesOf(line, spanOf(line, report)).map(one => monthDocOf(line, one)),
   );
 
+function putMembersMonth(tx: Tx, line: Line, path: string, month: UsageMonth) {
+  const member = memberOf(line);
+  const id = `${month.number}_${month.month}`;
+  // Late usage can be an earlier holder's.
+  if (member && path === usageMonths(line.owner.uid).doc(id).path) {
+    const copy = usageSince(member.sinceMs, month);
+    tx.put(usageMonths(member.uid).doc(id), copy);
+  }
+}
+
 function record(
   tx: Tx,
   { line, reports }: LineReports,
@@ -46,6 +59,7 @@ function record(
     const month = book.months[doc.path];
     if (month && month !== months[doc.path]) {
       tx.put(doc, month);
+      putMembersMonth(tx, line, doc.path, month);
     }
   }
   book.late.forEach((late, index) => {

@@ -3,7 +3,6 @@ import { hasExpired } from '@domain/plan/benefits';
 import * as calls from '@domain/plan/calls';
 import { benefits, redemptions } from '@domain/plan/collections';
 import { refuse, succeed } from '@domain/result';
-import { readAsCustomer } from '../account/readAsCustomer';
 import { handle } from '../core/handle';
 import { transact } from '../core/transact';
 
@@ -17,11 +16,7 @@ export const redeemBenefit = handle(
       const { caller, nowMs } = context;
       const doc = redemptions(caller.uid).doc(benefitId);
       const benefitDoc = benefits().doc(benefitId);
-      const found = await readAsCustomer(tx, context, benefitDoc, doc);
-      if (!found.ok) {
-        return found;
-      }
-      const [benefit, earlier] = found.docs;
+      const [benefit, earlier] = await tx.read(benefitDoc, doc);
       // One with a shared code has nothing to redeem.
       if (!benefit || benefit.code) {
         return refuse('benefit_unavailable');

@@ -8,6 +8,7 @@ import { contacts } from '@domain/contacts/collections';
 import { deletions } from '@domain/settings/collections';
 import { deletionSchema, type Deletion } from '@domain/settings/deletion';
 import { currentSignIn } from '../account/authUser';
+import { peopleOf } from '../account/peopleOf';
 import { firestore } from '../core/admin';
 import { forEachDoc } from '../core/forEachDoc';
 import { defineJob } from '../core/job';
@@ -34,14 +35,14 @@ async function eraseMatches(query: Query) {
   }
 }
 
-const eraseContacts = ({ uid, cutoffMs }: Deletion) =>
+const eraseContacts = (uid: string, cutoffMs: number) =>
   eraseMatches(
     firestore()
       .collection(contacts(uid).path)
       .where('syncedAt', '<', Timestamp.fromMillis(cutoffMs)),
   );
 
-const eraseChats = ({ uid, cutoffMs }: Deletion) =>
+const eraseChats = (uid: string, cutoffMs: number) =>
   forEachDoc(
     firestore().collection(chats(uid).path).where('createdAtMs', '<', cutoffMs),
     async chat => {
@@ -51,11 +52,14 @@ const eraseChats = ({ uid, cutoffMs }: Deletion) =>
     },
   );
 
-/** Removes the sign-in, contacts and chats from before the cutoff. Safe to repeat. */
+/** Removes the holder's and members' sign-ins, contacts and chats from before the cutoff. Safe to repeat. */
 export async function finishDeletion(deletion: Deletion, nowMs: number) {
-  await currentSignIn(deletion.uid, deletion.cutoffMs);
-  await eraseContacts(deletion);
-  await eraseChats(deletion);
+  const { cutoffMs } = deletion;
+  for (const uid of await peopleOf(deletion.uid)) {
+    await currentSignIn(uid, cutoffMs);
+    await eraseContacts(uid, cutoffMs);
+    await eraseChats(uid, cutoffMs);
+  }
   await transact(async tx =>
     tx.put(deletions().doc(deletion.id), {
       ...deletion,

@@ -1,4 +1,4 @@
-import { refuse, succeed } from '@domain/result';
+import { succeed } from '@domain/result';
 import * as calls from '@domain/settings/calls';
 import { currentSignIn } from '../account/authUser';
 import { handle } from '../core/handle';
@@ -10,9 +10,6 @@ export const requestAccountDeletion = handle(
   calls.requestAccountDeletion,
   async (_, context) => {
     const deletion = await closeAccount(context);
-    if (!deletion) {
-      return refuse('not_signed_in');
-    }
     // The request is on record, so scheduled work repeats this if it fails.
     await currentSignIn(deletion.uid, deletion.cutoffMs).catch(error =>
       logFailure('removeSignIn', error),

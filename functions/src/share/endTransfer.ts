@@ -1,3 +1,4 @@
+import { accountOf } from '@domain/account/access';
 import { lines } from '@domain/line/collections';
 import { refuse, succeed, type Result } from '@domain/result';
 import * as calls from '@domain/share/calls';
@@ -23,7 +24,7 @@ const endTransfer = <
 ) =>
   transact(async tx => {
     const [stored] = await tx.read(
-      transfers(context.caller.uid).copy(id, role),
+      transfers(accountOf(context.caller.uid)).copy(id, role),
     );
     if (!stored) {
       return refuse('not_found');
@@ -32,7 +33,7 @@ const endTransfer = <
       lines().doc(stored.line),
       lines().doc(stored.otherNumber),
     );
-    const own = ownLine(storedOwn, context);
+    const own = ownLine(storedOwn, context, stored.createdAtMs);
     if (!own || !storedOther) {
       return refuse(own ? 'not_found' : 'not_your_line');
     }

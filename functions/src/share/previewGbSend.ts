@@ -1,3 +1,4 @@
+import { initialsOfLine } from '@domain/account/access';
 import { parsePhone } from '@domain/identity/phone';
 import { succeed } from '@domain/result';
 import * as calls from '@domain/share/calls';
@@ -34,7 +35,7 @@ export const previewGbSend = handle(
       }
       return succeed({
         to: receiver.number,
-        initials: receiver.owner.initials,
+        initials: initialsOfLine(receiver),
         ...previewGiving(giver, gb, giver.asOfMs),
       });
     }),

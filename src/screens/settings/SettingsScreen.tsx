@@ -20,7 +20,7 @@ export function SettingsScreen() {
         <ListCard
           initials={initialsOf(user.name)}
           title={user.name}
-          subtitle={t('dni', { dni: user.dni })}
+          subtitle={'dni' in user ? t('dni', { dni: user.dni }) : undefined}
         />
       )}
       <Card compact>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { startSignIn } from '@domain/account/calls';
-import type { User } from '@domain/account/collections';
+import type { Person } from '@domain/account/collections';
 import { parseLogin } from '@domain/identity/login';
 import { refuse, succeed } from '@domain/result';
 import { emulators } from '../../config/backend';
@@ -88,12 +88,13 @@ async function enterPassword(
 }
 
 /** The ID comes first, unless the user is `known`; `step` is what is asked for after it. */
-export function useSignIn(known?: Pick<User, 'dni' | 'mobile'> | null) {
+export function useSignIn(known?: Person | null) {
+  const dni = known && 'dni' in known ? known.dni : null;
   const [typed, setLogin] = useState('');
   // Each method takes the ID that lets the app go straight to Firebase.
   const logins: Record<Method, string> = {
-    code: known?.mobile ?? known?.dni ?? typed,
-    password: known?.dni ?? known?.mobile ?? typed,
+    code: known?.mobile ?? dni ?? typed,
+    password: dni ?? known?.mobile ?? typed,
   };
   const [method, setMethod] = useState<Method>('code');
   const [step, setStep] = useState<Step | null>(null);

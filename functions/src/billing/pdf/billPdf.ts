@@ -1,8 +1,8 @@
 import { onRequest } from 'firebase-functions/https';
 import { users } from '@domain/account/collections';
+import { sessionIsOpen } from '@domain/account/session';
 import { pdfNameOf } from '@domain/billing/bill';
 import { bills } from '@domain/billing/collections';
-import { sessionIsOpen } from '../../core/handle';
 import { logFailure } from '../../core/logFailure';
 import { RUNTIME } from '../../core/runtime';
 import { transact } from '../../core/transact';

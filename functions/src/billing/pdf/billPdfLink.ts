@@ -5,18 +5,13 @@ import { billingPolicy } from '@domain/billing/policy';
 import { refuse, succeed } from '@domain/result';
 import { handle } from '../../core/handle';
 import { transact } from '../../core/transact';
-import { readAsCustomer } from '../../account/readAsCustomer';
 import { linkKeyDoc, signGrant } from './linkToken';
 
 export const billPdfLink = handle(calls.billPdfLink, ({ billId }, context) =>
   transact(async tx => {
     const { caller, nowMs } = context;
     const billDoc = bills(caller.uid).doc(billId);
-    const found = await readAsCustomer(tx, context, billDoc, linkKeyDoc);
-    if (!found.ok) {
-      return found;
-    }
-    const [bill, stored] = found.docs;
+    const [bill, stored] = await tx.read(billDoc, linkKeyDoc);
     if (!bill) {
       return refuse('not_found');
     }

@@ -1,0 +1,1 @@
+export { setLineAccess } from './setLineAccess';
