@@ -9,15 +9,18 @@ import { CasesQueue } from './cases/CasesQueue';
 import { ChatPane } from './chats/ChatPane';
 import { ChatsQueue } from './chats/ChatsQueue';
 import type { ConsoleParams } from './links';
+import { OrderPane } from './orders/OrderPane';
 import { OrdersQueue } from './orders/OrdersQueue';
+import { useWaitingCounts } from './queues';
 import { SplitView } from './SplitView';
 import { useGrant } from './useGrant';
 
 const QUEUES = ['cases', 'chats', 'orders'] as const;
 
-const THREAD_VIEWS = {
+const VIEWS = {
   cases: { Queue: CasesQueue, Pane: CasePane },
   chats: { Queue: ChatsQueue, Pane: ChatPane },
+  orders: { Queue: OrdersQueue, Pane: OrderPane },
 };
 
 export function DeskScreen({
@@ -38,18 +41,15 @@ export function DeskScreen({
       <Tabs
         label={t('title')}
         value={queue}
+        counts={useWaitingCounts()}
         onChange={chosen => navigation.replaceParams({ queue: chosen })}
         options={QUEUES.map(value => ({ value, label: t(`queues.${value}`) }))}
       />
-      {queue === 'orders' ? (
-        <OrdersQueue />
-      ) : (
-        <SplitView
-          {...THREAD_VIEWS[queue]}
-          open={uid && id ? { uid, id } : null}
-          onOpen={thread => navigation.replaceParams({ queue, ...thread })}
-        />
-      )}
+      <SplitView
+        {...VIEWS[queue]}
+        open={id ? { uid, id } : null}
+        onOpen={item => navigation.replaceParams({ queue, ...item })}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import type { Thread } from '@domain/support/thread';
 import { Button } from '../src/components/Button';
 import { EmptyState } from '../src/components/EmptyState';
 import { Row, Stack } from '../src/components/Stack';
@@ -9,19 +8,23 @@ import { themedStyles } from '../src/theme/useColors';
 
 const QUEUE_WIDTH = 440;
 
-export type ThreadKey = Pick<Thread, 'uid' | 'id'>;
+/** A SIM order has no customer. */
+export interface ItemKey {
+  uid?: string;
+  id: string;
+}
 
 export interface QueueProps {
-  open: ThreadKey | null;
-  onOpen(thread: ThreadKey | null): void;
+  open: ItemKey | null;
+  onOpen(item: ItemKey | null): void;
 }
 
 interface Props extends QueueProps {
   Queue: ComponentType<QueueProps>;
-  Pane: ComponentType<ThreadKey>;
+  Pane: ComponentType<ItemKey>;
 }
 
-/** A queue beside its open thread. A narrow window shows one at a time. */
+/** A queue beside its open item. A narrow window shows one at a time. */
 export function SplitView({ Queue, Pane, open, onOpen }: Props) {
   const { t } = useTranslation('agentConsole');
   const styles = useStyles();

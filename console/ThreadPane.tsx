@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type TextInputKeyPressEvent } from 'react-native';
 import type { Thread } from '@domain/support/thread';
 import { Banner } from '../src/components/Banner';
 import { Row, Stack } from '../src/components/Stack';
@@ -18,6 +18,8 @@ interface Props {
   refusal: SupportReason | null;
   children: ReactNode;
   draft: DraftState;
+  /** Shift and Enter then starts a new line. */
+  enterSends?: boolean;
   /** Why the thread takes no more messages. */
   over: string | false;
 }
@@ -25,6 +27,15 @@ interface Props {
 /** The frame of an open case or chat: who the customer is, the messages, the reply. */
 export function ThreadPane({ thread, refusal, draft, over, ...props }: Props) {
   const styles = useStyles();
+
+  function sendOnEnter(event: TextInputKeyPressEvent) {
+    const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
+    if (key === 'Enter' && !shiftKey && !isComposing) {
+      event.preventDefault();
+      draft.send();
+    }
+  }
+
   return (
     <>
       <ScrollView style={styles.head} contentContainerStyle={styles.inHead}>
@@ -44,7 +55,12 @@ export function ThreadPane({ thread, refusal, draft, over, ...props }: Props) {
       {props.children}
       <Stack gap="sm" style={styles.foot}>
         {over && <Banner tone="quiet" icon="lock" text={over} />}
-        {(!over || !!draft.text) && <Composer draft={draft} />}
+        {(!over || !!draft.text) && (
+          <Composer
+            draft={draft}
+            onKeyPress={props.enterSends ? sendOnEnter : undefined}
+          />
+        )}
       </Stack>
     </>
   );

@@ -1,6 +1,6 @@
 import { casePhotos, cases } from '@domain/support/collections';
 import { revokeAgent } from '../functions/src/support/agentAccounts';
-import { answerCase } from '../functions/src/support/workOnCase';
+import { answerCase, setCaseStatus } from '../functions/src/support/workOnCase';
 import { seedAgent } from '../test/agents';
 import { newId, PASSWORD, readAll, seedCustomer } from '../test/customers';
 import { openCaseAs } from '../test/support';
@@ -170,4 +170,27 @@ test('on a small phone, a refused form scrolls to its first error each time', as
     await expect(radio(page, 'No service')).toBeInViewport({ ratio: 1 });
     await expect(error).toBeInViewport({ ratio: 1 });
   }
+});
+
+test('a case that is resolved, or waits for the customer, is told and stays unread until it is opened', async ({
+  page,
+  newDevice,
+}) => {
+  const [customer, agent] = await Promise.all([seedCustomer(), seedAgent()]);
+  const { id: caseId, uid } = (await openCaseAs(customer)).supportCase;
+  const move = status =>
+    setCaseStatus.invoke({ uid, caseId, status }, agent.at(Date.now()));
+  await move('waiting_user');
+  await signIn(page, customer);
+  await expect(text(page, 'Your case is waiting for your reply')).toBeVisible();
+  await move('resolved');
+  await expect(text(page, 'An agent resolved your case')).toBeVisible();
+  await page.reload();
+  await expect(text(page, 'Your case was resolved')).toBeVisible();
+
+  const other = await newDevice();
+  await signIn(other, customer);
+  await button(other, 'Support').click();
+  await button(other, /Resolved.*Unread/).click();
+  await expect(text(page, 'Your case was resolved')).toBeHidden();
 });

@@ -11,10 +11,10 @@ import { MissingThread } from '../../src/components/thread/MissingThread';
 import { useDraft } from '../../src/components/thread/useDraft';
 import { useThread } from '../../src/components/thread/useThread';
 import { call } from '../../src/stores/connection';
-import type { ThreadKey } from '../SplitView';
+import type { ItemKey } from '../SplitView';
 import { ThreadPane } from '../ThreadPane';
 
-export function CasePane({ uid, id: caseId }: ThreadKey) {
+export function CasePane({ uid = '', id: caseId }: ItemKey) {
   const { t } = useTranslation('agentConsole');
   const nowMs = useNow();
   const live = useThread(cases, uid, caseId);

@@ -9,10 +9,10 @@ import { MissingThread } from '../../src/components/thread/MissingThread';
 import { useDraft } from '../../src/components/thread/useDraft';
 import { useThread } from '../../src/components/thread/useThread';
 import { call } from '../../src/stores/connection';
-import type { ThreadKey } from '../SplitView';
+import type { ItemKey } from '../SplitView';
 import { ThreadPane } from '../ThreadPane';
 
-export function ChatPane({ uid, id: chatId }: ThreadKey) {
+export function ChatPane({ uid = '', id: chatId }: ItemKey) {
   const { t } = useTranslation('agentConsole');
   const live = useThread(chats, uid, chatId);
   const ending = useCall(endChat);
@@ -38,6 +38,7 @@ export function ChatPane({ uid, id: chatId }: ThreadKey) {
         )
       }
       draft={draft}
+      enterSends
       over={ended && t('chatEnded')}
     >
       <MessageList

@@ -14,38 +14,44 @@ import { Chips } from '../../src/components/Chips';
 import { Text } from '../../src/components/Text';
 import { useCall } from '../../src/hooks/useAction';
 
-interface Props {
-  order: SimOrder;
-  onMoved(): void;
-}
-
-export function OrderActions({ order, onMoved }: Props) {
-  const { t } = useTranslation('prospect');
-  const { run, busy, reason } = useCall(moveSimOrder);
+/** The buttons are for the order as the agent last saw it, so that none changes under the pointer. */
+export function OrderActions({ order }: { order: SimOrder }) {
+  const { t } = useTranslation(['prospect', 'agentConsole']);
+  const { run, busy, reason, clear } = useCall(moveSimOrder);
+  const [seen, setSeen] =
+    useState<Pick<SimOrder, 'status' | 'updatedAtMs'>>(order);
   const [cancelling, setCancelling] = useState(false);
   const [rejection, setRejection] = useState<Rejection>();
-  const next = nextStepOf(order);
+  const next = nextStepOf({ port: order.port, status: seen.status });
+  const movedOn = !busy && order.updatedAtMs > seen.updatedAtMs;
+
+  function goOnFrom(latest: typeof seen) {
+    setSeen(latest);
+    setCancelling(false);
+    clear();
+  }
 
   async function move(status: OrderStatus, cancelReason?: Rejection) {
-    if ((await run({ id: order.id, status, cancelReason }))?.ok) {
-      onMoved();
+    const reply = await run({ id: order.id, status, cancelReason });
+    if (reply?.ok) {
+      goOnFrom(reply.order);
     }
   }
 
   return (
     <>
-      {reason && <Banner tone="bad" text={t(`reasons.${reason}`)} />}
       {next && !cancelling && (
         <>
           <Button
             label={t('queue.moveTo', { status: t(`statuses.${next}`) })}
             busy={busy}
+            disabled={movedOn}
             onPress={() => move(next)}
           />
           <Button
             variant="danger"
             label={t('withdraw.start')}
-            disabled={busy}
+            disabled={busy || movedOn}
             onPress={() => setCancelling(true)}
           />
         </>
@@ -66,10 +72,31 @@ export function OrderActions({ order, onMoved }: Props) {
             variant="danger"
             label={t('withdraw.confirm')}
             busy={busy}
-            disabled={!rejection}
+            disabled={!rejection || movedOn}
             onPress={() => move('cancelled', rejection)}
           />
+          <Button
+            variant="link"
+            label={t('withdraw.keep')}
+            onPress={() => setCancelling(false)}
+          />
         </>
+      )}
+      {movedOn ? (
+        <Banner
+          tone="caution"
+          text={t('agentConsole:orderMovedOn', {
+            status: t(`statuses.${order.status}`),
+          })}
+        >
+          <Button
+            variant="link"
+            label={t('agentConsole:goOn')}
+            onPress={() => goOnFrom(order)}
+          />
+        </Banner>
+      ) : (
+        reason && <Banner tone="bad" text={t(`reasons.${reason}`)} />
       )}
     </>
   );

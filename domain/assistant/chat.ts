@@ -55,7 +55,14 @@ export function writeInChat(chat: Chat, written: Written, nowMs: number) {
     return refuse('chat_ended');
   }
   const status = written.sender === 'agent' ? 'with_agent' : chat.status;
-  return succeed(appendWritten<Chat>({ ...chat, status }, written, nowMs));
+  return succeed(
+    appendWritten<Chat>(
+      { ...chat, status },
+      written,
+      nowMs,
+      isWithAgents(chat),
+    ),
+  );
 }
 
 /** The dot keeps an answer's id apart from any that a sender can choose. */

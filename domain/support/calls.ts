@@ -37,6 +37,19 @@ export const replyToCase = defineCall({
   reasons: [...MESSAGE_REASONS, 'not_found', 'case_closed', 'id_conflict'],
 });
 
+/** Clears the unread mark, unless something came after `unreadAtMs`. */
+export const markThreadRead = defineCall({
+  name: 'markThreadRead',
+  access: 'customer',
+  input: z.object({
+    kind: z.enum(['case', 'chat']),
+    id: callId,
+    unreadAtMs: z.number(),
+  }),
+  output: z.object({}),
+  reasons: ['not_found'],
+});
+
 export const answerCase = defineCall({
   ...replyToCase,
   name: 'answerCase',

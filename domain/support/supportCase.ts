@@ -41,11 +41,7 @@ export const caseAt = (stored: SupportCase, nowMs: number): SupportCase =>
     ? { ...stored, status: 'closed', closesAtMs: null }
     : stored;
 
-export function moveCase(
-  stored: SupportCase,
-  status: CaseStatus,
-  nowMs: number,
-) {
+function withStatus(stored: SupportCase, status: CaseStatus, nowMs: number) {
   if (caseAt(stored, nowMs).status === 'closed') {
     return refuse('case_closed');
   }
@@ -54,6 +50,20 @@ export function moveCase(
       ? (stored.closesAtMs ?? nowMs + supportPolicy.reopenDays * DAY_MS)
       : null;
   return succeed({ thread: { ...stored, status, closesAtMs } });
+}
+
+/** The statuses of a case that is the agents' to move on. */
+export const TO_DO_STATUSES: CaseStatus[] = ['open', 'in_progress'];
+
+/** An agent's change of status. One that passes the turn to the customer is news to them. */
+export function moveCase(
+  stored: SupportCase,
+  status: CaseStatus,
+  nowMs: number,
+) {
+  const isNews = status !== stored.status && !TO_DO_STATUSES.includes(status);
+  const news = isNews && { updatedAtMs: nowMs, unreadAtMs: nowMs };
+  return withStatus({ ...stored, ...news }, status, nowMs);
 }
 
 const STATUS_AFTER: Record<
@@ -70,8 +80,9 @@ export function writeInCase(
   nowMs: number,
 ) {
   const status = STATUS_AFTER[written.sender][stored.status] ?? stored.status;
-  const moved = moveCase(stored, status, nowMs);
+  const moved = withStatus(stored, status, nowMs);
+  const queued = TO_DO_STATUSES.includes(stored.status);
   return moved.ok
-    ? succeed(appendWritten(moved.thread, written, nowMs))
+    ? succeed(appendWritten(moved.thread, written, nowMs, queued))
     : moved;
 }

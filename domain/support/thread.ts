@@ -14,7 +14,7 @@ export const productRefSchema = productSchema.pick({
 });
 export type ProductRef = z.infer<typeof productRefSchema>;
 
-/** What a case and a chat share. It holds all that an agent may know of the customer. */
+/** What a case and a chat share. It holds what an agent's queue shows of the customer. */
 export const threadSchema = z.object({
   id: z.string(),
   uid: z.string(),
@@ -22,7 +22,7 @@ export const threadSchema = z.object({
   product: productRefSchema,
   planName: z.string(),
   createdAtMs: z.number(),
-  /** When the last message was written. */
+  /** When it last changed. Queues go by it, so a customer who writes again while waiting does not move it. */
   updatedAtMs: z.number(),
   messageCount: z.number(),
   /** The start of the last thing that a person wrote. */
@@ -30,6 +30,10 @@ export const threadSchema = z.object({
   /** The time and the start of the agents' last reply, for its notice. */
   agentRepliedAtMs: z.number().nullable(),
   agentPreview: z.string(),
+  /** The uid of the agent who last worked on it. */
+  agentUid: z.string().optional(),
+  /** When the agents last did something that the customer has yet to see. */
+  unreadAtMs: z.number().nullish(),
 });
 export type Thread = z.infer<typeof threadSchema>;
 
@@ -81,6 +85,9 @@ export const newThread = (
   agentPreview: '',
 });
 
+export const isAgentsTurn = ({ agentRepliedAtMs, updatedAtMs }: Thread) =>
+  agentRepliedAtMs === null || agentRepliedAtMs < updatedAtMs;
+
 /** Gives `content` the thread's next place. */
 export const append = <T extends Thread, Content>(
   thread: T,
@@ -95,15 +102,24 @@ export const append = <T extends Thread, Content>(
   message: { ...content, position: thread.messageCount, atMs },
 });
 
+/** @param queued The thread was already in the agents' queue. */
 export function appendWritten<T extends Thread>(
-  thread: T,
+  before: T,
   written: Written,
   atMs: number,
+  queued: boolean,
 ) {
   const preview = previewOf(written.text);
-  const reply = written.sender === 'agent' && {
-    agentRepliedAtMs: atMs,
-    agentPreview: preview,
-  };
-  return append<T, Written>({ ...thread, preview, ...reply }, written, atMs);
+  const { thread, message } = append({ ...before, preview }, written, atMs);
+  const change =
+    written.sender === 'agent'
+      ? { agentRepliedAtMs: atMs, agentPreview: preview, unreadAtMs: atMs }
+      : {
+          updatedAtMs:
+            queued && isAgentsTurn(before)
+              ? before.updatedAtMs
+              : // After the reply that it answers, whatever this server's clock says.
+                Math.max(atMs, (before.agentRepliedAtMs ?? 0) + 1),
+        };
+  return { thread: { ...thread, ...change } as T, message };
 }

@@ -1,12 +1,20 @@
 import { users } from '@domain/account/collections';
 import { caseMessages, casePhotos, cases } from '@domain/support/collections';
+import { isAgentsTurn } from '@domain/support/thread';
 import { DAY_MS } from '@domain/time';
 import { seedAgent } from '../../../test/agents';
 import { newId, readAll, readDoc, seedCustomer } from '../../../test/customers';
 import { openCaseAs, photoOfKB } from '../../../test/support';
 import { firestore } from '../core/admin';
 import { settleCall } from '../once/settleCall';
-import { answerCase, answerChat, endChat, replyToCase, setCaseStatus } from '.';
+import {
+  answerCase,
+  answerChat,
+  endChat,
+  markThreadRead,
+  replyToCase,
+  setCaseStatus,
+} from '.';
 import { revokeAgent } from './agentAccounts';
 import { closeResolvedCases } from './closeResolvedCases';
 
@@ -36,6 +44,7 @@ async function seedCase(fields = {}) {
     move: (status, atMs?) =>
       setCaseStatus.invoke({ uid, caseId, status }, agent.at(atMs)),
     status: async () => (await readDoc(cases(uid).doc(caseId))).status,
+    read: () => readDoc(cases(uid).doc(caseId)),
     messages: () => readAll(caseMessages(uid, caseId)),
   };
 }
@@ -100,6 +109,43 @@ test('replies move a case along', async () => {
   expect(await status()).toBe('in_progress');
   expect((await move('closed')).reason).toBe('invalid_input');
 });
+
+test('a customer who writes again while waiting keeps their place in the queue', async () => {
+  const { agent, answer, move, reply, read } = await seedCase();
+  const place = async () => {
+    const thread = await read();
+    return [thread.updatedAtMs - nowMs, isAgentsTurn(thread)];
+  };
+  await reply(nowMs + 10);
+  expect(await place()).toEqual([0, true]);
+  await answer(nowMs + 20);
+  expect(await place()).toEqual([20, false]);
+  expect((await read()).agentUid).toBe(agent.uid);
+  await reply(nowMs + 30);
+  await reply(nowMs + 40);
+  expect(await place()).toEqual([30, true]);
+  await move('waiting_user', nowMs + 50);
+  await reply(nowMs + 60);
+  expect(await place()).toEqual([60, true]);
+});
+
+test.each(['resolved', 'waiting_user'])(
+  'a case set to %s is unread until the customer has seen the latest',
+  async status => {
+    const { customer, caseId, answer, move, read } = await seedCase();
+    const see = async unreadAtMs => {
+      const seen = { kind: 'case', id: caseId, unreadAtMs };
+      await markThreadRead.invoke(seen, customer.at());
+      return (await read()).unreadAtMs;
+    };
+    await move('in_progress');
+    expect((await read()).unreadAtMs).toBeFalsy();
+    await answer(nowMs + 1);
+    await move(status, nowMs + 2);
+    expect(await see(nowMs + 1)).toBe(nowMs + 2);
+    expect(await see(nowMs + 2)).toBeNull();
+  },
+);
 
 test('a reply within seven days reopens a resolved case for good', async () => {
   const { move, reply, status } = await seedCase();

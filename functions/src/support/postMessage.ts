@@ -81,7 +81,8 @@ export async function postMessage<T extends Thread, Reason extends string>(
     if (!(await countUse(tx, limits, context.nowMs))) {
       return refuse('rate_limited');
     }
-    tx.put(threadDoc, posted.thread);
+    const by = sender === 'agent' && { agentUid: context.caller.uid };
+    tx.put(threadDoc, { ...posted.thread, ...by });
     tx.put(messageDoc, posted.message);
     return succeed({});
   });

@@ -43,7 +43,7 @@ export const setCaseStatus = handle(
       if (!moved.ok) {
         return moved;
       }
-      tx.put(doc, moved.thread);
+      tx.put(doc, { ...moved.thread, agentUid: context.caller.uid });
       return succeed({});
     }),
 );

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Image } from 'react-native';
+import { Image, type ImageStyle } from 'react-native';
 import { radius } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useColors';
 
 /** Holds its place while `uri` loads, so that a thread does not jump. */
-export function Photo({ uri, large }: { uri?: string; large?: boolean }) {
+export function Photo({ uri, size }: { uri?: string; size?: ImageStyle }) {
   const { t } = useTranslation('support');
   const styles = useStyles();
   return (
@@ -14,7 +14,7 @@ export function Photo({ uri, large }: { uri?: string; large?: boolean }) {
       aria-label={t('photo.attached')}
       source={uri ? { uri } : undefined}
       resizeMode="contain"
-      style={[styles.photo, large ? styles.large : styles.small]}
+      style={[styles.photo, size ?? styles.small]}
     />
   );
 }
@@ -26,5 +26,4 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.quietTint,
   },
   small: { height: 160 },
-  large: { aspectRatio: 3 / 4 },
 }));

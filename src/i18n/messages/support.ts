@@ -42,9 +42,20 @@ export const support = defineMessages({
     send: 'Enviar',
     sending: 'Enviando',
     senders: { own: 'Vos', user: 'Cliente', agent: 'Agente', bot: 'Asistente' },
-    replied: {
-      CaseDetail: 'Un agente respondió tu caso',
-      Assistant: 'Un agente te escribió en el chat',
+    notices: {
+      chat: 'Un agente te escribió en el chat',
+      reply: 'Un agente respondió tu caso',
+      waiting_user: 'Un agente necesita tu respuesta',
+      resolved: 'Un agente resolvió tu caso',
+      other: 'Un agente actualizó tu caso',
+    },
+    unread: {
+      mark: 'Sin leer',
+      chat: 'Tenés un mensaje nuevo en el chat.',
+      reply: 'Tu caso tiene una respuesta nueva.',
+      waiting_user: 'Tu caso espera tu respuesta.',
+      resolved: 'Tu caso se resolvió.',
+      other: 'Tu caso cambió de estado.',
     },
     form: {
       product: 'Producto',
@@ -130,9 +141,20 @@ export const support = defineMessages({
     send: 'Send',
     sending: 'Sending',
     senders: { own: 'You', user: 'Customer', agent: 'Agent', bot: 'Assistant' },
-    replied: {
-      CaseDetail: 'An agent replied to your case',
-      Assistant: 'An agent wrote in your chat',
+    notices: {
+      chat: 'An agent wrote to you in the chat',
+      reply: 'An agent replied to your case',
+      waiting_user: 'An agent needs your reply',
+      resolved: 'An agent resolved your case',
+      other: 'An agent updated your case',
+    },
+    unread: {
+      mark: 'Unread',
+      chat: 'You have a new message in the chat.',
+      reply: 'Your case has a new reply.',
+      waiting_user: 'Your case is waiting for your reply.',
+      resolved: 'Your case was resolved.',
+      other: 'Your case has a new status.',
     },
     form: {
       product: 'Product',

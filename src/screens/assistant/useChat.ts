@@ -34,7 +34,7 @@ export function useChat(line: string, chosenId: string | undefined) {
   const recent = live.data?.filter(one => !isErased(one, user)) ?? [];
   const current = currentChat(recent, nowMs);
   const chat = recent.find(({ id }) => id === chosenId) ?? current;
-  useReading(chat?.id);
+  useReading('chat', chat);
 
   // Held until the listener has it, so that two quick questions start one chat.
   const [nextId, setNextId] = useState(() => nanoid());

@@ -26,7 +26,7 @@ export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>) {
   const draft = useDraft(`cases/${caseId}`, sent =>
     call(replyToCase, { ...sent, caseId }),
   );
-  useReading(caseId);
+  useReading('case', supportCase);
 
   const footer =
     supportCase?.status === 'closed' ? (

@@ -10,6 +10,7 @@ import { brand } from '../../config/brand';
 import { useProducts } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useTiles } from '../../navigation/useRoutes';
+import { UnreadThreads } from './UnreadThreads';
 
 const HELP_LINES = ['fromMobile', 'fromAnywhere'] as const;
 
@@ -28,6 +29,7 @@ export function HelpScreen() {
   });
   return (
     <Screen title={t('help.title')}>
+      <UnreadThreads />
       <Stack>
         {tiles.map(tile => (
           <ListCard

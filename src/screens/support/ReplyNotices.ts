@@ -1,49 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
-import { chats } from '@domain/assistant/collections';
-import type { Collection } from '@domain/collection';
-import { cases } from '@domain/support/collections';
-import type { Thread } from '@domain/support/thread';
-import { useLiveList } from '../../hooks/useLive';
 import { useNews } from '../../hooks/useNews';
 import { announce } from '../../hooks/useNotices';
-import { targetOf } from '../../navigation/go';
-import { useUid } from '../../stores/session';
 import { isBeingRead } from './useReading';
+import { useUnreadThreads } from './useUnreadThreads';
 
-const LATEST_REPLIES = 5;
-
-function useReplyNotices(
-  threads: Collection<Thread>,
-  screen: 'CaseDetail' | 'Assistant',
-) {
+/** Tells of each reply or change of status that the customer is not already looking at. */
+export function ReplyNotices() {
   const { t } = useTranslation('support');
-  const { data } = useLiveList(threads, {
-    where: [['agentRepliedAtMs', '>', 0]],
-    orderBy: ['agentRepliedAtMs', 'desc'],
-    pageSize: LATEST_REPLIES,
-  });
   useNews(
-    `replies in ${screen}`,
-    data,
-    thread => `${thread.id} ${thread.agentRepliedAtMs}`,
-    ({ id, agentPreview }) => {
-      if (!isBeingRead(id) || AppState.currentState === 'background') {
-        announce({
-          id,
-          title: t(`replied.${screen}`),
-          body: agentPreview,
-          target: targetOf(screen, { id }),
-        });
+    'support',
+    useUnreadThreads(),
+    ({ thread }) => `${thread.id} ${thread.unreadAtMs}`,
+    ({ thread: { id, preview }, news, target }) => {
+      if (!isBeingRead(id)) {
+        announce({ id, title: t(`notices.${news}`), body: preview, target });
       }
     },
   );
-}
-
-/** Tells of each agent's reply that the customer is not already looking at. */
-export function ReplyNotices() {
-  const uid = useUid();
-  useReplyNotices(cases(uid), 'CaseDetail');
-  useReplyNotices(chats(uid), 'Assistant');
   return null;
 }

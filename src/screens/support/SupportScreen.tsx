@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { cases } from '@domain/support/collections';
 import { caseAt } from '@domain/support/supportCase';
+import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCard } from '../../components/ListCard';
 import { LiveList } from '../../components/LiveList';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useLiveList } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
@@ -48,9 +50,14 @@ export function SupportScreen() {
             badge={statusBadge(caseAt(item, nowMs).status, 'user')}
             onPress={() => go('CaseDetail', { id: item.id })}
           >
-            <Text variant="small" color="quiet">
-              {item.preview}
-            </Text>
+            <Row wrap gap="sm">
+              {!!item.unreadAtMs && (
+                <Badge tone="bad" label={t('unread.mark')} />
+              )}
+              <Text variant="small" color={item.unreadAtMs ? 'text' : 'quiet'}>
+                {item.preview}
+              </Text>
+            </Row>
           </ListCard>
         )}
         empty={
