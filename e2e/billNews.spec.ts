@@ -2,8 +2,8 @@ import { checkPayment } from '../functions/src/billing/checkPayment';
 import { pay } from '../functions/src/billing/pay';
 import { billOrder, card, CARDS, reimport, seedBill } from '../test/bills';
 import { seedCustomer } from '../test/customers';
-import { button, expect, signIn, tab, test, text } from './support';
-import { typeCard } from './typeCard';
+import { button, expect, signIn, tab, test, text } from '../test/browser/app';
+import { typeCard } from '../test/browser/typeCard';
 
 const OVERDUE = { dueOn: '2020-03-15' };
 

@@ -1,4 +1,5 @@
 import { logins, users } from '@domain/account/collections';
+import { firestore } from '../functions/src/core/admin';
 import { csvText } from '../operator/csv/writeCsv';
 import { newDni, newNumber, readDoc } from './customers';
 
@@ -19,6 +20,18 @@ export const productRow = <Cells extends object>(cells?: Cells) => ({
 
 export const fileOf = (...rows: Record<string, string | number>[]) =>
   csvText([...new Set(rows.flatMap(Object.keys))], rows);
+
+/** When each document that an import could change was last written. */
+export const storedVersions = () =>
+  Promise.all(
+    'users logins lines products usage bills refunds adjustments'
+      .split(' ')
+      .map(async name =>
+        (await firestore().collectionGroup(name).select().get()).docs.map(
+          doc => doc.updateTime,
+        ),
+      ),
+  );
 
 /** The account that an import made for a DNI. */
 export async function importedAccount({ dni }: { dni: string }) {

@@ -12,10 +12,12 @@ export function savedFile(name: string, content: string | Uint8Array) {
   return { path };
 }
 
-/** Silences the operator's notes, and gives a function for the lines so far. */
+/** Silences the operator's notes, and gives a function for the lines so far, less those of progress. */
 export function captureNotes() {
   const write = jest.spyOn(process.stderr, 'write').mockReturnValue(true);
   write.mockClear();
   return () =>
-    write.mock.calls.flatMap(([text]) => `${text}`.trim().split('\n'));
+    write.mock.calls
+      .flatMap(([text]) => `${text}`.trim().split('\n'))
+      .filter(line => !/^\d+ (of \d+ )?rows /.test(line));
 }

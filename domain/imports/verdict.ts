@@ -1,3 +1,5 @@
+import { dayOf, startOfDayMs, type Day } from '../time';
+
 export interface Refused {
   status: 'refused';
   /** For programs, such as `unknown_number`. */
@@ -34,6 +36,16 @@ export const refused = (
   field: string,
   cause: string,
 ): Refused => ({ status: 'refused', reason, field, cause });
+
+/** Refuses a record's `date` if that day has not begun. */
+export const futureDate = (date: Day, nowMs: number) =>
+  startOfDayMs(date) > nowMs
+    ? refused(
+        'future_date',
+        'date',
+        `${date} is in the future: today is ${dayOf(nowMs)} in Buenos Aires`,
+      )
+    : undefined;
 
 export const unknownNumber = (number: string) =>
   refused(

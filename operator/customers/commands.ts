@@ -1,26 +1,27 @@
 import type { AddCommands } from '../AddCommands';
 import { asArgument, dniCell, numberCell } from '../csv/cells';
+import { addImport } from '../imports/addImport';
 import { printResult } from '../output';
-import { readText } from '../readText';
+import { importAdjustments } from './importAdjustments';
 import { importProducts } from './importProducts';
 import { importUsage } from './importUsage';
 import { passwordLink } from './passwordLink';
 import { showProduct } from './showProduct';
 
 export const addCustomerCommands: AddCommands = ({ program, imports }) => {
-  imports
-    .command('products <file>')
-    .description('customers and their products, from CSV')
-    .action(async file =>
-      printResult(await importProducts(await readText(file), Date.now())),
-    );
-
-  imports
-    .command('usage <file>')
-    .description("each day's totals, from CSV")
-    .action(async file =>
-      printResult(await importUsage(await readText(file), Date.now())),
-    );
+  addImport(
+    imports,
+    'products',
+    'customers and their products',
+    importProducts,
+  );
+  addImport(imports, 'usage', "each day's totals", importUsage);
+  addImport(
+    imports,
+    'adjustments',
+    'money and data that lines gained or lost outside the app',
+    importAdjustments,
+  );
 
   program
     .command('show')

@@ -2,7 +2,14 @@ import { usageMonths } from '@domain/line/collections';
 import { addDays } from '@domain/time';
 import { sendGb } from '../../functions/src/share';
 import { newId, newNumber, readAll } from '../../test/customers';
-import { fileOf, importedAccount, productRow } from '../../test/importFiles';
+import {
+  fileOf,
+  importedAccount,
+  productRow,
+  storedVersions,
+} from '../../test/importFiles';
+import { captureNotes } from '../../test/operatorIo';
+import { importAdjustments } from './importAdjustments';
 import { importProducts } from './importProducts';
 import { importUsage } from './importUsage';
 import { showProduct } from './showProduct';
@@ -65,6 +72,91 @@ test('a day before the first cycle changes only the history, and what the allowa
   });
 });
 
+describe('usage that is imported late', () => {
+  const at = (time: string) => Date.parse(`2026-03-${time}-03:00`);
+  const RENEWS_ON_THE_8TH = { cycle_start: '2026-02-08' };
+
+  async function openedEarlier(...all) {
+    const rows = all.map(cells => productRow(cells));
+    await importProducts(fileOf(...rows), at('02T10:00'));
+    return rows;
+  }
+  async function give(from, to, gb: number, time: string) {
+    const gift = { id: newId(), line: from.number, to: to.number, gb };
+    const caller = (await importedAccount(from)).at(at(time));
+    expect(await sendGb.invoke(gift, caller)).toMatchObject({ ok: true });
+  }
+
+  test('comes off a gift or a package that has since expired, and not off the plan', async () => {
+    const [giver, line] = await openedEarlier(RENEWS_ON_THE_8TH, {
+      data_mb: 10240,
+    });
+    await give(giver, line, 5, '02T11:00');
+    const pack = { id: newId(), number: line.number, date: '2026-03-02' };
+    await importAdjustments(
+      fileOf({ ...pack, data_mb: 1024, expires: '2026-03-04' }),
+      at('02T12:00'),
+    );
+    expect((await show(line)).remainingMB).toBe(10240);
+
+    await load(used(line, '2026-03-04', 1024), used(line, '2026-03-06', 5120));
+    expect((await show(line)).remainingMB).toBe(10240);
+  });
+
+  test('is owed by a line that used its data and then shared it, never by the recipient', async () => {
+    const [giver, receiver] = await openedEarlier(
+      { ...RENEWS_ON_THE_8TH, data_mb: 10240 },
+      {},
+    );
+    await give(giver, receiver, 10, '07T23:00');
+    const before = await show(receiver);
+
+    await load(used(giver, '2026-03-07', 7168));
+    expect(await show(giver)).toMatchObject({ remainingMB: 3072, owedMB: 0 });
+    expect(await show(receiver)).toEqual(before);
+  });
+
+  test("is overage, and leaves the next day's gift whole", async () => {
+    const [giver, line] = await openedEarlier({}, { data_mb: 1024 });
+    await give(giver, line, 2, '10T09:00');
+    await load(used(line, '2026-03-09', 4096));
+    expect(await show(line)).toMatchObject({
+      remainingMB: 2048,
+      cycle: { overageMB: 3072 },
+    });
+  });
+});
+
+test.each([
+  { type: 'fibre', data_mb: 0 },
+  { type: 'mobile_postpaid', data_mb: 'ilimitado' },
+])('an unlimited $type has no overage', async cells => {
+  const line = await opened(cells);
+  await load(used(line, '2026-03-09', 50_000));
+  expect(await show(line)).toMatchObject({
+    unlimited: ['dataMB'],
+    cycle: { usedMB: 50_000, overageMB: 0 },
+  });
+});
+
+test('a dry run counts corrections as the import then does, and writes nothing', async () => {
+  const line = await opened();
+  await load(used(line, '2026-03-07', 70), used(line, '2026-03-08', 800));
+  const rows = [7, 8, 9].map(day => used(line, `2026-03-0${day}`, 10 * day));
+  const counts = { recorded: 1, corrected: 1, unchanged: 1, beforeHandover: 0 };
+  const before = await storedVersions();
+  const notes = captureNotes();
+
+  expect(await importUsage(fileOf(...rows), NOW, { dryRun: true })).toEqual(
+    counts,
+  );
+  expect(notes()).toContain(
+    `row 3: number ${line.number} and date 2026-03-08: corrected`,
+  );
+  expect(await storedVersions()).toEqual(before);
+  expect(await load(...rows)).toEqual(counts);
+});
+
 test('an empty cell keeps what was reported before', async () => {
   const line = await opened();
   await load(used(line, '2026-03-09', 300));
@@ -77,7 +169,7 @@ test("a recycled number's new owner neither sees nor pays for the last one's usa
   const old = await opened();
   const rows = [used(old, '2026-03-09', 800), used(old, '2026-03-10', 300)];
   await load(...rows);
-  const next = productRow({ number: old.number });
+  const next = productRow({ number: old.number, previous_dni: old.dni });
   await importProducts(fileOf(next), NOW + 1);
 
   expect(await load(...rows)).toMatchObject({ unchanged: 2 });
@@ -94,15 +186,14 @@ test("a recycled number's new owner neither sees nor pays for the last one's usa
 test('an unknown number, a future day or two totals for one day write nothing', async () => {
   const line = await opened();
   const stranger = { number: newNumber() };
+  const good = used(line, '2026-03-09', 1);
+  await expect(load(good, used(line, '2026-03-09', 2))).rejects.toThrow(
+    'row 3, column data_mb: differs from row 2',
+  );
   await expect(
-    load(
-      used(line, '2026-03-09', 1),
-      used(line, '2026-03-09', 2),
-      used(line, '2026-03-11', 1),
-      used(stranger, '2026-03-09', 1),
-    ),
+    load(good, used(line, '2026-03-11', 1), used(stranger, '2026-03-09', 1)),
   ).rejects.toThrow(
-    /row 3, column data_mb: differs from row 2.*\nrow 4, column date: .*future.*\nrow 5, column number: .*not a product/,
+    /row 3, column date: .*future.*\nrow 4, column number: .*not a product/,
   );
   expect(await historyMB(line)).toEqual({});
 });

@@ -1,3 +1,4 @@
+import { addDays, type Day } from '@domain/time';
 import {
   dateOrderOf,
   decimalMarkOf,
@@ -31,22 +32,28 @@ export const dialectsByHeader = (
         : undefined),
   }));
 
-/** Adds what the rows tell: a day over 12, or a number whose marks have one reading. */
+/** Adds what the rows tell: a day over 12, one that would be in the future, or a number whose marks have one reading. */
 export async function dialectsByRows(
   table: Table,
   columns: Column[],
   known: Dialect[],
+  today: Day,
 ): Promise<Dialect[]> {
   const orders = new Set<DateOrder | undefined>();
   const marks = columns.map(() => new Set<Mark | undefined>());
-  const orderOf = remembering(dateOrderOf);
+  // A system on UTC is a day ahead each evening.
+  const tomorrow = addDays(today, 1);
+  const orderOf = {
+    date: remembering(dateOrderOf),
+    'past date': remembering(text => dateOrderOf(text, tomorrow)),
+  };
   const advance = trackProgress('rows looked through');
   for await (const cells of table.rows()) {
     columns.forEach(({ cell, index }, at) => {
-      if (cell.holds === 'date') {
-        orders.add(orderOf(cells[index] ?? ''));
-      } else if (cell.holds === 'quantity') {
+      if (cell.holds === 'quantity') {
         marks[at]?.add(decimalMarkOf(cells[index] ?? ''));
+      } else if (cell.holds) {
+        orders.add(orderOf[cell.holds](cells[index] ?? ''));
       }
     });
     advance(1);

@@ -1,5 +1,6 @@
 import type { Verdict } from '@domain/imports/verdict';
-import type { Run } from '../../functions/src/imports/Import';
+import { dayOf } from '@domain/time';
+import type { Check, Run } from '../../functions/src/imports/Import';
 import { OperatorError } from '../OperatorError';
 import { printNote, trackProgress } from '../output';
 import { columnOf } from './columns';
@@ -22,6 +23,7 @@ export interface FileOptions extends ReadOptions {
 interface FileKind<R, Outcome extends string, Whole> extends Layout<R> {
   /** What each part of the file must know of the others. */
   survey?(all: Iterable<R>): Whole;
+  check?: Check<R>;
   apply(records: R[], run: Run, whole?: Whole): Promise<Verdict<Outcome>[]>;
   /** What the result counts, in order. */
   outcomes: readonly Outcome[];
@@ -51,7 +53,14 @@ function inFileOrder<R>(part: Iterable<Row<R>>) {
 export function fileImport<R extends object, Outcome extends string, Whole>(
   kind: FileKind<R, Outcome, Whole>,
 ) {
-  async function applyAll(spool: Spool<Row<R>>, run: Run, whole?: Whole) {
+  async function goThrough(
+    spool: Spool<Row<R>>,
+    decide: (
+      records: R[],
+      run: Run,
+    ) => Promise<(Verdict<Outcome> | undefined)[]>,
+    run: Run,
+  ) {
     const counts = Object.fromEntries(
       kind.outcomes.map(outcome => [outcome, 0]),
     ) as Record<Outcome, number>;
@@ -65,8 +74,11 @@ export function fileImport<R extends object, Outcome extends string, Whole>(
     for (const part of spool.parts()) {
       const rows = inFileOrder(part);
       const records = rows.map(([, record]) => record);
-      const verdicts = await kind.apply(records, run, whole);
+      const verdicts = await decide(records, run);
       verdicts.forEach((verdict, at) => {
+        if (!verdict) {
+          return;
+        }
         const [row, record] = rows[at]!;
         if (verdict.status === 'refused') {
           const about = run.isRehearsal ? '' : ` (${kind.thingOf(record)})`;
@@ -87,19 +99,21 @@ export function fileImport<R extends object, Outcome extends string, Whole>(
   }
 
   return async (source: Source, nowMs: number, options: FileOptions = {}) => {
-    const spool = await readRecords(source, kind, options);
+    const spool = await readRecords(source, kind, dayOf(nowMs), options);
     try {
       const whole = kind.survey?.(recordsOf(spool));
-      const rehearsal = await applyAll(
-        spool,
-        { nowMs, isRehearsal: true },
-        whole,
-      );
+      const apply = (records: R[], run: Run) => kind.apply(records, run, whole);
+      const check = options.dryRun ? undefined : kind.check;
+      const rehearsal = await goThrough(spool, check ?? apply, {
+        nowMs,
+        isRehearsal: true,
+      });
       rehearsal.refusals.refuse();
+      const hasWork = check || rehearsal.changes.count > 0;
       const { counts, refusals, changes, notes } =
-        options.dryRun || rehearsal.changes.count === 0
-          ? rehearsal
-          : await applyAll(spool, { nowMs }, whole);
+        hasWork && !options.dryRun
+          ? await goThrough(spool, apply, { nowMs })
+          : rehearsal;
       for (const list of options.dryRun ? [changes, notes] : [notes]) {
         if (list.count > 0) {
           printNote(`${list}`);

@@ -28,7 +28,7 @@ const LAYOUT = {
 };
 
 async function partsOf(source, options?) {
-  const spool = await readRecords(source, LAYOUT, options);
+  const spool = await readRecords(source, LAYOUT, '2027-01-07', options);
   const parts = [...spool.parts()].map(part => [...part]);
   spool.close();
   return parts;

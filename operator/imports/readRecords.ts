@@ -1,4 +1,5 @@
 import type { Schema } from '@domain/collection';
+import type { Day } from '@domain/time';
 import type { Cell, DateOrder } from '../csv/cells';
 import { columnFinder, columnOf } from './columns';
 import { openTable, type Source } from './openTable';
@@ -59,6 +60,7 @@ function* withoutRepeats<R extends object>(
 export async function readRecords<R extends object>(
   source: Source,
   { record, cells, thingOf, keyOf }: Layout<R>,
+  today: Day,
   { column, dates }: ReadOptions = {},
 ) {
   const finder = columnFinder(cells, column);
@@ -71,7 +73,7 @@ export async function readRecords<R extends object>(
     for await (const { row, values } of readRows(
       table,
       columns,
-      dates,
+      { dates, today },
       problems,
     )) {
       const { data, error } = record.safeParse(values);

@@ -1,5 +1,6 @@
 import { refuse, succeed } from '@domain/result';
 import { fold, tidy } from '@domain/text';
+import type { Day } from '@domain/time';
 import type { Cell, DateOrder, Dialect, Reading } from '../csv/cells';
 import { quoted, trackProgress } from '../output';
 import type { Column } from './columns';
@@ -69,7 +70,7 @@ function isTotalsRow(cells: string[], columns: Column[]) {
 export async function* readRows(
   table: Table,
   columns: Column[],
-  dates: DateOrder | undefined,
+  { dates, today }: { dates?: DateOrder; today: Day },
   problems: RowList,
 ) {
   const { header } = table;
@@ -89,7 +90,10 @@ export async function* readRows(
     let { values, faults } = read(cells);
     if (!hasLookedAhead && faults.some(({ isUnclear }) => isUnclear)) {
       hasLookedAhead = true;
-      read = rowReader(columns, await dialectsByRows(table, columns, byHeader));
+      read = rowReader(
+        columns,
+        await dialectsByRows(table, columns, byHeader, today),
+      );
       ({ values, faults } = read(cells));
     }
     const extra = cells.slice(header.length).find(hasContent);

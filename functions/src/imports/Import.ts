@@ -1,4 +1,4 @@
-import type { Verdict } from '@domain/imports/verdict';
+import type { Refused, Verdict } from '@domain/imports/verdict';
 
 export interface Run {
   nowMs: number;
@@ -14,3 +14,9 @@ export type Import<R, Outcome extends string> = (
   records: readonly R[],
   run: Run,
 ) => Promise<Verdict<Outcome>[]>;
+
+/** Tells which records an import would refuse, for less than a rehearsal costs. */
+export type Check<R> = (
+  records: readonly R[],
+  run: Run,
+) => Promise<(Refused | undefined)[]>;

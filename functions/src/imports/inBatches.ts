@@ -6,6 +6,8 @@ import type { Run } from './Import';
 import { split } from './split';
 
 const WRITES_PER_BATCH = 200;
+/** A company may hold more lines than fit in a commit. */
+const MOST_IN_A_GROUP = 200;
 const CONCURRENCY = 4;
 
 export const BUSY = refused(
@@ -17,7 +19,7 @@ export const BUSY = refused(
 export type Group<R> = [R, ...R[]];
 
 export interface Batching<R, Outcome extends string> {
-  /** Records with one key are a group, which keeps its order and is committed whole. */
+  /** Records with one key keep their order, in groups that are committed whole. */
   keyOf(record: R): string;
   /** About how many documents a group writes. */
   writesOf(group: Group<R>): number;
@@ -56,17 +58,21 @@ export async function inBatches<R, Outcome extends string>(
     return (await Promise.all(halves.map(commit))).flat();
   }
 
-  const groups = groupBy(records, keyOf);
-  const decided = await pMap(
-    split(groups.values(), WRITES_PER_BATCH, writesOf),
-    batch => (isRehearsal ? work(new Tx(), batch) : commit(batch)),
-    { concurrency: CONCURRENCY },
-  );
-  const ofGroups = decided.flat();
-  const queues = new Map(
-    [...groups.keys()].map((key, at) => [key, ofGroups[at]?.values()]),
-  );
-  return records.flatMap(
-    record => queues.get(keyOf(record))?.next().value ?? [],
-  );
+  const verdicts: Verdict<Outcome>[] = [];
+  let queues = [
+    ...groupBy([...records.keys()], at => keyOf(records[at]!)).values(),
+  ];
+  while (queues.length > 0) {
+    const places = queues.map(queue => queue.splice(0, MOST_IN_A_GROUP));
+    const groups = places.map(own => own.map(at => records[at]) as Group<R>);
+    const decided = await pMap(
+      split(groups, WRITES_PER_BATCH, writesOf),
+      batch => (isRehearsal ? work(new Tx(), batch) : commit(batch)),
+      { concurrency: CONCURRENCY },
+    );
+    const inOrder = decided.flat(2);
+    places.flat().forEach((place, at) => (verdicts[place] = inOrder[at]!));
+    queues = queues.filter(queue => queue.length > 0);
+  }
+  return verdicts;
 }

@@ -25,7 +25,7 @@ export type Reading<T> =
 /** Reads one column. `read` gets trimmed text that is not empty. */
 export interface Cell<T> {
   read(text: string, dialect: Dialect): Reading<T>;
-  holds?: 'date' | 'quantity';
+  holds?: 'date' | 'past date' | 'quantity';
   mayBeEmpty?: boolean;
   isOptional?: boolean;
 }

@@ -50,10 +50,13 @@ function dayIn(date: string, order: DateOrder): Day | undefined {
   ).data;
 }
 
-/** The order of day and month, if `text` is a date in only one of them. */
-export function dateOrderOf(text: string): DateOrder | undefined {
+/** The order of day and month, if `text` is a date up to `latest` in only one of them. */
+export function dateOrderOf(text: string, latest?: Day): DateOrder | undefined {
   const date = fold(text).replace(TIME, '');
-  const orders = DATE_ORDERS.filter(order => dayIn(date, order));
+  const orders = DATE_ORDERS.filter(order => {
+    const day = dayIn(date, order);
+    return day && day <= (latest ?? day);
+  });
   return orders.length === 1 ? orders[0] : undefined;
 }
 
@@ -98,3 +101,6 @@ export const dayCell: Cell<Day> = {
       : succeed({ value: day });
   },
 };
+
+/** For a column of days that have begun, which may tell the order of day and month. */
+export const pastDayCell: Cell<Day> = { ...dayCell, holds: 'past date' };
