@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { groupBy } from '../groupBy';
 import { dayOf } from '../time';
 import { changeSchema, type Entry } from './entry';
 
@@ -8,6 +9,8 @@ export const movementSchema = changeSchema.extend({
   number: z.string(),
   /** Of its latest entry. It orders rows of one moment. */
   seq: z.number().int(),
+  /** On what the carrier must apply or book: when it last changed. It is indexed by the day, since a growing time would cap writes. */
+  forCarrier: z.object({ day: z.string(), atMs: z.number() }).optional(),
 });
 export type Movement = z.infer<typeof movementSchema>;
 
@@ -18,15 +21,31 @@ export const seqId = (seq: number) => String(seq).padStart(10, '0');
 export const isSummedByDay = ({ kind }: Pick<Entry, 'kind'>) =>
   kind === 'usage' || kind === 'correction' || kind === 'overage';
 
+/** What the carrier has not itself reported, and cannot tell from a transfer, payment or activation. */
+const isForCarrier = ({ kind, balanceCents, unpaid, goodwill }: Entry) =>
+  kind === 'overage' ||
+  (kind === 'renewal' && (unpaid || balanceCents < 0)) ||
+  (kind === 'closing' && balanceCents > 0) ||
+  goodwill;
+
 export function movementOf(entry: Entry): Movement {
-  const { number, seq, atMs, kind, cycleStartsOn = '' } = entry;
-  return movementSchema.parse(
-    isSummedByDay(entry)
-      ? {
-          ...entry,
-          id: `${number}-${dayOf(atMs)}-${kind}${cycleStartsOn}`,
-          ref: null,
-        }
-      : { ...entry, id: `${number}_${seqId(seq)}` },
-  );
+  const { number, seq, atMs, recordedAtMs, kind, cycleStartsOn = '' } = entry;
+  return movementSchema.parse({
+    ...entry,
+    ...(isSummedByDay(entry)
+      ? { id: `${number}-${dayOf(atMs)}-${kind}${cycleStartsOn}`, ref: null }
+      : { id: `${number}_${seqId(seq)}` }),
+    ...(isForCarrier(entry) && {
+      forCarrier: { day: dayOf(recordedAtMs), atMs: recordedAtMs },
+    }),
+  });
 }
+
+/** A list for each day, the latest first, with a cause before what offsets it. A sum that came to nothing is left out. */
+export function byDay(movements: readonly Movement[]) {
+  const rows = movements
+    .filter(movement => movement.dataMB !== 0 || !isSummedByDay(movement))
+    .sort((a, b) => b.atMs - a.atMs || a.seq - b.seq);
+  return [...groupBy(rows, ({ atMs }) => dayOf(atMs)).values()];
+}
+export type DayOfMovements = ReturnType<typeof byDay>[number];

@@ -42,17 +42,14 @@ function countMeter(product: Product, kind: 'minutes' | 'sms'): Meter {
 }
 
 /** What is measured for this type of product. */
-export function metersOf(product: Product): Meter[] {
+export function meterKindsOf(product: Pick<Product, 'type'>): Meter['kind'][] {
   if (isMobile(product)) {
-    return [
-      dataMeter(product),
-      countMeter(product, 'minutes'),
-      countMeter(product, 'sms'),
-    ];
+    return ['data', 'minutes', 'sms'];
   }
-  return [
-    product.type === 'landline'
-      ? countMeter(product, 'minutes')
-      : dataMeter(product),
-  ];
+  return [product.type === 'landline' ? 'minutes' : 'data'];
 }
+
+export const metersOf = (product: Product) =>
+  meterKindsOf(product).map(kind =>
+    kind === 'data' ? dataMeter(product) : countMeter(product, kind),
+  );

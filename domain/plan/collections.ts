@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { collection } from '../collection';
+import { PRODUCT_TYPES } from '../line/product';
 
 export const catalogueId = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/);
 
@@ -48,6 +49,7 @@ const grantSchema = z.object({
 
 export const activationSchema = z.discriminatedUnion('kind', [
   grantSchema.extend({ kind: z.literal('trial') }),
+  grantSchema.extend({ kind: z.literal('renewal') }),
   grantSchema.extend({
     kind: z.literal('package'),
     packageId: z.string(),
@@ -57,7 +59,7 @@ export const activationSchema = z.discriminatedUnion('kind', [
 ]);
 export type Activation = z.infer<typeof activationSchema>;
 
-/** Every package activated and trial started. */
+/** Every package activated, trial started and prepaid plan renewed by hand. */
 export const activations = (uid: string) =>
   collection(`users/${uid}/activations`, activationSchema);
 
@@ -71,3 +73,15 @@ export type Redemption = z.infer<typeof redemptionSchema>;
 /** By benefit, so that a customer can hold only one of each. */
 export const redemptions = (uid: string) =>
   collection(`users/${uid}/redemptions`, redemptionSchema);
+
+const formerProductSchema = z.object({
+  number: z.string(),
+  type: z.enum(PRODUCT_TYPES),
+  planName: z.string(),
+  endedAtMs: z.number(),
+});
+export type FormerProduct = z.infer<typeof formerProductSchema>;
+
+/** By number: what was cancelled or handed over, so that its holder can still find their history of it. */
+export const formerProducts = (uid: string) =>
+  collection(`users/${uid}/formerProducts`, formerProductSchema);

@@ -1,13 +1,20 @@
 import { addData } from '../line/holdings';
-import { isPrepaid, type Line, type Product } from '../line/product';
+import {
+  isPrepaid,
+  isUnlimited,
+  type Line,
+  type Product,
+} from '../line/product';
 import { DAY_MS } from '../time';
 import type { Package } from './collections';
 
 /** Each is a part in the line's document, which must stay small. */
 export const MOST_HELD_PACKAGES = 100;
 
-export const isOfferedTo = ({ type }: Pick<Product, 'type'>, pack: Package) =>
-  pack.lineTypes.some(offered => offered === type);
+/** An unlimited line would pay for data that it can never use. */
+export const isOfferedTo = (line: Product, pack: Package) =>
+  !isUnlimited(line, 'dataMB') &&
+  pack.lineTypes.some(offered => offered === line.type);
 
 /** Why the line cannot have the package, however it is paid for. */
 export function checkPackage(line: Product, pack: Package) {
@@ -51,15 +58,11 @@ export const withPackage = (line: Line, { id, pack, paidWith }: Sale) =>
     ],
   );
 
-/** Negative when the balance is short. */
-export const balanceAfterCents = (line: Product, pack: Package) =>
-  line.balanceCents - pack.priceCents;
-
 /** Why the line cannot pay for the package from its balance. */
 export function checkBalanceSale(line: Product, pack: Package) {
   const reason = checkPackage(line, pack);
   if (reason || !isPrepaid(line)) {
     return reason ?? 'payment_required';
   }
-  return balanceAfterCents(line, pack) < 0 ? 'not_enough_balance' : null;
+  return line.balanceCents < pack.priceCents ? 'not_enough_balance' : null;
 }

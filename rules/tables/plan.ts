@@ -10,4 +10,5 @@ export const table: AccessTable = {
   benefits: { allowed: { owner: READ, 'another customer': READ } },
   'users/owner/activations': ownerReads,
   'users/owner/redemptions': ownerReads,
+  'users/owner/formerProducts': ownerReads,
 };

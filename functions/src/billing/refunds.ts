@@ -13,13 +13,13 @@ export function recordRefund(tx: Tx, uid: string, refund: Refund) {
 }
 
 /** Records that the holder is due the balance that they leave. The caller empties the line in the same commit. */
-export const refundBalance = (tx: Tx, line: Line, nowMs: number) =>
+export const refundBalance = (tx: Tx, line: Line) =>
   recordRefund(tx, line.owner.uid, {
     id: randomUUID(),
     number: line.number,
     amountCents: line.balanceCents,
     cause: 'balance_left',
-    createdAtMs: nowMs,
+    createdAtMs: line.asOfMs,
   });
 
 interface Surplus {

@@ -2,6 +2,7 @@ import type { Doc } from '@domain/collection';
 import { lines } from '@domain/line/collections';
 import { trialPolicy } from '@domain/line/cycle';
 import type { Line } from '@domain/line/product';
+import { payPlan, planOfferOf } from '@domain/line/renewal';
 import * as calls from '@domain/plan/calls';
 import {
   activations,
@@ -11,6 +12,7 @@ import {
 import { checkBalanceSale } from '@domain/plan/packages';
 import { startTrial, trialEndMs } from '@domain/plan/trial';
 import { refuse, succeed, type Result } from '@domain/result';
+import { startOfDayMs } from '@domain/time';
 import { handle, type Context } from '../core/handle';
 import { transact, type Tx } from '../core/transact';
 import { ownLine, putLine } from '../line/lineStore';
@@ -81,22 +83,46 @@ export const activatePackage = handle(
   },
 );
 
+function putActivation(tx: Tx, line: Line, activation: Activation) {
+  putLine(tx, line);
+  tx.put(activations(line.owner.uid).doc(activation.id), activation);
+  return succeed({ activation });
+}
+
 export const activateTrial = handle(calls.activateTrial, (input, context) =>
   activate({ ...input, terms: ['trial'] }, context, async (tx, line) => {
     const started = startTrial(line, input.id);
     if (!started.ok) {
       return started;
     }
-    const activation: Activation = {
+    return putActivation(tx, started.line, {
       ...input,
       kind: 'trial',
       createdAtMs: line.asOfMs,
       endsAtMs: trialEndMs(line),
       dataMB: trialPolicy.dataMB,
       priceCents: 0,
-    };
-    putLine(tx, started.line);
-    tx.put(activations(line.owner.uid).doc(input.id), activation);
-    return succeed({ activation });
+    });
+  }),
+);
+
+export const renewPlan = handle(calls.renewPlan, (input, context) =>
+  activate({ ...input, terms: ['renewal'] }, context, async (tx, line) => {
+    const paid =
+      line.status === 'suspended'
+        ? refuse('line_suspended')
+        : payPlan(line, input.id);
+    if (!paid.ok) {
+      return paid;
+    }
+    const { dataMB, priceCents } = planOfferOf(line);
+    return putActivation(tx, paid.line, {
+      ...input,
+      kind: 'renewal',
+      createdAtMs: line.asOfMs,
+      endsAtMs: startOfDayMs(line.cycle.renewsOn),
+      dataMB,
+      priceCents,
+    });
   }),
 );

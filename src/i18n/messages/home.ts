@@ -4,7 +4,14 @@ export const home = defineMessages({
   es: {
     hello: 'Hola,',
     account: 'Tu cuenta',
-    renews: 'Se renueva el {{day}}',
+    planStates: {
+      running: 'Se renueva el {{day}}',
+      upcoming: 'Empieza el {{day}}',
+      unpaid: 'Sin renovar',
+    },
+    owed: 'Debés {{amount}}: salen de tus próximos datos.',
+    overage: 'Llevás {{amount}} de excedente en este ciclo.',
+    available: 'disponibles',
     seeUsage: 'Abre tu plan y tus consumos',
     meters: { data: 'Datos', minutes: 'Minutos', sms: 'SMS' },
     outOf: 'de {{total}}',
@@ -15,7 +22,14 @@ export const home = defineMessages({
   en: {
     hello: 'Hello,',
     account: 'Your account',
-    renews: 'Renews on {{day}}',
+    planStates: {
+      running: 'Renews on {{day}}',
+      upcoming: 'Starts on {{day}}',
+      unpaid: 'Not renewed',
+    },
+    owed: 'You owe {{amount}}: it comes out of your next data.',
+    overage: "You're {{amount}} over your allowance this cycle.",
+    available: 'available',
     seeUsage: 'Opens your plan and usage',
     meters: { data: 'Data', minutes: 'Minutes', sms: 'SMS' },
     outOf: 'of {{total}}',

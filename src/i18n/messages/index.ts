@@ -4,6 +4,7 @@ export * from './common';
 export * from './contacts';
 export * from './crash';
 export * from './home';
+export * from './movements';
 export * from './places';
 export * from './plan';
 export * from './prospect';

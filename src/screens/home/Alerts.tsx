@@ -1,5 +1,6 @@
 import type { Product } from '@domain/line/product';
 import { BillAlerts } from '../billing/BillAlerts';
+import { UnpaidPlan } from '../plan/UnpaidPlan';
 import { PendingCalls } from './PendingCalls';
 
 /** What must be read before the rest of Home, gravest first. Each draws nothing while all is well. */
@@ -8,6 +9,7 @@ export function Alerts({ product }: { product: Product | undefined }) {
     <>
       <PendingCalls />
       <BillAlerts product={product} />
+      <UnpaidPlan product={product} />
     </>
   );
 }

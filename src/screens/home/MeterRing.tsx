@@ -31,7 +31,9 @@ export function MeterRing({ meter: { kind, used, limit } }: { meter: Meter }) {
       <Stack gap="none" align="center">
         <Text variant="label">{name}</Text>
         <Text variant="caption" color="quiet">
-          {limit ? t('outOf', { total }) : t('unlimited')}
+          {limit
+            ? t(limit.total > 0 ? 'outOf' : 'available', { total })
+            : t('unlimited')}
         </Text>
       </Stack>
     </Stack>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { totalMB } from '@domain/line/allowance';
-import { isPrepaid, type Product } from '@domain/line/product';
+import { isPrepaid, isUnlimited, type Product } from '@domain/line/product';
 import { Card } from '../../components/Card';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -23,8 +23,8 @@ export function LineFunds({ line }: { line: Product }) {
   return (
     <Card compact>
       <Row wrap>
-        <Figure label={t('dataLeft')} value={formatData(totalMB(line.parts))} />
-        {isPrepaid(line) && (
+        <Figure label={t('dataLeft')} value={isUnlimited(line, 'dataMB') ? t('usage.unlimited') : formatData(totalMB(line.parts))} />
+        {(isPrepaid(line) || line.balanceCents !== 0) && (
           <Figure label={t('balance')} value={formatMoney(line.balanceCents)} />
         )}
       </Row>

@@ -1,21 +1,25 @@
 import { useTranslation } from 'react-i18next';
+import { planStateOf } from '@domain/line/cycle';
 import type { Meter } from '@domain/line/meters';
 import type { Product } from '@domain/line/product';
 import { Bar } from '../../components/Bar';
 import { Fact } from '../../components/Fact';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { DataNotes } from './DataNotes';
 import { formatMeter } from './formatMeter';
 
-const DATA_TOTALS = ['overageMB', 'sentMB', 'receivedMB'] as const;
+const DATA_TOTALS = ['sentMB', 'receivedMB'] as const;
 
 interface Props {
   meter: Meter;
-  cycle: Product['cycle'];
+  product: Product;
 }
 
-export function MeterBar({ meter: { kind, used, limit }, cycle }: Props) {
+export function MeterBar({ meter: { kind, used, limit }, product }: Props) {
   const { t } = useTranslation(['plan', 'home']);
+  const { cycle } = product;
+  const none = planStateOf(product) === 'running' ? 'notIncluded' : 'noPlan';
   const name = t(`home:meters.${kind}`);
   const left = limit && {
     name,
@@ -28,7 +32,7 @@ export function MeterBar({ meter: { kind, used, limit }, cycle }: Props) {
         <Text variant="strong">{name}</Text>
         <Text variant="label" color="brand">
           {left
-            ? t(limit.total > 0 ? 'usage.left' : 'usage.notIncluded', left)
+            ? t(`usage.${limit.total > 0 ? 'left' : none}`, left)
             : t('usage.unlimited')}
         </Text>
       </Row>
@@ -49,6 +53,7 @@ export function MeterBar({ meter: { kind, used, limit }, cycle }: Props) {
             />
           ))}
       </Stack>
+      {kind === 'data' && <DataNotes product={product} />}
     </Stack>
   );
 }

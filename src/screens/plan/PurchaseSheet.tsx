@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '@domain/identity/phone';
-import { balanceAfterCents, packageEndMs } from '@domain/plan/packages';
+import { packageEndMs } from '@domain/plan/packages';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Fact } from '../../components/Fact';
-import { NeedsConnection } from '../../components/NeedsConnection';
 import { Sheet } from '../../components/Sheet';
 import { useNow } from '../../hooks/useNow';
 import { formatData, formatLastMoment, formatMoney } from '../../i18n/format';
-import { useOnline } from '../../stores/connection';
+import { BalanceAfter, SpendButton } from './spendBalance';
 import type { Order, Purchase } from './usePurchase';
 
 interface Props {
@@ -23,7 +21,8 @@ export function PurchaseSheet({ order, purchase }: Props) {
   const { line, pack } = order;
   const { activation } = purchase;
   const endsAtMs = activation?.endsAtMs ?? packageEndMs(pack, nowMs);
-  const leftCents = balanceAfterCents(line, pack);
+  const sale = { line, priceCents: pack.priceCents };
+  const price = formatMoney(pack.priceCents);
   return (
     <Sheet
       title={pack.name}
@@ -33,46 +32,19 @@ export function PurchaseSheet({ order, purchase }: Props) {
       <Fact label={t('packages.line')} value={formatPhone(line.number)} />
       <Fact label={t('packages.data')} value={formatData(pack.dataMB)} />
       <Fact label={t('packages.until')} value={formatLastMoment(endsAtMs)} />
-      <Fact label={t('packages.price')} value={formatMoney(pack.priceCents)} />
-      {leftCents < 0 ? (
-        <Banner
-          tone="caution"
-          text={t('packages.short', {
-            balance: formatMoney(line.balanceCents),
-            missing: formatMoney(-leftCents),
-          })}
-        />
-      ) : (
-        <Fact
-          label={t('packages.balanceLeft')}
-          value={formatMoney(leftCents)}
-        />
-      )}
+      <Fact label={t('packages.price')} value={price} />
+      <BalanceAfter {...sale} />
       {activation ? (
         <Banner tone="good" text={t('packages.activated')} />
       ) : (
-        <NextStep order={order} purchase={purchase} short={leftCents < 0} />
+        <SpendButton
+          {...sale}
+          call={purchase.call}
+          label={t('packages.confirm', { price })}
+          onSpend={() => purchase.confirm(order)}
+          onTopUp={() => purchase.topUp(order)}
+        />
       )}
     </Sheet>
-  );
-}
-
-function NextStep({ order, purchase, short }: Props & { short: boolean }) {
-  const { t } = useTranslation(['plan', 'common']);
-  const online = useOnline();
-  const { reason, unsure, busy } = purchase.call;
-  const price = formatMoney(order.pack.priceCents);
-  return (
-    <>
-      {reason && <Banner tone="bad" text={t(`reasons.${reason}`)} />}
-      {unsure && <Banner tone="caution" text={t('common:pending.unsure')} />}
-      <NeedsConnection />
-      <Button
-        label={short ? t('packages.topUp') : t('packages.confirm', { price })}
-        busy={busy}
-        disabled={!online}
-        onPress={() => (short ? purchase.topUp : purchase.confirm)(order)}
-      />
-    </>
   );
 }

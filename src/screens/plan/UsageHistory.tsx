@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { UsageMonth } from '@domain/line/collections';
-import { metersOf, type Meter } from '@domain/line/meters';
+import { meterKindsOf, type Meter } from '@domain/line/meters';
 import type { Product } from '@domain/line/product';
 import { monthlyAverage, monthTotals } from '@domain/plan/history';
 import { Awaiting } from '../../components/Awaiting';
@@ -16,7 +16,7 @@ import { ColumnChart } from './ColumnChart';
 import { formatMeter } from './formatMeter';
 
 interface Props {
-  product: Product;
+  product: Pick<Product, 'type'>;
   months: Live<UsageMonth[]>;
 }
 
@@ -24,7 +24,7 @@ export function UsageHistory({ product, months }: Props) {
   const { t } = useTranslation(['plan', 'home']);
   const nowMs = useNow();
   const [chosen, choose] = useState<Meter['kind']>();
-  const kinds = metersOf(product).map(meter => meter.kind);
+  const kinds = meterKindsOf(product);
   const kind = kinds.find(other => other === chosen) ?? kinds[0];
   if (!months.data || !kind) {
     return <Awaiting live={months} />;

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Tabs } from '../../components/Tabs';
 import { useSelectedProduct } from '../../hooks/useAccount';
 import { CycleUsage } from './CycleUsage';
+import { FormerProducts } from './FormerProducts';
 import { UsageHistory } from './UsageHistory';
 import { useUsageMonths } from './useUsageMonths';
 
@@ -45,6 +46,7 @@ export function UsageScreen() {
       ) : (
         <NoProduct live={live} />
       )}
+      <FormerProducts />
     </Screen>
   );
 }

@@ -1,14 +1,21 @@
 import { isMobile } from '@domain/line/product';
-import { activatePackage, activateTrial } from '@domain/plan/calls';
+import { activatePackage, activateTrial, renewPlan } from '@domain/plan/calls';
 import { i18n } from '../../i18n/i18n';
 import type { Feature } from '../../navigation/feature';
 import { BenefitsScreen } from './BenefitsScreen';
+import { FormerProductScreen } from './FormerProductScreen';
+import { MovementsScreen } from './MovementsScreen';
 import { PackagesScreen } from './PackagesScreen';
+import { RenewPlanScreen } from './RenewPlanScreen';
 import { TrialScreen } from './TrialScreen';
 import { UsageScreen } from './UsageScreen';
 
 export type PlanParams = {
   Usage: undefined;
+  /** Without a `line`, the one in the switcher. */
+  Movements: { line?: string } | undefined;
+  FormerProduct: { line: string };
+  RenewPlan: { line: string };
   /** With a `packageId`, a prepaid line is asked to confirm that package. */
   Packages: { packageId?: string } | undefined;
   Trial: undefined;
@@ -20,12 +27,19 @@ export const plan: Feature<PlanParams> = {
     Usage: {
       path: 'usage',
       screen: () => UsageScreen,
-      resultOf: [activatePackage.name, activateTrial.name],
+      resultOf: [activatePackage.name, activateTrial.name, renewPlan.name],
       tile: {
         icon: 'bar-chart-2',
         label: () => i18n.t('usage.title', { ns: 'plan' }),
         places: { menu: 1 },
       },
+    },
+    Movements: { path: 'movements', screen: () => MovementsScreen },
+    FormerProduct: { path: 'former/:line', screen: () => FormerProductScreen },
+    RenewPlan: {
+      path: 'renew/:line',
+      screen: () => RenewPlanScreen,
+      sensitive: true,
     },
     Packages: {
       path: 'packages',

@@ -4,7 +4,7 @@ import { HISTORY_MONTHS } from '@domain/plan/history';
 import { useLiveList } from '../../hooks/useLive';
 import { useUid } from '../../stores/session';
 
-export function useUsageMonths(product: Product | undefined) {
+export function useUsageMonths(product: Pick<Product, 'number'> | undefined) {
   const uid = useUid();
   return useLiveList(product ? usageMonths(uid) : null, {
     where: [['number', '==', product?.number]],
