@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { brand } from '../../src/config/brand';
 import { palettes } from '../../src/theme/palettes';
 
@@ -28,11 +28,39 @@ const writeAndroidValues = (folder: string, values: string[]) =>
     `<!-- Written by "npm run brand". -->\n<resources>\n    ${values.join('\n    ')}\n</resources>\n`,
   );
 
+/** Android and iOS fetch these from the web app's host before they let the app open its links. */
+function writeLinkProofs() {
+  const { android, ios } = brand.appLinks;
+  const proofs = {
+    'assetlinks.json': [
+      {
+        relation: ['delegate_permission/common.handle_all_urls'],
+        target: {
+          namespace: 'android_app',
+          package_name: android.id,
+          sha256_cert_fingerprints: [android.certificateSha256],
+        },
+      },
+    ],
+    'apple-app-site-association': {
+      applinks: {
+        details: [{ appIDs: [ios], components: [{ '/': '/share/*' }] }],
+      },
+    },
+  };
+  const folder = 'web/public/.well-known';
+  mkdirSync(folder, { recursive: true });
+  for (const [file, proof] of Object.entries(proofs)) {
+    writeFileSync(`${folder}/${file}`, `${JSON.stringify(proof, null, 2)}\n`);
+  }
+}
+
 export function writeNames() {
   writeAndroidValues('values', [
     // The quotes let a name hold an apostrophe.
     `<string name="app_name">"${name}"</string>`,
     `<string name="link_scheme">${brand.linkScheme}</string>`,
+    `<string name="link_host">${brand.appLinks.host}</string>`,
     ...androidColors('light'),
   ]);
   writeAndroidValues('values-night', androidColors('dark'));
@@ -44,6 +72,12 @@ export function writeNames() {
     /CFBundleURLSchemes<\/key>\s*<array>\s*<string>/,
     brand.linkScheme,
   );
+  setText(
+    'ios/MiLinea/MiLinea.entitlements',
+    /<string>applinks:/,
+    brand.appLinks.host,
+  );
+  writeLinkProofs();
 
   setText('web/index.html', /<title>/, name);
   setText('console/index.html', /<title>/, name);

@@ -22,12 +22,12 @@ export function Touchable({
   onPress,
   ...rest
 }: Props) {
-  const pressOnce = useTapGuard(onPress, rest['aria-busy']);
+  const press = useTapGuard(onPress, { busy: rest['aria-busy'], repeats });
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={repeats ? onPress : pressOnce}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,

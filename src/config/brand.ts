@@ -5,6 +5,13 @@ export const brand = {
   logo: 'radio',
   /** Also set in AndroidManifest.xml and Info.plist. */
   linkScheme: 'milinea',
+  /** Where the web app is served. Its links open the phone's app, once the other two name who signed that. */
+  appLinks: {
+    host: 'app.milinea.example',
+    android: { id: 'ar.milinea.app', certificateSha256: '00:00:00' },
+    /** The team's id, then the bundle's. */
+    ios: 'TEAMID0000.ar.milinea.app',
+  },
   colors: {
     light: { brand: '#1765cc', onBrand: '#ffffff', brandTint: '#e8f0fe' },
     dark: { brand: '#6cb0ff', onBrand: '#121212', brandTint: '#1a3a5a' },

@@ -46,6 +46,16 @@ test('an impatient tap misses the result of a slow call', () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
+test('a second tap does not change an amount that came under the finger', () => {
+  render(<Button label="Review" onPress={() => {}} />, { wrapper: Stack });
+  tap('Review', 0);
+  screen.rerender(
+    <RoundButton repeats icon="plus" label="More" onPress={onPress} />,
+  );
+  tap('More', 150);
+  expect(onPress).not.toHaveBeenCalled();
+});
+
 test('a stepper, a tap elsewhere and a screen reader never wait', () => {
   render(
     <>

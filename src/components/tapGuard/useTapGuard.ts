@@ -12,9 +12,13 @@ function spotOf(event?: GestureResponderEvent): Spot | null {
 /**
  * Makes a double tap count once, whatever the first tap brings under the
  * finger. The spot is shielded again when the control stops being `busy`: the
- * result appears then, and an impatient finger may be on its way.
+ * result appears then, and an impatient finger may be on its way. A control
+ * that `repeats` shields nothing, but misses another's second tap all the same.
  */
-export function useTapGuard(onPress: PressableProps['onPress'], busy = false) {
+export function useTapGuard(
+  onPress: PressableProps['onPress'],
+  { busy = false, repeats = false } = {},
+) {
   const tapped = useRef<Spot | null>(null);
 
   useLayoutEffect(() => {
@@ -29,10 +33,10 @@ export function useTapGuard(onPress: PressableProps['onPress'], busy = false) {
 
   return (event: GestureResponderEvent) => {
     const spot = spotOf(event);
-    if (spot) {
-      if (tapShield.covers(spot)) {
-        return;
-      }
+    if (spot && tapShield.covers(spot)) {
+      return;
+    }
+    if (spot && !repeats) {
       tapShield.raise(spot);
     }
     tapped.current = spot;

@@ -74,6 +74,12 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="@string/link_scheme" />
             </intent-filter>
+            <intent-filter android:autoVerify="true">
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="https" android:host="@string/link_host" android:pathPrefix="/share/" />
+            </intent-filter>
         </activity>
     </application>
 </manifest>
