@@ -76,7 +76,7 @@ service cloud.firestore {
           'products', 'usage', 'movements', 'transfers', 'contacts', 'payments', 'cases', 'chats'
         ] && isOwner(uid);
         allow read: if owned in [
-          'bills', 'charges', 'refunds', 'activations', 'redemptions'
+          'bills', 'charges', 'refunds', 'activations', 'redemptions', 'formerProducts'
         ] && isHolder(uid);
         allow read: if owned == 'namedLines' && isInAccount(uid);
       }

@@ -36,6 +36,22 @@ export const activateTrial = defineCall({
     'line_suspended',
     'not_a_mobile_line',
     'trial_used',
+    'trial_unavailable',
+    'id_conflict',
+  ],
+});
+
+/** Pays from the balance for the days left of a prepaid plan that could not renew. */
+export const renewPlan = defineCall({
+  name: 'renewPlan',
+  access: 'customer',
+  input: z.object({ id: callId, line: lineNumber }),
+  output: z.object({ activation: activationSchema }),
+  reasons: [
+    'not_your_line',
+    'line_suspended',
+    'plan_not_due',
+    'not_enough_balance',
     'id_conflict',
   ],
 });

@@ -41,6 +41,7 @@ export const replyToCase = defineCall({
 export const markThreadRead = defineCall({
   name: 'markThreadRead',
   access: 'customer',
+  harmless: true,
   input: z.object({
     kind: z.enum(['case', 'chat']),
     id: callId,

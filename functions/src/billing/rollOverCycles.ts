@@ -18,5 +18,3 @@ export const rollOverCycles = defineJob({
       }
     }),
 });
-
-export { billClosedCycles };

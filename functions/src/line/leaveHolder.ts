@@ -1,6 +1,7 @@
 import { closeLine } from '@domain/line/closeLine';
 import { lines } from '@domain/line/collections';
 import { lineAt } from '@domain/line/lineAt';
+import { formerProducts } from '@domain/plan/collections';
 import { refundBalance } from '../billing/refunds';
 import { writeLastBill } from '../billing/writeLastBill';
 import type { Tx } from '../core/transact';
@@ -23,6 +24,12 @@ export async function leaveHolder(tx: Tx, number: string, nowMs: number) {
   }
   const [stored] = await tx.read(lines().doc(number));
   const line = lineAt(stored!, nowMs);
-  refundBalance(tx, line, nowMs);
-  return putLine(tx, await writeLastBill(tx, closeLine(line), nowMs));
+  tx.put(formerProducts(line.owner.uid).doc(number), {
+    number,
+    type: line.type,
+    planName: line.plan.name,
+    endedAtMs: line.asOfMs,
+  });
+  refundBalance(tx, line);
+  return putLine(tx, await writeLastBill(tx, closeLine(line)));
 }

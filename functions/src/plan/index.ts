@@ -1,2 +1,2 @@
-export { activatePackage, activateTrial } from './activate';
+export { activatePackage, activateTrial, renewPlan } from './activate';
 export { redeemBenefit } from './redeemBenefit';

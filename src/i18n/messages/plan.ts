@@ -167,6 +167,9 @@ export const plan = defineMessages({
       not_enough_balance: 'No te alcanza el saldo. Recargá para activarlo.',
       not_a_mobile_line: 'La prueba es para líneas móviles. Elegí una.',
       trial_used: 'Esta línea ya activó su prueba. Podés sumar un pack.',
+      trial_unavailable:
+        'Por ahora no ofrecemos la prueba gratis. Podés sumar un pack.',
+      plan_not_due: 'Tu plan ya está al día. No te cobramos nada.',
       benefit_unavailable: 'Ese beneficio ya no está disponible. Elegí otro.',
       benefit_expired: 'Ese beneficio venció. Elegí otro.',
     },
@@ -335,6 +338,9 @@ export const plan = defineMessages({
       not_enough_balance: 'Your balance is too low. Top up to activate it.',
       not_a_mobile_line: 'The trial is for mobile lines. Choose one.',
       trial_used: 'This line has already had its trial. You can add a package.',
+      trial_unavailable:
+        "The free trial isn't on offer for now. You can add a package.",
+      plan_not_due: 'Your plan is already running. Nothing was charged.',
       benefit_unavailable: 'That benefit is no longer offered. Choose another.',
       benefit_expired: 'That benefit has expired. Choose another.',
     },

@@ -48,7 +48,7 @@ async function revise(tx: Tx, line: Line, record: ProductRecord) {
   }
   const billed =
     getsBills(line) && !getsBills(revised)
-      ? await writeLastBill(tx, { ...revised, type: line.type }, line.asOfMs)
+      ? await writeLastBill(tx, { ...revised, type: line.type })
       : revised;
   putLine(tx, { ...billed, type: revised.type });
   return 'updated';
