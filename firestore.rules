@@ -52,7 +52,8 @@ service cloud.firestore {
     }
 
     match /agents/{uid} {
-      allow get: if hasRole('agent') && request.auth.uid == uid;
+      // A revoked agent sees their own go. Queues say which colleague answered.
+      allow get: if (hasRole('agent') && request.auth.uid == uid) || isAgent();
     }
 
     match /simOrders/{id} {

@@ -8,14 +8,18 @@ import { CasePane } from './cases/CasePane';
 import { CasesQueue } from './cases/CasesQueue';
 import { ChatPane } from './chats/ChatPane';
 import { ChatsQueue } from './chats/ChatsQueue';
-import type { ConsoleParams } from './links';
+import { CustomerPane } from './customers/CustomerPane';
+import { Matches } from './customers/Matches';
+import { SearchBar } from './customers/SearchBar';
+import { useCustomerSearch } from './customers/useCustomerSearch';
+import type { ConsoleParams, DeskParams } from './links';
 import { OrderPane } from './orders/OrderPane';
 import { OrdersQueue } from './orders/OrdersQueue';
 import { useWaitingCounts } from './queues';
 import { SplitView } from './SplitView';
 import { useGrant } from './useGrant';
 
-const QUEUES = ['cases', 'chats', 'orders'] as const;
+const QUEUES = ['cases', 'chats', 'orders', 'customers'] as const;
 
 const VIEWS = {
   cases: { Queue: CasesQueue, Pane: CasePane },
@@ -30,6 +34,8 @@ export function DeskScreen({
   const { t } = useTranslation('agentConsole');
   const { uid, id } = params;
   const queue = QUEUES.find(name => name === params.queue) ?? 'cases';
+  const show = (shown: DeskParams) => navigation.replaceParams(shown);
+  const search = useCustomerSearch(show);
   useGrant();
   return (
     <Screen
@@ -38,18 +44,25 @@ export function DeskScreen({
         <RoundButton icon="log-out" label={t('signOut')} onPress={signOut} />
       }
     >
+      <SearchBar search={search} />
       <Tabs
         label={t('title')}
         value={queue}
         counts={useWaitingCounts()}
-        onChange={chosen => navigation.replaceParams({ queue: chosen })}
+        onChange={chosen => show({ queue: chosen })}
         options={QUEUES.map(value => ({ value, label: t(`queues.${value}`) }))}
       />
-      <SplitView
-        {...VIEWS[queue]}
-        open={id ? { uid, id } : null}
-        onOpen={item => navigation.replaceParams({ queue, ...item })}
-      />
+      {queue !== 'customers' ? (
+        <SplitView
+          {...VIEWS[queue]}
+          open={id ? { uid, id } : null}
+          onOpen={item => show({ queue, ...item })}
+        />
+      ) : uid && id ? (
+        <CustomerPane key={uid} uid={uid} line={id} onOpen={show} />
+      ) : (
+        <Matches found={search.found} onOpen={show} />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,10 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, type TextInputKeyPressEvent } from 'react-native';
 import type { Thread } from '@domain/support/thread';
 import { Banner } from '../src/components/Banner';
+import { Button } from '../src/components/Button';
 import { Row, Stack } from '../src/components/Stack';
 import { Text } from '../src/components/Text';
 import { productName } from '../src/components/thread/caseLooks';
@@ -10,6 +13,7 @@ import { explain, type SupportReason } from '../src/components/thread/explain';
 import type { DraftState } from '../src/components/thread/useDraft';
 import { space } from '../src/theme/tokens';
 import { themedStyles } from '../src/theme/useColors';
+import type { ConsoleParams } from './links';
 
 interface Props {
   thread: Thread;
@@ -26,6 +30,8 @@ interface Props {
 
 /** The frame of an open case or chat: who the customer is, the messages, the reply. */
 export function ThreadPane({ thread, refusal, draft, over, ...props }: Props) {
+  const { t } = useTranslation('desk');
+  const navigation = useNavigation<NavigationProp<ConsoleParams, 'Desk'>>();
   const styles = useStyles();
 
   function sendOnEnter(event: TextInputKeyPressEvent) {
@@ -48,6 +54,18 @@ export function ThreadPane({ thread, refusal, draft, over, ...props }: Props) {
               {productName(thread.product)} · {thread.planName}
             </Text>
           </Stack>
+          <Button
+            variant="link"
+            icon="user"
+            label={t('open')}
+            onPress={() =>
+              navigation.replaceParams({
+                queue: 'customers',
+                uid: thread.uid,
+                id: thread.product.number,
+              })
+            }
+          />
           <Stack style={styles.part}>{props.control}</Stack>
         </Row>
         {refusal && <Banner tone="bad" text={explain(refusal)} />}

@@ -4,11 +4,10 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 
-export type ConsoleParams = {
-  SignIn: undefined;
-  /** The open queue, and the customer and id of the open case or chat. */
-  Desk: { queue?: string; uid?: string; id?: string } | undefined;
-};
+/** The open tab, with its customer and the id of its case, chat, order or line. */
+export type DeskParams = { queue?: string; uid?: string; id?: string };
+
+export type ConsoleParams = { SignIn: undefined; Desk: DeskParams | undefined };
 
 const BASE = '/console';
 

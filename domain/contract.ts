@@ -28,6 +28,8 @@ export interface Contract<
   holderOnly?(input: z.output<Input>): boolean;
   /** It gives nothing away, so the app makes it without confirming who an idle customer is. */
   harmless?: true;
+  /** An app older than `minAppVersion` may still make it. */
+  anyVersion?: true;
   input: Input;
   /** The fields beside `ok: true`. */
   output: Output;

@@ -19,6 +19,10 @@ const BUENOS_AIRES_OFFSET_MS = -3 * HOUR_MS;
 export const wallClock = (atMs: number) =>
   dayjs.utc(atMs + BUENOS_AIRES_OFFSET_MS);
 
+/** ISO 8601 in Buenos Aires time, to the second. */
+export const isoMoment = (atMs: number) =>
+  `${new Date(atMs + BUENOS_AIRES_OFFSET_MS).toISOString().slice(0, 19)}-03:00`;
+
 export const dayOf = (atMs: number): Day =>
   new Date(atMs + BUENOS_AIRES_OFFSET_MS).toISOString().slice(0, 10);
 

@@ -1,15 +1,18 @@
 import { Command } from 'commander';
 import { addAgentCommands } from './agents/commands';
 import { addBillingCommands } from './billing/commands';
+import { addBooksCommands } from './books/commands';
 import { addCarrierCommands } from './carrier/commands';
 import { addCatalogueCommands } from './catalogue/commands';
 import { connect } from './connect';
 import { addCustomerCommands } from './customers/commands';
+import { addLinkCommands } from './link/commands';
 import { OperatorError } from './OperatorError';
 import { addProspectCommands } from './prospect/commands';
 import { addScheduleCommands } from './schedule/commands';
 import { addSessionCommands } from './sessions/commands';
 import { addSettingsCommands } from './settings/commands';
+import { addSharingCommands } from './sharing/commands';
 
 const program = new Command('npm run operator --')
   .description("Loads and reads a carrier's data. See docs/operator.md.")
@@ -26,6 +29,9 @@ const commands = {
 addCustomerCommands(commands);
 addSessionCommands(commands);
 addBillingCommands(commands);
+addBooksCommands(commands);
+addSharingCommands(commands);
+addLinkCommands(commands);
 addCatalogueCommands(commands);
 addCarrierCommands(commands);
 addAgentCommands(commands);

@@ -59,6 +59,7 @@ export const setPassword = defineCall({
 export const signOutEverywhere = defineCall({
   name: 'signOutEverywhere',
   access: 'customer',
+  anyVersion: true,
   input: z.object({}),
   output: z.object({}),
   reasons: [],

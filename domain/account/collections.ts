@@ -18,6 +18,8 @@ const personFields = z.object({
 const userSchema = personFields.extend({
   dni: z.string(),
   email: z.string().nullable(),
+  /** For the agents' search. Format 1 has none until `operator index-names`. */
+  nameKeys: z.array(z.string()).optional(),
   gainedLineAtMs: z.number().optional(),
 });
 export type User = z.infer<typeof userSchema>;
@@ -25,6 +27,8 @@ export type User = z.infer<typeof userSchema>;
 const memberSchema = personFields.extend({
   /** The holder's given name. */
   holderName: z.string(),
+  /** The account's line that the holder carried when the member joined: whom to ask first. */
+  holderLine: z.string().nullable(),
 });
 export type Member = z.infer<typeof memberSchema>;
 export type Person = User | Member;

@@ -19,6 +19,8 @@ const lateUsageSchema = z.object({
   /** Negative for a lower total. */
   dataMB: z.number().int(),
   recordedAtMs: z.number(),
+  /** The same to the day, which an index can follow. */
+  recordedOn: z.string(),
 });
 export type LateUsage = z.infer<typeof lateUsageSchema>;
 

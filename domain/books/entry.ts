@@ -40,6 +40,8 @@ export const changeSchema = z.object({
   parts: z.array(datedDataSchema).optional(),
   /** The other line of a gift. */
   otherNumber: z.string().optional(),
+  /** A gift on its way back to its sender. */
+  returned: z.literal(true).optional(),
   /** A plan's or package's name, or the carrier's word on an adjustment. */
   note: z.string().optional(),
   /** Whether an `owed` entry is about running up the debt, or about ending it. A correction reverses either. */

@@ -9,6 +9,8 @@ export const movementSchema = changeSchema.extend({
   number: z.string(),
   /** Of its latest entry. It orders rows of one moment. */
   seq: z.number().int(),
+  /** When the carrier's network had it: null until then, and absent with no link. */
+  usableAtMs: z.number().nullish(),
   /** On what the carrier must apply or book: when it last changed. It is indexed by the day, since a growing time would cap writes. */
   forCarrier: z.object({ day: z.string(), atMs: z.number() }).optional(),
 });
@@ -22,9 +24,9 @@ export const isSummedByDay = ({ kind }: Pick<Entry, 'kind'>) =>
   kind === 'usage' || kind === 'correction' || kind === 'overage';
 
 /** What the carrier has not itself reported, and cannot tell from a transfer, payment or activation. */
-const isForCarrier = ({ kind, balanceCents, unpaid, goodwill }: Entry) =>
+const isForCarrier = ({ kind, ref, balanceCents, unpaid, goodwill }: Entry) =>
   kind === 'overage' ||
-  (kind === 'renewal' && (unpaid || balanceCents < 0)) ||
+  (kind === 'renewal' && !ref && (unpaid || balanceCents < 0)) ||
   (kind === 'closing' && balanceCents > 0) ||
   goodwill;
 

@@ -9,6 +9,10 @@ export function storyOf(movement: Movement) {
       return movement.unpaid ? 'unpaid' : kind;
     case 'expiry':
       return gains ? 'expiredLess' : ref ? 'expiredMore' : kind;
+    case 'gift_sent':
+      return movement.returned ? 'givenBack' : kind;
+    case 'gift_received':
+      return movement.returned ? 'gotBack' : kind;
     case 'gift_undone':
       return gains ? 'takenBack' : 'withdrawn';
     case 'overage':

@@ -9,7 +9,7 @@ interface Setting {
   schema: z.ZodTypeAny;
 }
 
-/** Every key, with the value that it has in `settings`. */
+/** Every key that the operator sets, with the value that it has in `settings`. */
 export function listSettings(
   settings: unknown = DEFAULT_SETTINGS,
   withDefault: z.ZodCatch<z.ZodTypeAny> = carrierSettingsSchema,
@@ -18,7 +18,9 @@ export function listSettings(
   const schema = withDefault.removeCatch();
   return schema instanceof z.ZodObject
     ? Object.entries(settings as object).flatMap(([name, value]) =>
-        listSettings(value, schema.shape[name], [...path, name]),
+        name === 'linked'
+          ? []
+          : listSettings(value, schema.shape[name], [...path, name]),
       )
     : [{ key: path.join('.'), value: settings, schema }];
 }
@@ -39,7 +41,9 @@ function readAs(schema: z.ZodTypeAny, typed: string) {
       kind: `a whole number from ${schema.minValue} to ${schema.maxValue}, in digits alone`,
     };
   }
-  return { value: typed, kind: undefined };
+  const kind =
+    schema instanceof z.ZodEnum ? `one of ${schema.options.join(', ')}` : null;
+  return { value: typed, kind };
 }
 
 /** A value as it was typed. A refusal's reason names what the key takes. */

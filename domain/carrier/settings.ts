@@ -12,6 +12,8 @@ const version = (fallback: string) =>
     .regex(/^\d{1,4}\.\d{1,4}\.\d{1,4}$/, 'a version such as 1.1.0')
     .catch(fallback);
 
+const whenEmpty = z.enum(['reject', 'admit', 'restrict']).catch('reject');
+
 function group<Keys extends z.ZodRawShape>(keys: Keys) {
   const schema = z.object(keys);
   return schema.catch(() => schema.parse({}));
@@ -40,6 +42,22 @@ export const carrierSettingsSchema = group({
   // Carriers put many phones behind one address.
   signIn: group({ hourlyStartsPerAddress: whole(600, 1, 1_000_000) }),
   agents: group({ dailyGoodwillGB: whole(20, 0, 1000) }),
+  radius: group({
+    longestSessionSeconds: whole(3600, 60, 86_400),
+    /** For `restrict`: the gateway's filter that reaches only the app. */
+    filterId: z
+      .string()
+      .regex(/^[\w.-]{1,64}$/, 'up to 64 letters, digits, dots and hyphens')
+      .catch('app-only'),
+    whenEmpty: group({
+      mobile_postpaid: whenEmpty,
+      mobile_prepaid: whenEmpty,
+      fibre: whenEmpty,
+      broadband: whenEmpty,
+    }),
+  }),
+  /** Whether a webhook is set. Only `webhook set` and `webhook remove` change it. */
+  linked: flag(false),
 });
 export type CarrierSettings = z.infer<typeof carrierSettingsSchema>;
 export type SharingRules = CarrierSettings['sharing'];

@@ -2,6 +2,7 @@ import { memberOf } from '../account/access';
 import type { InputOf } from '../contract';
 import { isMobile, type Line } from '../line/product';
 import { refuse, succeed } from '../result';
+import { withoutMembersBlocks } from '../share/settings';
 import { tidy } from '../text';
 import type { setLineAccess } from './calls';
 import { familyPolicy } from './policy';
@@ -49,5 +50,6 @@ export function editAccess(
     return named;
   }
   const member = memberAfter(line, edit, newUid);
-  return succeed({ line: { ...line, name: named.name, member } });
+  const handedOn = member?.uid === newUid ? withoutMembersBlocks(line) : line;
+  return succeed({ line: { ...handedOn, name: named.name, member } });
 }

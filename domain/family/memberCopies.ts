@@ -25,6 +25,9 @@ export function productSince(sinceMs: number, product: Product): Product {
     recentMB: daysSince(sinceMs, product.recentMB),
     sharing: {
       ...sharing,
+      declinedBy: sharing.declinedBy.filter(
+        ({ untilMs }) => untilMs - sharePolicy.waitAfterDeclineMs >= sinceMs,
+      ),
       openRequests: sharing.openRequests.filter(
         ({ expiresAtMs }) => expiresAtMs - sharePolicy.requestLifeMs >= sinceMs,
       ),

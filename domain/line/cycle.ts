@@ -29,6 +29,8 @@ export function cycleOn(day: Day, anchorDay: number): Cycle {
     usedSms: 0,
     sentMB: 0,
     receivedMB: 0,
+    sentWithinMB: 0,
+    receivedWithinMB: 0,
   };
 }
 

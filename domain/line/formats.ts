@@ -52,6 +52,8 @@ function productFrom1<P extends Product1>(stored: P) {
       planFrom: cycle.startsOn,
       usedMB: cycle.usedMB + cycle.overageMB - overageMB,
       overageMB,
+      sentWithinMB: 0,
+      receivedWithinMB: 0,
     },
     parts: stored.parts.map(partFrom1),
     owedMB: 0,

@@ -40,17 +40,17 @@ export const addData = <L extends Booked>(
 
 /**
  * Takes up to `mb` for another line, soonest expiry first, and gives the parts
- * as they were. With `ofGift`, it takes only what that transfer brought.
+ * as they were.
  */
 export function shareData<L extends Booked>(
   line: L,
   cause: Cause & { ref: string },
   mb: number,
-  ofGift?: string,
+  mayGo: (grant: Pick<Grant, 'kind' | 'ref'>) => boolean,
 ) {
   const { held } = standingOf(presentLedger(line), line.asOfMs);
   const { taken } = take(
-    held.filter(({ grant }) => !ofGift || grant.ref === ofGift),
+    held.filter(({ grant }) => mayGo(grant)),
     mb,
   );
   const takenMB = new Map(taken.map(one => [one.grant, one.remainingMB]));

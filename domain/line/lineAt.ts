@@ -40,6 +40,11 @@ export function lineAt<L extends Booked>(stored: L, nowMs: number): L {
 
 /** The same for an owner's copy. */
 export function productAt(stored: Product, nowMs: number): Product {
+  const asOfMs = Math.max(nowMs, stored.asOfMs);
+  // Screens ask on every render, and nearly always nothing has expired.
+  if (nextChangeMs(stored) > asOfMs) {
+    return { ...stored, asOfMs, sharing: sharingAt(stored.sharing, asOfMs) };
+  }
   const line: Product & Partial<Booked> = lineAt(
     { ...stored, books: booksFor(stored, '') },
     nowMs,

@@ -68,6 +68,9 @@ export const productSchema = z.object({
     usedSms: count,
     sentMB: count,
     receivedMB: count,
+    /** The parts of those two that stayed within the account. */
+    sentWithinMB: count,
+    receivedWithinMB: count,
   }),
   /** What can be used now, in spending order. */
   parts: z.array(partSchema),

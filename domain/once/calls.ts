@@ -6,6 +6,7 @@ export const settleCall = defineCall({
   name: 'settleCall',
   access: 'customer',
   harmless: true,
+  anyVersion: true,
   input: z.object({ id: callId }),
   output: z.object({ outcome: z.enum(['done', 'voided']) }).passthrough(),
   reasons: ['id_conflict'],

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { collection } from '../collection';
+import { collection, expiring } from '../collection';
+import { DAY_MS } from '../time';
 
 const callRecordSchema = z.object({
   uid: z.string(),
@@ -17,4 +18,11 @@ const callRecordSchema = z.object({
 });
 export type CallRecord = z.infer<typeof callRecordSchema>;
 
-export const callRecords = () => collection('calls', callRecordSchema);
+/** After this the id still cannot make its thing again, but `settleCall` no longer knows it. */
+export const CALLS_KEPT_MS = 400 * DAY_MS;
+
+export const callRecords = () =>
+  expiring(
+    collection('calls', callRecordSchema),
+    ({ atMs }) => atMs + CALLS_KEPT_MS,
+  );

@@ -1,3 +1,4 @@
+import type { CarrierSettings } from '../carrier/settings';
 import { trialPolicy } from '../line/cycle';
 import { isMobile, type Line, type Product } from '../line/product';
 import { grantTrial } from '../line/renewal';
@@ -5,19 +6,22 @@ import { refuse, succeed } from '../result';
 import { addMonths, startOfDayMs } from '../time';
 
 /** Why the line cannot start the free trial. */
-export function checkTrial(line: Product) {
+export function checkTrial(line: Product, settings: CarrierSettings) {
   if (!isMobile(line)) {
     return 'not_a_mobile_line';
   }
   if (line.trial) {
     return 'trial_used';
   }
+  if (!settings.trial.enabled) {
+    return 'trial_unavailable';
+  }
   return line.status === 'suspended' ? 'line_suspended' : null;
 }
 
 /** The current cycle is the trial's first month; `renew` grants the others. */
-export function startTrial(line: Line, id: string) {
-  const reason = checkTrial(line);
+export function startTrial(line: Line, id: string, settings: CarrierSettings) {
+  const reason = checkTrial(line, settings);
   if (reason) {
     return refuse(reason);
   }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { callId, defineCall, lineNumber, typedNumber } from '../contract';
 import { PHONE_REASONS } from '../identity/phone';
+import { SENDS_TO, standingGiftSchema } from '../line/sharing';
 import { sharePolicy } from './policy';
 import { giftPartSchema, transferSchema } from './transfer';
 
@@ -14,6 +15,7 @@ const PAIR_REASONS = [
   'not_a_mobile_line',
   'same_line',
   'line_suspended',
+  'sharing_unavailable',
 ] as const;
 
 const GIVING_REASONS = [
@@ -50,17 +52,12 @@ export const sendGb = defineCall({
   reasons: [...previewGbSend.reasons, 'id_conflict'],
 });
 
-export const requestGb = defineCall({
-  name: 'requestGb',
+export const previewGbRequest = defineCall({
+  name: 'previewGbRequest',
   access: 'customer',
   harmless: true,
-  input: z.object({
-    id: callId,
-    line: lineNumber,
-    from: typedNumber,
-    gb: gb.max(sharePolicy.largestRequestGB),
-  }),
-  output: withTransfer,
+  input: z.object({ line: lineNumber, from: typedNumber, gb }),
+  output: z.object({ from: z.string(), initials: z.string() }),
   reasons: [
     ...PHONE_REASONS,
     ...PAIR_REASONS,
@@ -68,9 +65,19 @@ export const requestGb = defineCall({
     'too_many_open_requests',
     'already_requested',
     'requests_not_accepted',
+    'recently_declined',
+    'unlimited_line',
     'recipient_full',
-    'id_conflict',
   ],
+});
+
+export const requestGb = defineCall({
+  name: 'requestGb',
+  access: 'customer',
+  harmless: true,
+  input: previewGbRequest.input.extend({ id: callId }),
+  output: withTransfer,
+  reasons: [...previewGbRequest.reasons, 'id_conflict'],
 });
 
 export const answerGbRequest = defineCall({
@@ -108,6 +115,47 @@ export const undoGbSend = defineCall({
   reasons: ['not_found', 'not_your_line', 'undo_unavailable'],
 });
 
+/** Gives back what is left of a gift. Safe to repeat. */
+export const returnGbGift = defineCall({
+  name: 'returnGbGift',
+  access: 'customer',
+  input: z.object({ id: callId }),
+  output: withTransfer,
+  reasons: [...PAIR_REASONS, 'not_found', 'nothing_to_return', 'sender_gone'],
+});
+
+/** Under an id that the line already has, it changes the amounts. So it is safe to repeat. */
+export const setStandingGift = defineCall({
+  name: 'setStandingGift',
+  access: 'holder',
+  input: sendGb.input.extend({
+    gb: gb.max(sharePolicy.largestOwnLimitGB),
+    when: standingGiftSchema.shape.when,
+    timesACycle: gb.max(sharePolicy.mostTimesACycle).nullish(),
+  }),
+  output: z.object({ standingGift: standingGiftSchema }),
+  reasons: [
+    ...PHONE_REASONS,
+    ...PAIR_REASONS,
+    'own_limit',
+    'recipient_full',
+    'not_in_account',
+    'already_standing',
+    'too_many_standing_gifts',
+    'id_conflict',
+  ],
+});
+
+/** Safe to repeat: one that is not there has ended. */
+export const endStandingGift = defineCall({
+  name: 'endStandingGift',
+  access: 'holder',
+  harmless: true,
+  input: z.object({ id: callId }),
+  output: z.object({}),
+  reasons: [],
+});
+
 /** Changes only the fields given; null turns a limit off. */
 export const setGbLimits = defineCall({
   name: 'setGbLimits',
@@ -116,12 +164,13 @@ export const setGbLimits = defineCall({
     line: lineNumber,
     reserveGB: ownLimitGB.optional(),
     cycleCapGB: ownLimitGB.optional(),
+    sendsTo: z.enum(SENDS_TO).optional(),
     takesRequests: z.boolean().optional(),
     block: typedNumber.optional(),
     unblock: typedNumber.optional(),
   }),
-  holderOnly: ({ reserveGB, cycleCapGB }) =>
-    [reserveGB, cycleCapGB].some(limit => limit !== undefined),
+  holderOnly: ({ reserveGB, cycleCapGB, sendsTo }) =>
+    [reserveGB, cycleCapGB, sendsTo].some(limit => limit !== undefined),
   output: z.object({}),
   reasons: [
     ...PHONE_REASONS,

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { collection } from '../collection';
 import type { TransferRole } from '../line/sharing';
 import { transferSchema } from './transfer';
@@ -10,3 +11,7 @@ export function transfers(uid: string) {
     copy: (id: string, role: TransferRole) => copies.doc(`${id}.${role}`),
   };
 }
+
+/** By number: when the line may next set a standing gift off. Server only. */
+export const giftRuns = () =>
+  collection('giftRuns', z.object({ dueAtMs: z.number() }));

@@ -1,9 +1,10 @@
+import type { SharingRules } from '../carrier/settings';
 import { datedData, merged, take, totalMB, type Part } from '../line/allowance';
 import { forecastOf } from '../line/forecast';
 import type { Product } from '../line/product';
 import { HOUR_MS } from '../time';
 import { MB_PER_GB } from '../units';
-import { headroomOf } from './limits';
+import { headroomOf, mayBeShared } from './limits';
 import { sharePolicy } from './policy';
 
 /**
@@ -24,10 +25,14 @@ export function asGift(taken: readonly Part[], nowMs: number): Part[] {
 }
 
 /** What giving `gb` would mean for both sides: the facts of the Review screen. */
-export function previewGiving(giver: Product, gb: number, nowMs: number) {
-  const { taken, left } = take(giver.parts, gb * MB_PER_GB);
+export function previewGiving(giver: Product, gb: number, rules: SharingRules) {
+  const nowMs = giver.asOfMs;
+  const { taken } = take(
+    giver.parts.filter(mayBeShared(rules)),
+    gb * MB_PER_GB,
+  );
   const gift = datedData(asGift(taken, nowMs));
-  const keptMB = totalMB(left);
+  const keptMB = totalMB(giver.parts) - totalMB(taken);
   return {
     gift,
     keptMB,
@@ -35,7 +40,7 @@ export function previewGiving(giver: Product, gb: number, nowMs: number) {
     giftExpiresSoon: gift.some(
       part => part.expiresAtMs - nowMs <= sharePolicy.expiryWarningMs,
     ),
-    sendsLeftToday: headroomOf(giver).sends,
+    sendsLeftToday: headroomOf(giver, rules).sends,
   };
 }
 export type GivingPreview = ReturnType<typeof previewGiving>;

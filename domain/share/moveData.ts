@@ -1,37 +1,54 @@
+import type { SharingRules } from '../carrier/settings';
 import { datedData, type Part } from '../line/allowance';
 import { addData, shareData } from '../line/holdings';
-import { presentLedger } from '../line/post';
 import type { Line } from '../line/product';
 import { refuse, succeed } from '../result';
 import { dayOf } from '../time';
 import { MB_PER_GB } from '../units';
+import { checkGiftFits, seenFrom, withPartner } from './admission';
 import { withSharing, type Pair } from './change';
 import { asGift } from './gift';
-import { checkGiving, checkLine, headroomOf } from './limits';
+import { checkGiving, checkLine, mayBeShared } from './limits';
 import { sharePolicy } from './policy';
 
-/** A ledger remembers each gift while late usage can still be charged to it, and must fit one document. */
-export const MOST_RECENT_GRANTS = 2000;
-
-/** Adds to a total of the current cycle, unless the data moved in an earlier one. */
+/** Adds to each line's totals for its cycle, unless the data moved in an earlier one. */
 export function tally(
-  line: Line,
-  total: 'sentMB' | 'receivedMB',
+  { giver, receiver }: Pair,
   mb: number,
   movedAtMs: number,
-): Line {
-  const { cycle } = line;
-  return dayOf(movedAtMs) < cycle.startsOn
-    ? line
-    : { ...line, cycle: { ...cycle, [total]: cycle[total] + mb } };
+): Pair {
+  const withinMB = seenFrom(giver, receiver).isInAccount ? mb : 0;
+  const add = (line: Line, way: 'sent' | 'received'): Line =>
+    dayOf(movedAtMs) < line.cycle.startsOn
+      ? line
+      : {
+          ...line,
+          cycle: {
+            ...line.cycle,
+            [`${way}MB`]: line.cycle[`${way}MB`] + mb,
+            // Format 1 did not count it, so an undo may find nothing.
+            [`${way}WithinMB`]: Math.max(
+              0,
+              line.cycle[`${way}WithinMB`] + withinMB,
+            ),
+          },
+        };
+  return { giver: add(giver, 'sent'), receiver: add(receiver, 'received') };
 }
 
-/** The one place where data changes hands, for sends and accepted requests. */
+/** The one place where data is given, for sends and accepted requests. Only a send can be undone. */
 export function moveData(
   { giver, receiver }: Pair,
-  { id, gb, undoable }: { id: string; gb: number; undoable?: boolean },
+  {
+    id,
+    gb,
+    wasAskedFor = false,
+  }: { id: string; gb: number; wasAskedFor?: boolean },
+  rules: SharingRules,
 ) {
-  const reason = checkGiving(giver, receiver.number, gb) ?? checkLine(receiver);
+  const reason =
+    checkGiving(giver, seenFrom(giver, receiver), gb, rules) ??
+    checkLine(receiver, rules);
   if (reason) {
     return refuse(reason);
   }
@@ -41,8 +58,9 @@ export function moveData(
     giver,
     { kind: 'gift_sent', ref: id, otherNumber: receiver.number },
     mb,
+    mayBeShared(rules),
   );
-  const undoUntilMs = undoable ? undoDeadlineMs(taken, nowMs) : null;
+  const undoUntilMs = wasAskedFor ? null : undoDeadlineMs(taken, nowMs);
   const gift = asGift(taken, nowMs).map(part => ({ ...part, ref: id }));
   const filled = addData(
     receiver,
@@ -50,22 +68,26 @@ export function moveData(
     gift,
     undoUntilMs ? { undoUntilMs } : {},
   );
-  if (
-    headroomOf(filled).gifts < 0 ||
-    presentLedger(filled).grants.length > MOST_RECENT_GRANTS
-  ) {
-    return refuse('recipient_full');
+  const full = checkGiftFits(
+    filled,
+    seenFrom(receiver, giver),
+    { wasAskedFor },
+    rules,
+  );
+  if (full) {
+    return refuse(full);
   }
 
   const { today } = giver.sharing;
   const counted = withSharing(drained, {
     today: { ...today, sends: today.sends + 1 },
   });
+  const pair = {
+    giver: withPartner(counted, 'gaveTo', receiver.number),
+    receiver: withPartner(filled, 'gotFrom', giver.number),
+  };
   return succeed({
-    pair: {
-      giver: tally(counted, 'sentMB', mb, nowMs),
-      receiver: tally(filled, 'receivedMB', mb, nowMs),
-    },
+    pair: tally(pair, mb, nowMs),
     gift: datedData(gift),
     undoUntilMs,
   });

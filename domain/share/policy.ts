@@ -1,19 +1,19 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 
-/** Every number in the rules of Share GB. Limits are per line. */
+/** The numbers in the rules of Share GB that are not the carrier's settings. */
 export const sharePolicy = {
-  /** Sends and accepted requests, undone ones included. */
-  sendsPerDay: 10,
-  requestsPerDay: 10,
-  openOutgoingRequests: 5,
-  openIncomingRequests: 20,
-  heldGifts: 100,
-  numbersCheckedPerDay: 50,
-  blockedNumbers: 200,
-  largestRequestGB: 100,
   largestOwnLimitGB: 1000,
   requestLifeMs: 48 * HOUR_MS,
   shortestGiftLifeMs: 48 * HOUR_MS,
   undoWindowMs: 5 * MINUTE_MS,
   expiryWarningMs: DAY_MS,
+  waitAfterDeclineMs: DAY_MS,
+  partnersKept: 50,
+  /** Per line. Each one makes whatever else is writing the line start over. */
+  settingsEdits: { most: 30, windowMs: MINUTE_MS },
+  lowMB: 500,
+  lowShare: 0.1,
+  mostTimesACycle: 10,
+  /** From other accounts, to one line. */
+  incomingStandingGifts: 20,
 } as const;

@@ -1,7 +1,9 @@
+import type { SharingRules } from '../carrier/settings';
 import type { Line } from '../line/product';
 import { refuse } from '../result';
+import { checkInbox, seenFrom } from './admission';
 import { changed, otherSide, repeated, withSharing, type Pair } from './change';
-import { checkAsking, checkInbox, checkLine } from './limits';
+import { checkAsking, checkLine } from './limits';
 import { moveData } from './moveData';
 import { sharePolicy } from './policy';
 import type { TransferRole } from '../line/sharing';
@@ -9,13 +11,17 @@ import type { Transfer } from './transfer';
 
 // Lines come through `pairAt` and transfers through `transferAt`.
 
-export function request(pair: Pair, { id, gb }: { id: string; gb: number }) {
+export function request(
+  pair: Pair,
+  { id, gb }: { id: string; gb: number },
+  rules: SharingRules,
+) {
   const { giver, receiver } = pair;
   const nowMs = giver.asOfMs;
   const reason =
-    checkAsking(receiver, giver.number) ??
-    checkLine(giver) ??
-    checkInbox(giver, receiver.number);
+    checkAsking(receiver, seenFrom(receiver, giver), gb, rules) ??
+    checkLine(giver, rules) ??
+    checkInbox(giver, seenFrom(giver, receiver), rules);
   if (reason) {
     return refuse(reason);
   }
@@ -78,6 +84,7 @@ export function accept(
   pair: Pair,
   transfer: Transfer,
   partGB: number | null | undefined,
+  rules: SharingRules,
 ) {
   const { id, status, requestedGB } = transfer;
   if (requestedGB === null) {
@@ -91,7 +98,11 @@ export function accept(
   if (gb > requestedGB) {
     return refuse('invalid_input');
   }
-  const moved = moveData(withoutRequest(pair, id), { id, gb });
+  const moved = moveData(
+    withoutRequest(pair, id),
+    { id, gb, wasAskedFor: true },
+    rules,
+  );
   if (!moved.ok) {
     return moved;
   }
@@ -104,7 +115,16 @@ export function accept(
   });
 }
 
-/** Ends a request with no data moving. */
+function withAskerWaiting({ giver, receiver }: Pair, nowMs: number): Pair {
+  const wait = {
+    number: giver.number,
+    untilMs: nowMs + sharePolicy.waitAfterDeclineMs,
+  };
+  const declinedBy = [...receiver.sharing.declinedBy, wait];
+  return { giver, receiver: withSharing(receiver, { declinedBy }) };
+}
+
+/** Ends a request with no data moving. Outside the account, whoever is declined waits before asking again. */
 export function dismiss(
   pair: Pair,
   transfer: Transfer,
@@ -117,7 +137,10 @@ export function dismiss(
   if (!isOpen(pair, transfer)) {
     return transfer.status === status ? repeated : tooLate(transfer);
   }
-  return changed(withoutRequest(pair, transfer.id), {
+  const closed = withoutRequest(pair, transfer.id);
+  const waits =
+    status === 'declined' && !seenFrom(pair.giver, pair.receiver).isInAccount;
+  return changed(waits ? withAskerWaiting(closed, nowMs) : closed, {
     ...transfer,
     status,
     changedAtMs: nowMs,

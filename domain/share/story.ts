@@ -1,3 +1,4 @@
+import { MB_PER_GB } from '../units';
 import type { Transfer } from './transfer';
 
 const EVENTS = {
@@ -21,32 +22,43 @@ const EVENTS = {
   },
 } as const;
 
-/** The last thing that happened to a transfer, as this copy's owner would tell it. */
-export const lastEventOf = ({ role, status }: Transfer) => EVENTS[role][status];
+const RETURNS = { giver: 'theyReturned', receiver: 'youReturned' } as const;
 
-export const otherPartyActedLast = (transfer: Transfer) =>
-  // A newer server's status has no event here.
-  /^they/.test(lastEventOf(transfer));
-
-/** How it began and, if it has, how it ended. */
+/** What has happened to a transfer, in order, as this copy's owner would tell it. */
 export function timelineOf(transfer: Transfer) {
-  const { kind, role, status, amountGB } = transfer;
+  const { kind, role, status, amountGB, changedAtMs, returned } = transfer;
   const first = kind === 'send' ? 'done' : 'pending';
   const began = {
     event: EVENTS[role][first],
-    gb: transfer.requestedGB ?? amountGB,
+    dataMB: (transfer.requestedGB ?? amountGB) * MB_PER_GB,
     atMs: transfer.createdAtMs,
   };
   const ended = {
-    event: lastEventOf(transfer),
-    gb: amountGB,
-    atMs: transfer.changedAtMs,
+    event: EVENTS[role][status],
+    dataMB: amountGB * MB_PER_GB,
+    atMs: returned?.givenAtMs ?? changedAtMs,
   };
-  return status === first ? [began] : [began, ended];
+  return [
+    began,
+    ...(status === first ? [] : [ended]),
+    ...(returned
+      ? [{ event: RETURNS[role], dataMB: returned.dataMB, atMs: changedAtMs }]
+      : []),
+  ];
 }
+
+export const lastStepOf = (transfer: Transfer) => timelineOf(transfer).at(-1)!;
+
+export const otherPartyActedLast = (transfer: Transfer) =>
+  // A newer server's status has no event here.
+  /^they/.test(lastStepOf(transfer).event);
 
 export const dataMoved = ({ status }: Transfer) =>
   status === 'done' || status === 'accepted';
 
 export const ownerBeganIt = ({ kind, role }: Transfer) =>
   role === (kind === 'send' ? 'giver' : 'receiver');
+
+/** A send that a standing gift made for this copy's owner, who was not there to see it. */
+export const isStandingRun = (transfer: Transfer) =>
+  Boolean(transfer.standing) && lastStepOf(transfer).event === 'youSent';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { roleSchema } from '../line/sharing';
+import { roleSchema, standingGiftSchema } from '../line/sharing';
 
 export const giftPartSchema = z.object({
   dataMB: z.number(),
@@ -24,13 +24,21 @@ export const transferSchema = z.object({
   amountGB: z.number(),
   requestedGB: z.number().nullable(),
   createdAtMs: z.number(),
-  /** When it reached its present status. */
+  /** When it last took a step. */
   changedAtMs: z.number(),
   /** A request's deadline. */
   expiresAtMs: z.number().nullable(),
   undoUntilMs: z.number().nullable(),
   /** The data that moved, by how long the receiver can use it. */
   gift: z.array(giftPartSchema),
+  /** The undo closed early, because the receiver no longer held all of the gift. */
+  undoLost: z.literal(true).optional(),
+  /** When the carrier's network had the gift: null until then, and absent with no link. */
+  usableAtMs: z.number().nullish(),
+  /** A standing gift made it. */
+  standing: standingGiftSchema.shape.when.optional(),
+  /** What the receiver gave back at `changedAtMs`. The status stays as it was. */
+  returned: z.object({ dataMB: z.number(), givenAtMs: z.number() }).optional(),
 
   line: z.string(),
   role: roleSchema,
@@ -53,4 +61,5 @@ export function transferAt(transfer: Transfer, nowMs: number): Transfer {
 export const undoIsOpen = (transfer: Transfer, nowMs: number) =>
   transfer.role === 'giver' &&
   transfer.status === 'done' &&
+  !transfer.returned &&
   nowMs < (transfer.undoUntilMs ?? 0);

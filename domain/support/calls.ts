@@ -18,6 +18,7 @@ export const openCase = defineCall({
     line: lineNumber,
     category: z.enum(CASE_CATEGORIES),
     description: z.string(),
+    transferId: callId.nullish(),
     photoBase64: z.string().nullish(),
   }),
   output: z.object({ supportCase: caseSchema }),
@@ -25,6 +26,7 @@ export const openCase = defineCall({
     ...MESSAGE_REASONS,
     ...PHOTO_REASONS,
     'not_your_line',
+    'not_found',
     'id_conflict',
   ],
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { refuse, succeed } from '../result';
+import { transferSchema } from '../share/transfer';
 import { DAY_MS } from '../time';
 import { supportPolicy } from './policy';
 import { appendWritten, threadSchema, type Written } from './thread';
@@ -9,6 +10,7 @@ export const CASE_CATEGORIES = [
   'slow_connection',
   'calls',
   'billing',
+  'share_gb',
   'equipment',
   'cancel_service',
   'other',
@@ -28,6 +30,8 @@ export const caseSchema = threadSchema.extend({
   category: z.enum(CASE_CATEGORIES),
   description: z.string(),
   hasPhoto: z.boolean(),
+  /** The transfer that it is about, as it stood then. */
+  transfer: transferSchema.optional(),
   /** Read it through `caseAt`. */
   status: z.enum(['open', ...AGENT_STATUSES, 'closed']),
   /** Set while the case is resolved. */

@@ -1,8 +1,10 @@
 export { settleCall } from './once/settleCall';
-export { scheduledWork } from './schedule/scheduledWork';
+export { scheduledWork, workers as job } from './schedule/scheduledWork';
 export * from './account';
 export * from './billing';
+export * from './desk';
 export * from './family';
+export * from './link';
 export * from './plan';
 export * from './prospect';
 export * from './settings';

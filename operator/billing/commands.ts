@@ -14,7 +14,7 @@ export const addBillingCommands: AddCommands = ({ imports, exports }) => {
 
   exports
     .command('movements')
-    .description('transfers, payments, activations, trials and redemptions')
+    .description('whatever the carrier must apply, book or price')
     .requiredOption(
       '--since <date>',
       'the first day, in Buenos Aires',

@@ -1,13 +1,17 @@
 import type { Writable } from 'node:stream';
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
+import { isMember } from '@domain/account/access';
 import type { Payment } from '@domain/billing/payment';
 import type { Refund } from '@domain/billing/refund';
+import { lateUsage, type LateUsage } from '@domain/books/collections';
+import type { Movement as JournalRow } from '@domain/books/movement';
 import type { Activation, Redemption } from '@domain/plan/collections';
 import { transferAt, type Transfer } from '@domain/share/transfer';
-import { startOfDayMs, wallClock, type Day } from '@domain/time';
-import { CENTS_PER_PESO, MB_PER_GB } from '@domain/units';
+import { isoMoment, startOfDayMs, type Day } from '@domain/time';
+import { MB_PER_GB } from '@domain/units';
 import { firestore } from '../../functions/src/core/admin';
-import { writeCsv } from '../csv/writeCsv';
+import { parentOf, streamOf } from '../../functions/src/core/streamOf';
+import { pesos, writeCsv, type Row } from '../csv/writeCsv';
 
 const COLUMNS = [
   'id',
@@ -23,30 +27,42 @@ const COLUMNS = [
   'method',
   'item',
 ] as const;
-type Movement = Partial<Record<(typeof COLUMNS)[number], string | number>>;
-
-const moment = (atMs: number) =>
-  wallClock(atMs).format('YYYY-MM-DDTHH:mm:ss[-03:00]');
-
-const pesos = (cents: number) => (cents / CENTS_PER_PESO).toFixed(2);
+type Movement = Row<(typeof COLUMNS)[number]>;
 
 const times = (createdAtMs: number, changedAtMs = createdAtMs) => ({
-  created_at: moment(createdAtMs),
-  changed_at: moment(changedAtMs),
+  created_at: isoMoment(createdAtMs),
+  changed_at: isoMoment(changedAtMs),
 });
 
-const ofTransfer = (transfer: Transfer): Movement => ({
+const ofGiving = (transfer: Transfer): Movement => ({
   id: `transfer:${transfer.id}`,
   kind: transfer.kind,
   status: transfer.status,
-  ...times(transfer.createdAtMs, transfer.changedAtMs),
+  ...times(
+    transfer.createdAtMs,
+    transfer.returned?.givenAtMs ?? transfer.changedAtMs,
+  ),
   number: transfer.line,
   to_number: transfer.otherNumber,
   data_mb: transfer.amountGB * MB_PER_GB,
   item: transfer.gift
-    .map(part => `${part.dataMB} MB until ${moment(part.expiresAtMs)}`)
+    .map(part => `${part.dataMB} MB until ${isoMoment(part.expiresAtMs)}`)
     .join(' + '),
 });
+
+function ofTransfer(transfer: Transfer): Movement[] {
+  const { id, returned, changedAtMs, line, otherNumber } = transfer;
+  const back = returned && {
+    id: `return:${id}`,
+    kind: 'return',
+    status: 'done',
+    ...times(changedAtMs),
+    number: otherNumber,
+    to_number: line,
+    data_mb: returned.dataMB,
+  };
+  return [ofGiving(transfer), ...(back ? [back] : [])];
+}
 
 const ofPayment = ({ target, ...payment }: Payment): Movement => ({
   id: `payment:${payment.id}`,
@@ -67,13 +83,17 @@ const ofActivation = (activation: Activation): Movement => ({
   ...times(activation.createdAtMs),
   number: activation.line,
   data_mb: activation.dataMB,
-  expires_at: moment(activation.endsAtMs),
+  expires_at: isoMoment(activation.endsAtMs),
   ...(activation.kind === 'package' && {
     item: activation.packageId,
     method: activation.paidWith,
     // A payment's own row has the money, which must add up only once.
     amount:
       activation.paidWith === 'balance' ? pesos(activation.priceCents) : '',
+  }),
+  ...(activation.kind === 'renewal' && {
+    method: 'balance',
+    amount: pesos(activation.priceCents),
   }),
 });
 
@@ -95,23 +115,82 @@ const ofRefund = (refund: Refund): Movement => ({
   item: refund.cause,
 });
 
-async function* rowsOf<T>(query: Query, toRow: (stored: T) => Movement) {
-  for await (const doc of query.stream() as AsyncIterable<unknown>) {
-    yield toRow((doc as QueryDocumentSnapshot).data() as T);
+const ofLateUsage = (late: LateUsage): Movement => ({
+  id: `late_usage:${late.id}`,
+  kind: 'late_usage',
+  status: 'done',
+  ...times(late.recordedAtMs),
+  number: late.number,
+  data_mb: late.dataMB,
+  item: late.day,
+});
+
+/** What the books tell the carrier and no other row does. A day's overage is one row, as it now stands. */
+function ofBooks(row: JournalRow, uid: string): Movement[] {
+  const { id, kind, number, atMs, dataMB, balanceCents, forCarrier } = row;
+  const common = {
+    id: `${kind}:${kind === 'overage' ? `${uid}:` : ''}${id}`,
+    status: row.unpaid ? 'unpaid' : 'done',
+    ...times(atMs, forCarrier?.atMs),
+    number,
+    data_mb: dataMB,
+  };
+  if (kind === 'overage') {
+    return [{ ...common, kind, item: row.cycleStartsOn }];
+  }
+  const expiresAtMs = row.parts?.[0]?.expiresAtMs;
+  return [
+    {
+      ...common,
+      kind:
+        { adjustment: 'goodwill', closing: 'balance_owed' }[kind as string] ??
+        kind,
+      expires_at: expiresAtMs ? isoMoment(expiresAtMs) : '',
+      amount: balanceCents ? pesos(Math.abs(balanceCents)) : '',
+      method: kind === 'renewal' && balanceCents ? 'balance' : '',
+      item: row.note,
+    },
+  ];
+}
+
+async function* rowsOf<T>(
+  query: Query,
+  toRows: (stored: T, uid: string) => Movement | Movement[],
+) {
+  for await (const doc of streamOf(query)) {
+    yield* [toRows(doc.data() as T, parentOf(doc))].flat();
   }
 }
 
+/** A member's copy of a transfer or a row repeats the holder's. */
+const once =
+  <T>(toRows: (stored: T, uid: string) => Movement[]) =>
+  (stored: T, uid: string) =>
+    isMember(uid) ? [] : toRows(stored, uid);
+
 async function* movementsSince(day: Day, nowMs: number) {
-  const since = (group: string, field: string) =>
-    firestore().collectionGroup(group).where(field, '>=', startOfDayMs(day));
-  yield* rowsOf<Transfer>(
+  const since = (
+    group: string,
+    field: string,
+    from: unknown = startOfDayMs(day),
+  ) =>
+    firestore().collectionGroup(group).where(field, '>=', from).orderBy(field);
+  yield* rowsOf(
     since('transfers', 'changedAtMs').where('role', '==', 'giver'),
-    transfer => ofTransfer(transferAt(transfer, nowMs)),
+    once((transfer: Transfer) => ofTransfer(transferAt(transfer, nowMs))),
   );
   yield* rowsOf(since('payments', 'changedAtMs'), ofPayment);
   yield* rowsOf(since('activations', 'createdAtMs'), ofActivation);
   yield* rowsOf(since('redemptions', 'createdAtMs'), ofRedemption);
   yield* rowsOf(since('refunds', 'createdAtMs'), ofRefund);
+  yield* rowsOf(since('movements', 'forCarrier.day', day), once(ofBooks));
+  yield* rowsOf(
+    firestore()
+      .collection(lateUsage().path)
+      .where('recordedOn', '>=', day)
+      .orderBy('recordedOn'),
+    ofLateUsage,
+  );
 }
 
 /** Whatever was made or changed from that day on, as it now stands. */

@@ -1,5 +1,5 @@
 import { asArgument } from '../csv/cells';
-import { momentCell } from './commands';
+import { momentCell } from '../csv/cells';
 
 const read = asArgument(momentCell);
 

@@ -1,8 +1,8 @@
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { deletions } from '@domain/settings/collections';
 import { deletionSchema } from '@domain/settings/deletion';
 import { startOfDayMs, type Day } from '@domain/time';
 import { firestore } from '../../functions/src/core/admin';
+import { streamOf } from '../../functions/src/core/streamOf';
 
 export const DELETION_COLUMNS = [
   'id',
@@ -16,14 +16,13 @@ const instant = (atMs: number) => new Date(atMs).toISOString();
 
 /** Account deletion requests, oldest first. */
 export async function* deletionRows(since?: Day) {
-  const docs = firestore()
+  const query = firestore()
     .collection(deletions().path)
     .where('requestedAtMs', '>=', since ? startOfDayMs(since) : 0)
-    .orderBy('requestedAtMs')
-    .stream() as AsyncIterable<unknown>;
-  for await (const doc of docs) {
+    .orderBy('requestedAtMs');
+  for await (const doc of streamOf(query)) {
     const { id, dni, numbers, requestedAtMs, finishedAtMs } =
-      deletionSchema.parse((doc as QueryDocumentSnapshot).data());
+      deletionSchema.parse(doc.data());
     yield {
       id,
       dni,

@@ -12,6 +12,7 @@ export const table: AccessTable = {
   lines: serverOnly,
   'lines/owner/journal': serverOnly,
   lateUsage: serverOnly,
+  giftRuns: serverOnly,
   'users/owner/movements': ownerReads,
   'users/owner/products': ownerReads,
   'users/owner/usage': ownerReads,

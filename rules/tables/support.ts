@@ -9,7 +9,9 @@ import {
 const ownerAndAgentsRead: Access = { allowed: { owner: READ, agent: READ } };
 
 export const table: AccessTable = {
-  agents: serverOnly,
+  agents: { allowed: { agent: ['get'] } },
+  auditLog: serverOnly,
+  goodwillDays: serverOnly,
   'users/owner/cases': ownerAndAgentsRead,
   'users/owner/cases/owner/messages': ownerAndAgentsRead,
   'users/owner/cases/owner/photos': ownerAndAgentsRead,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '@domain/identity/phone';
 import type { Product, ProductType } from '@domain/line/product';
 import { selectProduct } from '../hooks/useAccount';
+import { formatLine } from '../i18n/format';
 import { Chips } from './Chips';
 import type { IconName } from './Icon';
 
@@ -28,9 +28,10 @@ export function ProductSwitcher({
 }: Props) {
   const { t } = useTranslation();
 
-  function labelOf({ type, number }: Product) {
+  function labelOf(choice: Product) {
+    const { type, number } = choice;
     if (type !== 'fibre' && type !== 'broadband') {
-      return formatPhone(number);
+      return formatLine(choice);
     }
     const name = t(`productTypes.${type}`);
     const hasTwin = choices.filter(other => other.type === type).length > 1;

@@ -2,7 +2,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { COLUMN_WIDTH, radius, space } from '../theme/tokens';
 import { themedStyles } from '../theme/useColors';
-import { Circle } from './Circle';
+import { Circle, type CircleProps } from './Circle';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { TOP_BAR_HEIGHT } from './TopBar';
@@ -11,6 +11,21 @@ import { Touchable } from './Touchable';
 /** Confirms that something was done. */
 export const showDone = (text: string) =>
   Toast.show({ type: 'success', text1: text, onPress: () => Toast.hide() });
+
+/** Tells of a failure after its screen has closed. It stays until it is tapped. */
+export const showFailure = (text: string) =>
+  Toast.show({
+    type: 'error',
+    text1: text,
+    autoHide: false,
+    onPress: () => Toast.hide(),
+  });
+
+const LOOKS: Record<string, CircleProps> = {
+  success: { icon: 'check', tone: 'good' },
+  error: { icon: 'alert-circle', tone: 'bad' },
+  info: { icon: 'bell' },
+};
 
 function ToastCard({
   type,
@@ -26,11 +41,7 @@ function ToastCard({
       style={styles.toast}
     >
       <Row role="status" aria-live="polite">
-        {type === 'success' ? (
-          <Circle icon="check" tone="good" size={36} />
-        ) : (
-          <Circle icon="bell" size={36} />
-        )}
+        <Circle {...LOOKS[type]} size={36} />
         <Stack fill gap="none">
           <Text variant="label">{text1}</Text>
           {!!text2 && (
@@ -47,7 +58,7 @@ function ToastCard({
 // The library leaves a hidden toast mounted, where a screen reader would find it.
 const render = (toast: ToastConfigParams<unknown>) =>
   toast.isVisible && <ToastCard {...toast} />;
-const CONFIG = { success: render, info: render };
+const CONFIG = { success: render, error: render, info: render };
 
 /** Toasts hang under the top bar, so that Back stays in reach. */
 export function Toasts() {

@@ -4,6 +4,7 @@ import { products } from '@domain/line/collections';
 import { isMobile } from '@domain/line/product';
 import { useUid } from '../stores/session';
 import { useIsHolder, useUser } from './useAccount';
+import { useContactNames } from './useContacts';
 import { useLiveList } from './useLive';
 
 /** Every mobile line of the account, by name and number: a member's own is among them. */
@@ -17,8 +18,19 @@ export function useAccountLines(): NamedLine[] {
   return listed.data ?? own.data?.filter(isMobile) ?? [];
 }
 
-/** For a member, the given name of the account's holder. */
-export function useHolderName() {
+/** What a member knows of the account's holder. Null for the holder. */
+export function useMembership() {
   const { data } = useUser();
-  return data && 'holderName' in data ? data.holderName : null;
+  return data && 'holderName' in data ? data : null;
+}
+
+/** Gives the name that the account or the customer's contacts have for a number of ten digits. */
+export function useNames() {
+  const lines = useAccountLines();
+  const member = useMembership();
+  const contactNameOf = useContactNames();
+  return (number: string) =>
+    lines.find(line => line.number === number)?.name ??
+    contactNameOf(number) ??
+    (number === member?.holderLine ? member.holderName : undefined);
 }

@@ -1,4 +1,6 @@
 import 'dayjs/locale/es';
+import type { NamedLine } from '@domain/family/collections';
+import { formatPhone } from '@domain/identity/phone';
 import {
   addDays,
   dayOf,
@@ -80,3 +82,7 @@ export const formatLastMoment = (expiresAtMs: number) =>
 
 /** The start of an id: enough, with the line, for the carrier to find it. */
 export const formatReference = (id: string) => id.slice(0, 8).toUpperCase();
+
+/** What the account calls one of its phones. */
+export const formatLine = ({ name, number }: NamedLine) =>
+  name ?? formatPhone(number);

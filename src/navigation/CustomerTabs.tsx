@@ -4,10 +4,10 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { Stack } from '../components/Stack';
-import { customerRoutes } from './routes';
 import { RouteStack } from './RouteStack';
 import { TabBar } from './TabBar';
-import { belongsIn, TABS, type Tab } from './tabs';
+import { belongsIn, tabsOf, type Tab } from './tabs';
+import { useRoutes } from './useRoutes';
 
 const Tabs = createBottomTabNavigator();
 const OPTIONS = { headerShown: false };
@@ -19,7 +19,7 @@ function TabStack({ tab }: { tab: Tab }) {
   return (
     <Stack fill {...reach}>
       <RouteStack
-        routes={customerRoutes.filter(belongsIn(tab))}
+        routes={useRoutes().filter(belongsIn(tab))}
         first={tab.root}
       />
     </Stack>
@@ -33,7 +33,7 @@ export function CustomerTabs() {
       screenOptions={OPTIONS}
       tabBar={renderTabBar}
     >
-      {TABS.map(tab => (
+      {tabsOf(useRoutes()).map(tab => (
         <Tabs.Screen key={tab.name} name={tab.name}>
           {() => <TabStack tab={tab} />}
         </Tabs.Screen>

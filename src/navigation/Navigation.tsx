@@ -3,17 +3,19 @@ import {
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { brand } from '../config/brand';
+import { useIsHolder } from '../hooks/useAccount';
 import { noteScreen } from '../stores/confirmation';
 import { useColors, useScheme } from '../theme/useColors';
 import { CustomerTabs } from './CustomerTabs';
 import { navigationRef } from './go';
 import { IdleGuard } from './IdleGuard';
 import { customerLinks, visitorLinks } from './links';
-import { customerRoutes, visitorRoutes } from './routes';
+import { customerRoutes, memberRoutes, visitorRoutes } from './routes';
 import { RouteStack } from './RouteStack';
 import { TABS } from './tabs';
+import { useRequestLink } from './useRequestLink';
 import { RoutesContext } from './useRoutes';
 import { Watchers } from './Watchers';
 
@@ -38,17 +40,25 @@ export function Navigation({ signedIn, sessionExpired, atStart }: Props) {
   const [restarts, setRestarts] = useState(0);
   const { page } = useColors();
   const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const isHolder = useIsHolder();
+  const ownRoutes = isHolder ? customerRoutes : memberRoutes;
+  const routes = signedIn ? ownRoutes : visitorRoutes;
+  const links = useMemo(
+    () => (signedIn ? customerLinks : visitorLinks)(routes),
+    [signedIn, routes],
+  );
+  useRequestLink(signedIn, ready);
   const start =
     atStart || restarts > 0
       ? { routes: [{ name: signedIn ? TABS[0].name : 'Welcome' }] }
       : undefined;
   return (
-    <RoutesContext value={signedIn ? customerRoutes : visitorRoutes}>
+    <RoutesContext value={routes}>
       <IdleGuard onLeave={() => setRestarts(restarts + 1)}>
         <NavigationContainer
           key={restarts}
           ref={navigationRef}
-          linking={signedIn ? customerLinks : visitorLinks}
+          linking={links}
           initialState={sessionExpired ? AT_SIGN_IN : start}
           theme={{ ...theme, colors: { ...theme.colors, background: page } }}
           documentTitle={DOCUMENT_TITLE}

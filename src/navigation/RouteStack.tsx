@@ -1,6 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
-import type { NamedRoute } from './routes';
+import type { NamedRoute } from './feature';
 
 const Stack = createStackNavigator();
 

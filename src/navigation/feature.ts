@@ -1,6 +1,7 @@
 import type { ComponentType, FunctionComponent } from 'react';
 import type { Product } from '@domain/line/product';
 import type { IconName } from '../components/Icon';
+import type { RouteName } from './params';
 
 export type TilePlace = 'home' | 'menu' | 'help' | 'prospect';
 
@@ -13,7 +14,9 @@ export interface Tile {
   /** It moves money or data, so Home disables it offline. */
   needsConnection?: boolean;
   /** Which products it applies to. Without it, all. */
-  suits?(product: Product): boolean;
+  suits?(product: Product, all: readonly Product[]): boolean;
+  /** A member has the screen, but not this way into it. */
+  holdersOnly?: boolean;
 }
 
 export interface Route<Params = never> {
@@ -22,13 +25,15 @@ export interface Route<Params = never> {
   /** A function, so that a phone evaluates a screen's code only when it opens. */
   screen(): FunctionComponent<{ route: { params: Params } }>;
   /** Customers only, unless it says otherwise. */
-  audience?: 'visitors' | 'everyone';
-  /** The session expires if it is left idle here. */
+  audience?: 'visitors' | 'everyone' | 'holders';
+  /** An idle customer first confirms who they are. */
   sensitive?: boolean;
   tile?: Tile;
   /** It takes `{id}` and shows what these calls made, as after a restart in mid-call. */
   resultOf?: string[];
 }
+
+export type NamedRoute = Route & { name: RouteName };
 
 /** What a folder of screens adds to the app. */
 export interface Feature<Params> {

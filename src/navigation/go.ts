@@ -2,7 +2,7 @@ import {
   createNavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
-import type { RouteName, RouteParams } from './routes';
+import type { RouteName, RouteParams } from './params';
 import { tabRootedAt } from './tabs';
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();

@@ -1,30 +1,32 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import { brand } from '../config/brand';
-import { customerRoutes, visitorRoutes, type NamedRoute } from './routes';
-import { belongsIn, TABS } from './tabs';
+import type { NamedRoute } from './feature';
+import { belongsIn, tabsOf } from './tabs';
 
-const prefixes = [`${brand.linkScheme}://`];
+const prefixes = [`${brand.linkScheme}://`, `https://${brand.appLinks.host}`];
 
-const pathsOf = (routes: NamedRoute[]) =>
+type Links = (routes: readonly NamedRoute[]) => LinkingOptions<ParamListBase>;
+
+const pathsOf = (routes: readonly NamedRoute[]) =>
   Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
-export const visitorLinks: LinkingOptions<ParamListBase> = {
+export const visitorLinks: Links = routes => ({
   prefixes,
-  config: { initialRouteName: 'Welcome', screens: pathsOf(visitorRoutes) },
-};
+  config: { initialRouteName: 'Welcome', screens: pathsOf(routes) },
+});
 
-export const customerLinks: LinkingOptions<ParamListBase> = {
+export const customerLinks: Links = routes => ({
   prefixes,
   config: {
     screens: Object.fromEntries(
-      TABS.map(tab => [
+      tabsOf(routes).map(tab => [
         tab.name,
         {
           path: tab.path,
           initialRouteName: tab.root,
-          screens: pathsOf(customerRoutes.filter(belongsIn(tab))),
+          screens: pathsOf(routes.filter(belongsIn(tab))),
         },
       ]),
     ),
   },
-};
+});

@@ -1,39 +1,23 @@
-import { billing, type BillingParams } from '../screens/billing/feature';
-import { contacts, type ContactsParams } from '../screens/contacts/feature';
-import { home, type HomeParams } from '../screens/home/feature';
-import { places, type PlacesParams } from '../screens/places/feature';
-import { plan, type PlanParams } from '../screens/plan/feature';
-import { prospect, type ProspectParams } from '../screens/prospect/feature';
-import { settings, type SettingsParams } from '../screens/settings/feature';
-import { share, type ShareParams } from '../screens/share/feature';
-import { signIn, type SignInParams } from '../screens/signIn/feature';
-import { support, type SupportParams } from '../screens/support/feature';
-import type { Route } from './feature';
-
-export type RouteParams = SignInParams &
-  HomeParams &
-  BillingParams &
-  ShareParams &
-  ContactsParams &
-  PlanParams &
-  SupportParams &
-  PlacesParams &
-  ProspectParams &
-  SettingsParams;
-
-export type RouteName = keyof RouteParams;
-
-export interface ScreenProps<Name extends RouteName> {
-  route: { params: RouteParams[Name] };
-}
-
-export type NamedRoute = Route & { name: RouteName };
+import { billing } from '../screens/billing/feature';
+import { contacts } from '../screens/contacts/feature';
+import { family } from '../screens/family/feature';
+import { home } from '../screens/home/feature';
+import { places } from '../screens/places/feature';
+import { plan } from '../screens/plan/feature';
+import { prospect } from '../screens/prospect/feature';
+import { settings } from '../screens/settings/feature';
+import { share } from '../screens/share/feature';
+import { signIn } from '../screens/signIn/feature';
+import { support } from '../screens/support/feature';
+import type { NamedRoute, Route } from './feature';
+import type { RouteName } from './params';
 
 export const features = [
   signIn,
   home,
   billing,
   share,
+  family,
   contacts,
   plan,
   support,
@@ -50,4 +34,9 @@ const routes = features.flatMap(feature =>
 );
 
 export const customerRoutes = routes.filter(r => r.audience !== 'visitors');
-export const visitorRoutes = routes.filter(r => r.audience !== undefined);
+export const memberRoutes = customerRoutes.filter(
+  r => r.audience !== 'holders',
+);
+export const visitorRoutes = routes.filter(
+  r => r.audience === 'visitors' || r.audience === 'everyone',
+);

@@ -14,3 +14,7 @@ export const tabRootedAt = (screen: string) =>
 
 export const belongsIn = (tab: Tab) => (route: { name: string }) =>
   (tabRootedAt(route.name) ?? tab) === tab;
+
+/** A member has no Bills. */
+export const tabsOf = (routes: readonly { name: string }[]) =>
+  TABS.filter(tab => routes.some(route => route.name === tab.root));

@@ -2,6 +2,7 @@ import { customAlphabet } from 'nanoid';
 import { z } from 'zod';
 import type { Contract, InputOf, ReplyOf } from '@domain/contract';
 import { settleCall } from '@domain/once/calls';
+import { CALLS_KEPT_MS } from '@domain/once/collections';
 import { parseTolerantly } from '@domain/parseTolerantly';
 import { refuse, succeed, type Refusal } from '@domain/result';
 import { READABLE_ALPHABET } from '@domain/text';
@@ -13,11 +14,12 @@ import { createStored } from './storedState';
 const LONGEST_WAIT_MS = 8 * SECOND_MS;
 
 // Customers read an id's start aloud as a reference.
-const newId = customAlphabet(READABLE_ALPHABET, 24);
+export const newCallId = customAlphabet(READABLE_ALPHABET, 24);
 
 const pendingCallSchema = z.object({
   id: z.string(),
   name: z.string(),
+  atMs: z.number().optional(),
   /** `done` and `voided` are news from before a restart, kept until they are seen. */
   state: z.enum(['sending', 'unsure', 'done', 'voided']),
 });
@@ -82,8 +84,13 @@ export async function callOnce<C extends Contract>(
   contract: C,
   input: OnceInput<C>,
 ): Promise<OnceReply<C>> {
-  const id = newId();
-  const pending: PendingCall = { id, name: contract.name, state: 'sending' };
+  const id = newCallId();
+  const pending: PendingCall = {
+    id,
+    name: contract.name,
+    atMs: Date.now(),
+    state: 'sending',
+  };
   const session = watchSession();
   try {
     if (!(await track(pending))) {
@@ -112,6 +119,10 @@ export async function settleLeftoverCalls() {
   const leftovers = usePendingCalls.getState().calls.filter(isUnsettled);
   await Promise.all(
     leftovers.map(async pending => {
+      // The server has forgotten it, and would say that it never arrived.
+      if (Date.now() - (pending.atMs ?? Infinity) > CALLS_KEPT_MS) {
+        return forgetCall(pending.id);
+      }
       const settled = await settle(pending, session);
       if (settled) {
         await track({ ...pending, state: settled.outcome });

@@ -22,7 +22,6 @@ import type { Doc } from '@domain/collection';
 import { lines } from '@domain/line/collections';
 import { packages } from '@domain/plan/collections';
 import { refuse, succeed } from '@domain/result';
-import { readSettings } from '../carrier/carrierSettings';
 import { firestore } from '../core/admin';
 import type { Context } from '../core/handle';
 import { countUse, rateWindowDoc } from '../core/rateLimit';
@@ -63,7 +62,6 @@ async function readQuote(
 async function mayChargeNextBill(tx: Tx, quote: Quote, context: Context) {
   const { uid } = context.caller;
   const ledgerDoc = charges(uid).doc(LEDGER_ID);
-  const settings = await readSettings(tx, ledgerDoc);
   const [{ waiting } = EMPTY_LEDGER] = await tx.read(ledgerDoc);
   const oldest = await firestore()
     .collection(bills(uid).path)
@@ -75,7 +73,7 @@ async function mayChargeNextBill(tx: Tx, quote: Quote, context: Context) {
   return !nextBillObstacle(
     { openBills, waiting },
     quote.amountCents,
-    settings,
+    tx.settings,
     context.nowMs,
   );
 }

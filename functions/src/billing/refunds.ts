@@ -3,12 +3,15 @@ import { refunds } from '@domain/billing/collections';
 import type { BillPurchase, Payment } from '@domain/billing/payment';
 import type { Refund } from '@domain/billing/refund';
 import type { Line } from '@domain/line/product';
+import { refundDue } from '@domain/link/events';
 import type { Tx } from '../core/transact';
+import { putEvent } from '../link/putEvent';
 import { billTopUps } from './billTopUps';
 
 export function recordRefund(tx: Tx, uid: string, refund: Refund) {
   if (refund.amountCents > 0) {
     tx.put(refunds(uid).doc(refund.id), refund);
+    putEvent(tx, refundDue(refund));
   }
 }
 

@@ -2,7 +2,6 @@ import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 
 const PAGE_SIZE = 200;
-const CONCURRENCY = 10;
 
 /**
  * Visits every match of a query, a page at a time, and gives their number.
@@ -11,6 +10,7 @@ const CONCURRENCY = 10;
 export async function forEachDoc(
   query: Query,
   visit: (doc: QueryDocumentSnapshot) => Promise<unknown>,
+  { concurrency = 10 } = {},
 ): Promise<number> {
   const failures: unknown[] = [];
   let visited = 0;
@@ -18,7 +18,7 @@ export async function forEachDoc(
   for (;;) {
     const { docs } = await page.get();
     await pMap(docs, doc => visit(doc).catch(error => failures.push(error)), {
-      concurrency: CONCURRENCY,
+      concurrency,
     });
     visited += docs.length;
     if (docs.length < PAGE_SIZE) {

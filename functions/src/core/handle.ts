@@ -22,7 +22,7 @@ import { refusingDeepInput } from './refusingDeepInput';
 import { RUNTIME } from './runtime';
 import {
   sessionChecks,
-  SessionEndedError,
+  CallerRefusedError,
   type SessionCheck,
 } from './sessionCheck';
 import { BusyError, Tx } from './transact';
@@ -51,9 +51,8 @@ const sessionCheckOf = (caller: Caller): SessionCheck =>
         isOpen: (person: Person) => sessionIsOpen(person, caller),
       };
 
-/** Throws, before `work` has committed or replied, if the caller's session has ended. */
-function inSession<R>(caller: Caller, work: () => Promise<R>) {
-  const check = sessionCheckOf(caller);
+/** Throws, before `work` has committed or replied, if the caller's session has ended or their app is too old. */
+function inSession<R>(check: SessionCheck, work: () => Promise<R>) {
   return sessionChecks.run(check, async () => {
     const reply = await work();
     if (!check.passed) {
@@ -103,11 +102,15 @@ export function handle<C extends Contract>(
       isMember(caller.uid) && isHoldersOnly(contract, input.data)
         ? refuse('holder_only')
         : run(input.data, context);
+    const check = sessionCheckOf(caller);
+    if (role === 'customer' && !contract.anyVersion) {
+      check.app = { version: (data as { appVersion?: unknown }).appVersion };
+    }
     try {
-      return await (role === 'anyone' ? answer() : inSession(caller, answer));
+      return await (role === 'anyone' ? answer() : inSession(check, answer));
     } catch (error) {
-      if (error instanceof SessionEndedError) {
-        return refuse('not_signed_in');
+      if (error instanceof CallerRefusedError) {
+        return refuse(error.reason);
       }
       if (error instanceof BusyError) {
         return refuse('busy');

@@ -2,7 +2,7 @@ import type { HttpsFunction } from 'firebase-functions/https';
 
 const MOST_DEPTH = 32;
 
-const isDeeperThan = (depth: number, value: unknown): boolean =>
+export const isDeeperThan = (depth: number, value: unknown): boolean =>
   typeof value === 'object' &&
   value !== null &&
   (depth === 0 ||

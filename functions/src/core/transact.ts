@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { SETTINGS_DOC } from '@domain/carrier/collections';
+import type { CarrierSettings } from '@domain/carrier/settings';
 import { fromStored, toStored, type Doc } from '@domain/collection';
 import { firestore } from './admin';
 import { judgeSession, sessionChecks } from './sessionCheck';
@@ -39,17 +41,29 @@ export class Tx {
   >();
   private readonly patches = new Map<string, object>();
   private readEarlier: DocumentSnapshot[] = [];
-  private readonly session = sessionChecks.getStore();
+  private readonly mustBeNew = new Set<string>();
+  private parsedSettings?: CarrierSettings;
+
+  /** The carrier's. They join the first read, so a change takes effect at once and costs no round trip. */
+  get settings() {
+    const read = this.seen.get(SETTINGS_DOC.path);
+    if (!read) {
+      throw new Error('Settings are known only after a read');
+    }
+    return (this.parsedSettings ??= SETTINGS_DOC.schema.parse(read.data()));
+  }
 
   /** One round trip for whatever has not been read yet. Sees this attempt's own writes. */
   async read<const Docs extends readonly Doc<unknown>[]>(...docs: Docs) {
     const db = firestore();
     const isNew = (path: string) =>
       !this.seen.has(path) && !this.writes.has(path);
-    const session = this.session?.committed ? null : this.session;
+    const check = sessionChecks.getStore();
+    const session = check?.committed ? null : check;
     const wanted = session ? [session.doc, ...docs] : docs;
-    const unseen = [...new Set(wanted.map(doc => doc.path))].filter(isNew);
-    if (unseen.length > 0) {
+    if (wanted.some(doc => isNew(doc.path))) {
+      const paths = new Set([SETTINGS_DOC, ...wanted].map(doc => doc.path));
+      const unseen = [...paths].filter(isNew);
       this.readEarlier = [...this.seen.values()];
       for (const snapshot of await db.getAll(...unseen.map(p => db.doc(p)))) {
         // A read that ran beside this one may have brought it first.
@@ -59,7 +73,8 @@ export class Tx {
       }
     }
     if (session) {
-      judgeSession(session, this.seen.get(session.doc.path)?.data());
+      const stored = this.seen.get(session.doc.path)?.data();
+      judgeSession(session, stored, this.settings);
     }
     return docs.map(doc => this.known(doc)) as Values<Docs>;
   }
@@ -79,6 +94,11 @@ export class Tx {
   put<T extends object>(doc: Doc<T>, value: NoInfer<T>) {
     this.writes.set(doc.path, doc);
     this.values.set(doc.path, value);
+  }
+
+  /** Fails the commit if a document that is `put` without being read already exists. */
+  requireNew({ path }: Doc<unknown>) {
+    this.mustBeNew.add(path);
   }
 
   /** Writes a document without reading it, adding one field to what is stored there. */
@@ -123,8 +143,9 @@ export class Tx {
     await this.read();
     try {
       await this.toBatch().commit();
-      if (this.session) {
-        this.session.committed = true;
+      const session = sessionChecks.getStore();
+      if (session) {
+        session.committed = true;
       }
       return true;
     } catch (error) {
@@ -150,13 +171,13 @@ export class Tx {
       const lastUpdateTime = before?.updateTime;
       if (!value) {
         batch.delete(ref, lastUpdateTime && { lastUpdateTime });
-      } else if (!before) {
+      } else if (!before && !this.mustBeNew.has(path)) {
         batch.set(ref, value);
       } else if (!lastUpdateTime) {
         batch.create(ref, value);
       } else {
         // Only `update` takes a precondition, and it keeps fields it is not given.
-        const dropped = Object.keys(before.data() ?? {}).map(field => [
+        const dropped = Object.keys(before?.data() ?? {}).map(field => [
           field,
           FieldValue.delete(),
         ]);

@@ -18,6 +18,7 @@ import { memberNameOf, putNamedLine } from '../line/putCopies';
 async function admitMember(tx: Tx, line: Line, uid: string, nowMs: number) {
   const doc = people().doc(uid);
   const [returning, holder] = await tx.read(doc, users().doc(line.owner.uid));
+  const owned = await readOwnedLines(tx, line.owner.uid);
   tx.put(doc, {
     ...(returning
       ? { ...returning, sessionsFromMs: sessionCutoffMs(nowMs) }
@@ -25,11 +26,11 @@ async function admitMember(tx: Tx, line: Line, uid: string, nowMs: number) {
     name: memberNameOf(line),
     mobile: line.number,
     holderName: givenNameOf(holder!.name),
+    holderLine:
+      owned.find(one => one.number === holder!.mobile)?.number ?? null,
   });
   // Format 1 listed no lines.
-  for (const owned of await readOwnedLines(tx, line.owner.uid)) {
-    putNamedLine(tx, owned);
-  }
+  owned.forEach(one => putNamedLine(tx, one));
 }
 
 export const setLineAccess = handle(

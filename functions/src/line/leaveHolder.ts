@@ -5,23 +5,15 @@ import { formerProducts } from '@domain/plan/collections';
 import { refundBalance } from '../billing/refunds';
 import { writeLastBill } from '../billing/writeLastBill';
 import type { Tx } from '../core/transact';
-import { cancelOpenRequests } from '../share/closeRequests';
+import { cutAllTies } from '../share/cutTies';
 import { putLine } from './lineStore';
-
-/** Each reads the line from `tx`, and writes it back if it changes it. */
-type Ending = (tx: Tx, number: string, nowMs: number) => Promise<unknown>;
-
-/** Whatever must not outlast a holder's time with a line. */
-const ENDINGS: Ending[] = [cancelOpenRequests];
 
 /**
  * Takes a line in service from its holder, for a handover or a cancellation, and
  * gives it closed. They get a last bill, and are due the balance that they leave.
  */
 export async function leaveHolder(tx: Tx, number: string, nowMs: number) {
-  for (const end of ENDINGS) {
-    await end(tx, number, nowMs);
-  }
+  await cutAllTies(tx, number, nowMs);
   const [stored] = await tx.read(lines().doc(number));
   const line = lineAt(stored!, nowMs);
   tx.put(formerProducts(line.owner.uid).doc(number), {

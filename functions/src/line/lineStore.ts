@@ -1,15 +1,21 @@
 import { isDeepStrictEqual } from 'node:util';
 import { viewersOf } from '@domain/account/access';
 import { journal } from '@domain/books/collections';
+import type { Entry } from '@domain/books/entry';
 import { seqId } from '@domain/books/movement';
+import type { Doc } from '@domain/collection';
 import { lines, products } from '@domain/line/collections';
 import { lineAt, nextChangeMs } from '@domain/line/lineAt';
 import { writtenTotalsOf } from '@domain/line/post';
 import { inService, type Line } from '@domain/line/product';
+import { activates, eventOf } from '@domain/link/events';
+import { giftRuns } from '@domain/share/collections';
+import { nextRunMs } from '@domain/share/standingRuns';
 import { startOfDayMs } from '@domain/time';
 import { firestore } from '../core/admin';
 import type { Context } from '../core/handle';
 import type { Tx } from '../core/transact';
+import { putEvent } from '../link/putEvent';
 import { putCopies, putMovement } from './putCopies';
 
 /**
@@ -36,20 +42,54 @@ function dueAtMsOf(line: Line) {
   return Number.isFinite(dueAtMs) ? dueAtMs : null;
 }
 
+function putGiftRun(tx: Tx, line: Line, before: Line | undefined) {
+  const doc = giftRuns().doc(line.number);
+  const dueAtMs = nextRunMs(line);
+  if (dueAtMs === (before ? nextRunMs(before) : null)) {
+    return;
+  }
+  if (dueAtMs === null) {
+    tx.remove(doc);
+  } else {
+    tx.put(doc, { dueAtMs });
+  }
+}
+
+function putEntry(tx: Tx, line: Line, entry: Entry, waiting: Doc<object>[]) {
+  tx.put(journal(entry.number).doc(seqId(entry.seq)), entry);
+  const event = eventOf(entry);
+  const awaitsCarrier = !!event && activates(entry) && tx.settings.linked;
+  const rows = putMovement(tx, line, entry, awaitsCarrier);
+  if (event) {
+    const others = entry.kind === 'gift_received' ? waiting : [];
+    putEvent(tx, event, awaitsCarrier ? [...rows, ...others] : []);
+  }
+}
+
 /**
- * The one function that writes lines: with their new journal entries, and its
- * people's copies. To change the line further, go on from the one that it gives.
+ * The one function that writes lines: with their new journal entries, their
+ * events, and their people's copies. To change the line further, go on from the
+ * one that it gives.
+ *
+ * @param waiting What gets its `usableAtMs` once the carrier has the gift that the line just received.
  */
-export function putLine(tx: Tx, changed: Line): Line {
+export function putLine(
+  tx: Tx,
+  changed: Line,
+  waiting: Doc<object>[] = [],
+): Line {
   const doc = lines().doc(changed.number);
   const before = tx.known(doc);
   if (!isDeepStrictEqual(writtenTotalsOf(changed), writtenTotalsOf(before))) {
     throw new Error("A line's data or balance changed with no journal entry");
   }
   for (const unwritten of changed.books.unwritten) {
-    const entry = { ...unwritten, recordedAtMs: changed.asOfMs };
-    tx.put(journal(entry.number).doc(seqId(entry.seq)), entry);
-    putMovement(tx, changed, entry);
+    putEntry(
+      tx,
+      changed,
+      { ...unwritten, recordedAtMs: changed.asOfMs },
+      waiting,
+    );
   }
   const line = {
     ...changed,
@@ -58,6 +98,7 @@ export function putLine(tx: Tx, changed: Line): Line {
   };
   tx.put(doc, line);
   putCopies(tx, line, before);
+  putGiftRun(tx, line, before);
   return line;
 }
 

@@ -16,17 +16,28 @@ import {
 } from '@domain/line/product';
 import type { Tx } from '../core/transact';
 
-export function putMovement(tx: Tx, line: Line, entry: Entry) {
-  const movement = movementOf(entry);
+/** Gives the rows that it wrote. */
+export function putMovement(
+  tx: Tx,
+  line: Line,
+  entry: Entry,
+  awaitsCarrier: boolean,
+) {
+  const movement = {
+    ...movementOf(entry),
+    ...(awaitsCarrier && { usableAtMs: null }),
+  };
   const member = entry.uid === line.owner.uid && memberAt(line, entry.atMs);
-  for (const uid of member ? [entry.uid, member.uid] : [entry.uid]) {
-    const doc = movements(uid).doc(movement.id);
+  const uids = member ? [entry.uid, member.uid] : [entry.uid];
+  const docs = uids.map(uid => movements(uid).doc(movement.id));
+  for (const doc of docs) {
     if (isSummedByDay(movement)) {
       tx.addTo(doc, 'dataMB', movement);
     } else {
       tx.put(doc, movement);
     }
   }
+  return docs;
 }
 
 const isListed = (line: Line | undefined) =>

@@ -14,6 +14,7 @@ import {
   stretchesOf,
   type UsageBook,
 } from '@domain/line/usageBook';
+import { dayOf } from '@domain/time';
 import type { Tx } from '../core/transact';
 import { putLine } from './lineStore';
 
@@ -64,7 +65,13 @@ function record(
   }
   book.late.forEach((late, index) => {
     const id = `${number}_${asOfMs}_${index}`;
-    tx.put(lateUsage().doc(id), { ...late, id, number, recordedAtMs: asOfMs });
+    tx.put(lateUsage().doc(id), {
+      ...late,
+      id,
+      number,
+      recordedAtMs: asOfMs,
+      recordedOn: dayOf(asOfMs),
+    });
   });
   return outcomes;
 }

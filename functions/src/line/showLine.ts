@@ -7,6 +7,7 @@ import { lines } from '@domain/line/collections';
 import { planStateOf } from '@domain/line/cycle';
 import { lineAt } from '@domain/line/lineAt';
 import { isUnlimited, MEASURES, productSchema } from '@domain/line/product';
+import type { ShownLine } from '@domain/link/api';
 import { firestore } from '../core/admin';
 import { Tx } from '../core/transact';
 
@@ -19,7 +20,10 @@ async function ofNumber<T>(all: Collection<T>, number: string) {
 }
 
 /** For the carrier: a product as it stands at `nowMs`, with its holder and their bills for it. Null if there is none. */
-export async function showLine(number: string, nowMs: number) {
+export async function showLine(
+  number: string,
+  nowMs: number,
+): Promise<ShownLine | null> {
   const tx = new Tx();
   const [stored] = await tx.read(lines().doc(number));
   if (!stored) {

@@ -1,6 +1,5 @@
 import type { Doc } from '@domain/collection';
 import { callRecords, type CallRecord } from '@domain/once/collections';
-import type { Context } from '../core/handle';
 import type { Tx } from '../core/transact';
 import { readMade } from './readMade';
 
@@ -16,7 +15,7 @@ export function once<T>(
   id: string,
   kind: string,
   terms: unknown[],
-  { caller, nowMs }: Context,
+  { caller, nowMs }: { caller: { uid: string }; nowMs: number },
 ) {
   const doc = callRecords().doc(id);
   const termsText = JSON.stringify(terms);
@@ -27,11 +26,14 @@ export function once<T>(
       uid === caller.uid && made?.kind === kind && made.terms === termsText
         ? ((await readMade(tx, made, nowMs)) as T)
         : null,
-    record: (tx: Tx, { path }: Doc<T>) =>
+    record(tx: Tx, made: Doc<T>) {
+      // The thing outlasts this record.
+      tx.requireNew(made);
       tx.put(doc, {
         uid: caller.uid,
         atMs: nowMs,
-        made: { kind, path, terms: termsText },
-      }),
+        made: { kind, path: made.path, terms: termsText },
+      });
+    },
   };
 }

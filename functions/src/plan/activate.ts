@@ -91,7 +91,7 @@ function putActivation(tx: Tx, line: Line, activation: Activation) {
 
 export const activateTrial = handle(calls.activateTrial, (input, context) =>
   activate({ ...input, terms: ['trial'] }, context, async (tx, line) => {
-    const started = startTrial(line, input.id);
+    const started = startTrial(line, input.id, tx.settings);
     if (!started.ok) {
       return started;
     }

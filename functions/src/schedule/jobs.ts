@@ -2,8 +2,10 @@ import { rollOverCycles } from '../billing/rollOverCycles';
 import { settlePayments } from '../billing/settlePayments';
 import type { Job } from '../core/job';
 import { dropEndedRateWindows } from '../core/rateLimit';
+import { deliverEvents } from '../link/deliverEvents';
 import { finishDeletions } from '../settings/finishDeletion';
 import { expireRequests } from '../share/closeRequests';
+import { runStandingGifts } from '../share/runStandingGifts';
 import { closeResolvedCases } from '../support/closeResolvedCases';
 
 /** They run side by side, so none may count on another having run. */
@@ -14,4 +16,6 @@ export const JOBS: Record<string, Job> = {
   finishDeletions,
   dropEndedRateWindows,
   rollOverCycles,
+  runStandingGifts,
+  deliverEvents,
 };

@@ -1,14 +1,16 @@
 import { users } from '@domain/account/collections';
 import { lines } from '@domain/line/collections';
+import { deletionRequested } from '@domain/link/events';
 import { deletions } from '@domain/settings/collections';
 import { lineAfterDeletion, newDeletion } from '@domain/settings/deletion';
 import type { Context } from '../core/handle';
 import { transact, type Tx } from '../core/transact';
 import { putLine, readOwnedLines } from '../line/lineStore';
-import { cancelOpenRequests } from '../share/closeRequests';
+import { putEvent } from '../link/putEvent';
+import { cutAllTies } from '../share/cutTies';
 
 async function resetLine(tx: Tx, number: string, nowMs: number) {
-  await cancelOpenRequests(tx, number, nowMs);
+  await cutAllTies(tx, number, nowMs);
   const [line] = await tx.read(lines().doc(number));
   if (line) {
     putLine(tx, lineAfterDeletion(line));
@@ -17,7 +19,7 @@ async function resetLine(tx: Tx, number: string, nowMs: number) {
 
 /**
  * In one commit: records the request, ends every session and membership,
- * cancels open GB requests and resets the lines' settings.
+ * ends open GB requests and standing gifts, and resets the lines' settings.
  */
 export const closeAccount = (context: Context) =>
   transact(async tx => {
@@ -32,6 +34,7 @@ export const closeAccount = (context: Context) =>
       await resetLine(tx, number, context.nowMs);
     }
     tx.put(deletions().doc(deletion.id), deletion);
+    putEvent(tx, deletionRequested(deletion));
     tx.put(users().doc(uid), {
       ...user,
       sessionsFromMs: deletion.cutoffMs,

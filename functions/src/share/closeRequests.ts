@@ -1,7 +1,6 @@
 import type { Doc } from '@domain/collection';
 import { lines } from '@domain/line/collections';
 import { pairOf } from '@domain/share/change';
-import { transfers } from '@domain/share/collections';
 import { dismiss } from '@domain/share/request';
 import {
   transferAt,
@@ -13,8 +12,13 @@ import { defineJob } from '../core/job';
 import { transact, type Tx } from '../core/transact';
 import { commitChange } from './commitChange';
 
-/** Ends a request that neither party ended: expired if its time is up, otherwise cancelled. */
-async function closeRequest(tx: Tx, doc: Doc<Transfer>, nowMs: number) {
+/** Ends a request that nobody answered: as expired if its time is up. */
+export async function closeRequest(
+  tx: Tx,
+  doc: Doc<Transfer>,
+  nowMs: number,
+  otherwise: 'cancelled' | 'declined' = 'cancelled',
+) {
   const [copy] = await tx.read(doc);
   if (copy?.status !== 'pending') {
     return;
@@ -27,7 +31,7 @@ async function closeRequest(tx: Tx, doc: Doc<Transfer>, nowMs: number) {
   const [status, atMs] =
     current.status === 'expired'
       ? (['expired', current.changedAtMs] as const)
-      : (['cancelled', nowMs] as const);
+      : ([otherwise, nowMs] as const);
   const decision =
     own && other && dismiss(pairOf(copy.role, own, other), copy, status, atMs);
   if (decision?.ok && decision.change) {
@@ -36,23 +40,6 @@ async function closeRequest(tx: Tx, doc: Doc<Transfer>, nowMs: number) {
     // A line that no longer lists the request may have a new owner, who must
     // get no copy. The other party's copy expires on its own turn.
     tx.put(doc, current);
-  }
-}
-
-/**
- * Cancels a line's open requests, both ways, when it leaves its owner or the
- * account is deleted. Read the line from `tx` again afterwards.
- */
-export async function cancelOpenRequests(
-  tx: Tx,
-  number: string,
-  nowMs: number,
-) {
-  const [line] = await tx.read(lines().doc(number));
-  if (line) {
-    for (const { id, role } of line.sharing.openRequests) {
-      await closeRequest(tx, transfers(line.owner.uid).copy(id, role), nowMs);
-    }
   }
 }
 

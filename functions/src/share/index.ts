@@ -1,4 +1,11 @@
-export { answerGbRequest, cancelGbRequest, undoGbSend } from './endTransfer';
-export { previewGbSend } from './previewGbSend';
+export {
+  answerGbRequest,
+  cancelGbRequest,
+  returnGbGift,
+  undoGbSend,
+} from './endTransfer';
+export { previewGbRequest, previewGbSend } from './previews';
+export { standingGiftDue } from './runStandingGifts';
 export { setGbLimits } from './setGbLimits';
+export { endStandingGift, setStandingGift } from './standingGifts';
 export { requestGb, sendGb } from './startTransfer';

@@ -3,10 +3,21 @@ import { inService, type Line } from '@domain/line/product';
 import type { TransferRole } from '@domain/line/sharing';
 import { refuse, succeed } from '@domain/result';
 import { pairAt, pairOf } from '@domain/share/change';
+import type { Other } from '@domain/share/limits';
 import { withNumberChecked } from '@domain/share/numberChecks';
 import type { Context } from '../core/handle';
 import type { Tx } from '../core/transact';
 import { ownLine, putLine } from '../line/lineStore';
+
+export interface Parties {
+  /** The caller's. */
+  role: TransferRole;
+  line: string;
+  otherNumber: string;
+}
+
+export const lineDocsOf = ({ line, otherNumber }: Parties) =>
+  [lines().doc(line), lines().doc(otherNumber)] as const;
 
 /**
  * The caller's line and the one they named. The look-up counts even if the call
@@ -14,30 +25,29 @@ import { ownLine, putLine } from '../line/lineStore';
  */
 export async function lookUpLines<Reason extends string>(
   tx: Tx,
-  role: TransferRole,
-  ownNumber: string,
-  otherNumber: string,
+  parties: Parties,
   context: Context,
-  checkOwn: (own: Line) => Reason | null,
+  checkOwn: (own: Line, other: Other) => Reason | null,
 ) {
-  const [stored, named] = await tx.read(
-    lines().doc(ownNumber),
-    lines().doc(otherNumber),
-  );
+  const { role, otherNumber: number } = parties;
+  const [stored, named] = await tx.read(...lineDocsOf(parties));
   const line = ownLine(stored, context);
   if (!line) {
     return refuse('not_your_line');
   }
-  const reason = checkOwn(line);
+  const other = inService(named);
+  const isInAccount = other?.owner.uid === line.owner.uid;
+  const reason = checkOwn(line, { number, isInAccount });
   if (reason) {
     return refuse(reason);
   }
-  const counted = withNumberChecked(line, otherNumber);
+  const counted = isInAccount
+    ? line
+    : withNumberChecked(line, number, tx.settings.sharing);
   if (!counted) {
     return refuse('rate_limited');
   }
   const own = counted === line ? line : putLine(tx, counted);
-  const other = inService(named);
   return other
     ? succeed({ pair: pairAt(pairOf(role, own, other), context.nowMs) })
     : refuse('not_a_customer');

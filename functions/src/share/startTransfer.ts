@@ -1,19 +1,19 @@
+import type { SharingRules } from '@domain/carrier/settings';
 import { parsePhone } from '@domain/identity/phone';
-import { lines } from '@domain/line/collections';
 import type { Line } from '@domain/line/product';
+import type { TransferRole } from '@domain/line/sharing';
 import { refuse, succeed, type Result } from '@domain/result';
 import * as calls from '@domain/share/calls';
 import type { Change, Pair } from '@domain/share/change';
-import { checkAsking, checkGiving } from '@domain/share/limits';
+import { checkAsking, checkGiving, type Other } from '@domain/share/limits';
 import { request } from '@domain/share/request';
 import { send } from '@domain/share/send';
-import type { TransferRole } from '@domain/line/sharing';
 import type { Transfer } from '@domain/share/transfer';
 import { handle, type Context } from '../core/handle';
-import { transact } from '../core/transact';
+import { transactTogether } from '../core/transactTogether';
 import { once } from '../once/once';
 import { commitChange, copyDocOf } from './commitChange';
-import { lookUpLines } from './lookUpLines';
+import { lineDocsOf, lookUpLines } from './lookUpLines';
 
 interface Start {
   id: string;
@@ -24,58 +24,68 @@ interface Start {
 }
 
 /** A new send or request: one batched read and one commit. */
-const startTransfer = <
+async function startTransfer<
   Reason extends string,
   Decision extends Result<{ change: Change }, string>,
 >(
   { id, line, role, other, gb }: Start,
   context: Context,
-  checkOwn: (own: Line, otherNumber: string, gb: number) => Reason | null,
-  decide: (pair: Pair) => Decision,
-) =>
-  transact(async tx => {
-    const phone = parsePhone(other);
-    if (!phone.ok) {
-      return phone;
-    }
-    const terms = [role, line, phone.number, gb];
-    const call = once<Transfer>(id, 'transfer', terms, context);
-    const [earlier] = await tx.read(
-      call.doc,
-      lines().doc(line),
-      lines().doc(phone.number),
-    );
+  checkOwn: (
+    own: Line,
+    other: Other,
+    gb: number,
+    rules: SharingRules,
+  ) => Reason | null,
+  decide: (
+    pair: Pair,
+    terms: { id: string; gb: number },
+    rules: SharingRules,
+  ) => Decision,
+) {
+  const phone = parsePhone(other);
+  if (!phone.ok) {
+    return phone;
+  }
+  const parties = { role, line, otherNumber: phone.number };
+  const call = once<Transfer>(
+    id,
+    'transfer',
+    [role, line, phone.number, gb],
+    context,
+  );
+  const reads = [call.doc, ...lineDocsOf(parties)] as const;
+
+  return transactTogether(phone.number, reads, async tx => {
+    const [earlier] = await tx.read(...reads);
     if (earlier) {
       const transfer = await call.replay(tx, earlier);
       return transfer ? succeed({ transfer }) : refuse('id_conflict');
     }
-    const found = await lookUpLines(
-      tx,
-      role,
-      line,
-      phone.number,
-      context,
-      own => checkOwn(own, phone.number, gb),
+    const rules = tx.settings.sharing;
+    const found = await lookUpLines(tx, parties, context, (own, named) =>
+      checkOwn(own, named, gb, rules),
     );
     if (!found.ok) {
       return found;
     }
-    const decision = decide(found.pair);
+    const decision = decide(found.pair, { id, gb }, rules);
     if (!decision.ok) {
       return decision as Extract<Decision, { ok: false }>;
     }
-    const ownSide = decision.change[role];
-    commitChange(tx, decision.change);
-    call.record(tx, copyDocOf(ownSide));
-    return succeed({ transfer: ownSide.transfer });
+    const change = commitChange(tx, decision.change);
+    // Ids are forgotten in time, and must not then overwrite the other party's history.
+    Object.values(change).forEach(side => tx.requireNew(copyDocOf(side)));
+    call.record(tx, copyDocOf(change[role]));
+    return succeed({ transfer: change[role].transfer });
   });
+}
 
 export const sendGb = handle(calls.sendGb, (input, context) =>
   startTransfer(
     { ...input, role: 'giver', other: input.to },
     context,
     checkGiving,
-    pair => send(pair, input),
+    send,
   ),
 );
 
@@ -84,6 +94,6 @@ export const requestGb = handle(calls.requestGb, (input, context) =>
     { ...input, role: 'receiver', other: input.from },
     context,
     checkAsking,
-    pair => request(pair, input),
+    request,
   ),
 );

@@ -1,7 +1,10 @@
 import { randomInt } from 'node:crypto';
 import { products } from '@domain/line/collections';
 import { productAt } from '@domain/line/lineAt';
+import { roleSchema } from '@domain/line/sharing';
 import { refuse, succeed } from '@domain/result';
+import { transfers } from '@domain/share/collections';
+import { transferAt } from '@domain/share/transfer';
 import * as calls from '@domain/support/calls';
 import { casePhotos, cases } from '@domain/support/collections';
 import { checkPhoto } from '@domain/support/photo';
@@ -17,7 +20,7 @@ import { supportLimit } from './supportLimit';
 const newReference = () => String(randomInt(1e8, 1e9));
 
 export const openCase = handle(calls.openCase, async (input, context) => {
-  const { id, line, category, photoBase64 } = input;
+  const { id, line, category, transferId, photoBase64 } = input;
   const { caller, nowMs } = context;
   const description = checkMessage(input.description);
   if (!description.ok) {
@@ -35,12 +38,16 @@ export const openCase = handle(calls.openCase, async (input, context) => {
   return transact(async tx => {
     const { uid } = caller;
     const productDoc = products(uid).doc(line);
+    const copyDocs = transferId
+      ? roleSchema.options.map(role => transfers(uid).copy(transferId, role))
+      : [];
     const found = await readAsCustomer(
       tx,
       context,
       call.doc,
       productDoc,
       rateWindowDoc(limit),
+      ...copyDocs,
     );
     if (!found.ok) {
       return found;
@@ -54,6 +61,12 @@ export const openCase = handle(calls.openCase, async (input, context) => {
     }
     if (!product) {
       return refuse('not_your_line');
+    }
+    const transfer = copyDocs
+      .map(doc => tx.known(doc))
+      .find(copy => copy?.line === line);
+    if (transferId && !transfer) {
+      return refuse('not_found');
     }
     if (!(await countUse(tx, [limit], nowMs))) {
       return refuse('rate_limited');
@@ -72,6 +85,7 @@ export const openCase = handle(calls.openCase, async (input, context) => {
       description: description.text,
       preview: previewOf(description.text),
       hasPhoto: photo !== null,
+      ...(transfer && { transfer: transferAt(transfer, nowMs) }),
       status: 'open',
       closesAtMs: null,
     };

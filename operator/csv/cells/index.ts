@@ -3,3 +3,4 @@ export * from './dayCell';
 export * from './identifierCells';
 export * from './quantityCells';
 export * from './textCells';
+export * from './momentCell';

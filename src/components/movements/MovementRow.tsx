@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Movement } from '@domain/books/movement';
 import { formatPhone } from '@domain/identity/phone';
+import { useIsActivating } from '../../hooks/useActivating';
 import { Circle } from '../Circle';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
@@ -19,14 +20,14 @@ export function MovementRow({
   nameOf,
   onOpenGift,
 }: GiftProps & { movement: Movement }) {
-  // The words follow the language.
-  useTranslation();
+  const { t } = useTranslation();
+  const activating = useIsActivating()(movement) && t('activating.label');
   const { otherNumber = '', ref } = movement;
   const { icon, tone, title, amounts, notes, why } = describeMovement(
     movement,
     nameOf?.(otherNumber) ?? formatPhone(otherNumber),
   );
-  const details = [notes, why].filter(Boolean).join('\n');
+  const details = [activating, notes, why].filter(Boolean).join('\n');
   const row = (
     <Row align={why ? 'flex-start' : 'center'}>
       <Circle icon={icon} tone={tone} size={36} />

@@ -23,6 +23,8 @@ const LOOKS: Record<Story | 'unknown', [IconName, Tone]> = {
   correction: ['edit-3', 'good'],
   gift_sent: ['arrow-up-right', 'brand'],
   gift_received: ['arrow-down-left', 'good'],
+  givenBack: ['corner-up-left', 'brand'],
+  gotBack: ['corner-down-left', 'good'],
   takenBack: ['rotate-ccw', 'good'],
   withdrawn: ['rotate-ccw', 'brand'],
   package: ['package', 'good'],

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { formatPhone } from '@domain/identity/phone';
 import type { SupportCase } from '@domain/support/supportCase';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Fact } from '../Fact';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
-import { formatMoment } from '../../i18n/format';
+import { formatMoment, formatReference } from '../../i18n/format';
 import type { Reader } from './Bubble';
 import { productName, statusBadge } from './caseLooks';
 import { CasePhoto } from './CasePhoto';
@@ -30,6 +31,18 @@ export function CaseSummary({ supportCase: item, reader }: Props) {
       <Stack gap="none">
         <Fact label={t('reference')} value={item.reference} />
         <Fact label={t('form.product')} value={productName(item.product)} />
+        {item.transfer && (
+          <Fact
+            label={t('transfer.label', {
+              reference: formatReference(item.transfer.id),
+            })}
+            value={t(`transfer.${item.transfer.role}`, {
+              gb: item.transfer.amountGB,
+              number: formatPhone(item.transfer.otherNumber),
+              when: formatMoment(item.transfer.createdAtMs),
+            })}
+          />
+        )}
         <Fact label={t('opened')} value={formatMoment(item.createdAtMs)} />
       </Stack>
     </Card>

@@ -12,6 +12,7 @@ export const CATEGORY_ICONS: Record<CaseCategory, IconName> = {
   calls: 'phone-missed',
   billing: 'file-text',
   equipment: 'hard-drive',
+  share_gb: 'repeat',
   cancel_service: 'x-circle',
   other: 'help-circle',
 };

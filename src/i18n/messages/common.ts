@@ -56,6 +56,10 @@ export const common = defineMessages({
       done: 'Recibimos tu última operación.',
       voided: 'Tu última operación no se hizo: no se movió ni se cobró nada.',
     },
+    activating: {
+      label: 'Activando',
+      package: 'El pack ya es tuyo. Lo estamos activando en la red.',
+    },
     update: {
       title: 'Actualizá {{brand}} para seguir',
       hint: 'Esta versión ya no funciona. Tus líneas, tus datos y tu saldo siguen igual. Si no podés actualizar, llamanos al {{help}}.',
@@ -155,6 +159,10 @@ export const common = defineMessages({
       done: 'We received your last request.',
       voided:
         "Your last request didn't go through: nothing was moved or charged.",
+    },
+    activating: {
+      label: 'Activating',
+      package: "The package is yours. We're activating it on the network.",
     },
     update: {
       title: 'Update {{brand}} to continue',

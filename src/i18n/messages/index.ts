@@ -1,10 +1,15 @@
 // Each export is a namespace: `useTranslation('share')`.
+export * from './agentConsole';
+export * from './assistant';
 export * from './billing';
 export * from './common';
 export * from './contacts';
 export * from './crash';
+export * from './desk';
+export * from './family';
 export * from './home';
 export * from './movements';
+export * from './phoneSetup';
 export * from './places';
 export * from './plan';
 export * from './prospect';
@@ -12,4 +17,5 @@ export * from './settings';
 export * from './share';
 export * from './shareHistory';
 export * from './signIn';
+export * from './standing';
 export * from './support';

@@ -3,8 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '@domain/time';
 import { defineMessages } from '../defineMessages';
 import { common } from './common';
 
-const { largestRequestGB, largestOwnLimitGB, numbersCheckedPerDay } =
-  sharePolicy;
+const { largestOwnLimitGB } = sharePolicy;
 const undoMinutes = sharePolicy.undoWindowMs / MINUTE_MS;
 const requestHours = sharePolicy.requestLifeMs / HOUR_MS;
 
@@ -14,8 +13,48 @@ export const share = defineMessages({
     canShare: 'Podés compartir hasta',
     chooseLine: 'Elegí una línea',
     onLine: 'línea …{{digits}}',
-    suspended:
-      'Esta línea está suspendida: no puede enviar ni pedir GB. Escribinos desde Ayuda.',
+    stopped: {
+      suspended:
+        'Esta línea está suspendida: no puede enviar ni pedir GB. Escribinos desde Ayuda.',
+      everyone:
+        'Compartir GB está en pausa para todos los clientes. Los GB que ya recibiste siguen siendo tuyos.',
+      barred:
+        'Compartir GB está desactivado en esta línea. Escribinos desde Ayuda para revisarlo.',
+      unlimited:
+        'Esta línea tiene datos ilimitados: no necesita GB, y los suyos no se pueden compartir.',
+    },
+    low: {
+      left: 'Te quedan {{amount}}',
+      none: 'Te quedaste sin datos',
+      renews: 'El próximo ciclo empieza el {{day}}',
+      ask: 'Pedirle {{amount}} a {{name}}',
+      move: 'Pasar GB desde {{name}}',
+    },
+    ownLimit: {
+      cap: '{{line}} tiene un tope de {{amount}} por ciclo, que vuelve a cero el {{day}}.',
+      reserve: '{{line}} tiene {{amount}} reservados, que no se envían.',
+      account: '{{line}} solo puede enviar a líneas de la cuenta.',
+      nobody: '{{line}} tiene los envíos desactivados.',
+      upTo: 'Podés enviar hasta {{amount}}.',
+      open: 'Ver los límites de esta línea',
+    },
+    activating: {
+      waiting: 'Activando en la red',
+      hint: 'Suele tardar unos segundos',
+      done: 'Listos para usar',
+    },
+    undoClosed: {
+      time: 'Ya pasó el tiempo para deshacerlo.',
+      used: 'Ya no se puede deshacer: usó o compartió parte de los datos.',
+      askBack: 'Pedir que te los devuelva',
+    },
+    giveBack: {
+      action: 'Devolver lo que queda',
+      title: '¿Devolverle {{amount}} a {{name}}?',
+      about:
+        'Vuelven con el mismo vencimiento, y no cuentan para ningún límite. No se puede deshacer.',
+      confirm: 'Devolver {{amount}}',
+    },
     kinds: { send: 'Enviar', request: 'Pedir' },
     askInstead: 'Pedir GB',
     seePackages: 'Ver packs',
@@ -41,6 +80,8 @@ export const share = defineMessages({
       open_zero: 'Para abrir otro, cancelá uno o esperá una respuesta.',
       open_one: 'Podés tener 1 más abierto.',
       open_other: 'Podés tener {{count}} más abiertos a la vez.',
+      account: 'Esta línea solo envía a las de la cuenta.',
+      nobody: 'Esta línea tiene los envíos desactivados.',
       reserve: 'Reservás {{amount}} para vos.',
       cap: 'Tu tope permite {{amount}} más hasta el {{day}}.',
     },
@@ -86,16 +127,18 @@ export const share = defineMessages({
       allOrPart: 'Podés enviar todo o una parte',
       review: 'Revisar',
       decline: 'Rechazar',
-      block: 'Rechazar y bloquear sus pedidos',
+      block: 'Rechazar y bloquear este número',
       cancel: 'Cancelar pedido',
       waiting: 'Esperando respuesta',
       deadline: 'Se puede responder hasta',
       letThemKnow: 'Avisale',
-      message: `¡Hola! Te pedí {{amount}} por {{brand}}. Podés responder desde la app en las próximas ${requestHours} horas.`,
+      message: `¡Hola! Te pedí {{amount}} por {{brand}}. Podés responder en las próximas ${requestHours} horas: {{link}}`,
     },
     detail: {
       send: 'Envío de GB',
       request: 'Pedido de GB',
+      standing: 'Envío automático',
+      report: 'Informar un problema',
       reference: 'Referencia',
       undo: 'Deshacer ({{left}})',
       saveContact: 'Guardar contacto',
@@ -109,6 +152,7 @@ export const share = defineMessages({
       giver: 'Enviado',
       receiver: 'Recibido',
       undone: 'Deshecho',
+      returned: 'Devuelto',
       pending: 'Pendiente',
       accepted: 'Aceptado',
       declined: 'Rechazado',
@@ -120,6 +164,8 @@ export const share = defineMessages({
       theySent: '{{name}} te envió {{amount}}',
       youUndid: 'Lo deshiciste y recuperaste {{amount}}',
       theyUndid: '{{name}} deshizo su envío de {{amount}}',
+      youReturned: 'Le devolviste {{amount}} a {{name}}',
+      theyReturned: '{{name}} te devolvió {{amount}}',
       youAsked: 'Le pediste {{amount}} a {{name}}',
       theyAsked: '{{name}} te pidió {{amount}}',
       youAccepted: 'Aceptaste y le enviaste {{amount}}',
@@ -158,6 +204,16 @@ export const share = defineMessages({
         hint: 'Llevás {{amount}} compartidos. Vuelve a cero el {{day}}.',
         amount: 'GB por ciclo',
       },
+      sendsTo: {
+        label: 'Puede enviar a',
+        anyone: 'Cualquiera',
+        account: 'Líneas de la cuenta',
+        nobody: 'Nadie',
+      },
+      off: 'No',
+      setBy: 'Los límites los decide {{holder}}.',
+      tooOften: 'Hiciste muchos cambios seguidos. Probá de nuevo en un minuto.',
+      noTrialData: 'Los datos de la prueba gratis no se pueden compartir.',
       takesRequests: 'Recibir pedidos',
       takesRequestsHint: 'Si lo apagás, igual podés recibir envíos.',
       outOfRange: `Escribí un número entero de GB, de 1 a ${largestOwnLimitGB}.`,
@@ -171,11 +227,13 @@ export const share = defineMessages({
       incomingLeft: 'Pedidos que podés recibir',
       giftsLeft: 'Envíos que podés recibir',
       leftOf: '{{left}} de {{most}}',
-      resets: `Los límites diarios se renuevan a la medianoche de Buenos Aires; los demás, cuando un pedido termina o unos datos recibidos se usan o vencen. Podés consultar hasta ${numbersCheckedPerDay} números distintos por día.`,
+      resets:
+        'Los límites diarios se renuevan a la medianoche de Buenos Aires; los demás, cuando un pedido termina o unos datos recibidos se usan o vencen. Podés consultar hasta {{most}} números distintos por día.',
     },
     blocked: {
       title: 'Números bloqueados',
-      hint: 'No pueden pedirte GB, y no se enteran de que los bloqueaste.',
+      hint: 'No pueden pedirte ni enviarte GB, y no se enteran de que los bloqueaste.',
+      by: 'Lo bloqueó {{holder}}',
       number: 'Número para bloquear',
       block: 'Bloquear',
       unblock: 'Desbloquear',
@@ -184,7 +242,15 @@ export const share = defineMessages({
       ...common.es.reasons,
       no_number: 'Escribí un número o elegí un contacto.',
       whole_gb: 'Escribí un número entero de GB, desde 1.',
-      request_too_large: `Podés pedir hasta ${largestRequestGB} GB.`,
+      request_too_large: 'Podés pedir hasta {{most}} GB.',
+      sharing_unavailable:
+        'Por ahora no se pueden compartir GB entre estas dos líneas. Si sigue así, escribinos desde Ayuda.',
+      recently_declined:
+        'Rechazó tu último pedido. Podés volver a pedirle 24 horas después, o probar con otra persona.',
+      unlimited_line: 'Esta línea tiene datos ilimitados: no necesita GB.',
+      nothing_to_return: 'Ya no te queda nada de ese envío.',
+      sender_gone:
+        'Quien te los envió ya no tiene esa línea. Los datos siguen siendo tuyos.',
       more_than_asked: 'Es más de lo que te pidió. Bajá la cantidad.',
       not_a_customer:
         'Ese número no es de un cliente nuestro. Revisalo o elegí otro.',
@@ -195,8 +261,7 @@ export const share = defineMessages({
         'Una de las dos líneas está suspendida. Probá cuando vuelva a estar activa.',
       not_enough_data:
         'No te alcanzan los datos. Bajá la cantidad o conseguí más GB.',
-      own_limit:
-        'Supera un límite que pusiste. Bajá la cantidad o cambialo en Límites.',
+      own_limit: 'Supera un límite de la línea. Podés verlo en Límites.',
       daily_limit:
         'Llegaste al límite de hoy. Probá de nuevo después de la medianoche.',
       too_many_open_requests:
@@ -209,7 +274,8 @@ export const share = defineMessages({
         'Esa línea no puede recibir más por ahora. Probá más tarde.',
       request_expired: 'El pedido ya venció. Hace falta uno nuevo.',
       already_settled: 'El pedido ya se resolvió. Miralo en el historial.',
-      undo_unavailable: `Ya no se puede deshacer: pasaron ${undoMinutes} minutos o usó parte de los datos. Podés pedírselos.`,
+      undo_unavailable:
+        'Ya no se puede deshacer. Podés pedir que te los devuelva.',
       too_many_blocked:
         'No entran más números bloqueados. Desbloqueá alguno o apagá Recibir pedidos.',
       rate_limited:
@@ -221,8 +287,48 @@ export const share = defineMessages({
     canShare: 'You can share up to',
     chooseLine: 'Choose a line',
     onLine: 'line …{{digits}}',
-    suspended:
-      "This line is suspended, so it can't send or request GB. Write to us from Help.",
+    stopped: {
+      suspended:
+        "This line is suspended, so it can't send or request GB. Write to us from Help.",
+      everyone:
+        'Share GB is paused for all customers. The GB that you already received are still yours.',
+      barred:
+        'Share GB is switched off for this line. Write to us from Help to have it reviewed.',
+      unlimited:
+        "This line has unlimited data: it needs no GB, and its own can't be shared.",
+    },
+    low: {
+      left: 'You have {{amount}} left',
+      none: "You're out of data",
+      renews: 'The next cycle starts on {{day}}',
+      ask: 'Ask {{name}} for {{amount}}',
+      move: 'Move GB from {{name}}',
+    },
+    ownLimit: {
+      cap: '{{line}} has a cap of {{amount}} a cycle, which resets on {{day}}.',
+      reserve: "{{line}} keeps a reserve of {{amount}}, which isn't sent.",
+      account: "{{line}} can send only to the account's lines.",
+      nobody: '{{line}} has sending switched off.',
+      upTo: 'You can send up to {{amount}}.',
+      open: "See this line's limits",
+    },
+    activating: {
+      waiting: 'Activating on the network',
+      hint: 'It usually takes a few seconds',
+      done: 'Ready to use',
+    },
+    undoClosed: {
+      time: 'The time to undo it has passed.',
+      used: 'It can no longer be undone: they used or shared some of it.',
+      askBack: 'Ask for it back',
+    },
+    giveBack: {
+      action: "Give back what's left",
+      title: 'Give {{amount}} back to {{name}}?',
+      about:
+        "It goes back with the same expiry, and counts toward no limit. This can't be undone.",
+      confirm: 'Give back {{amount}}',
+    },
     kinds: { send: 'Send', request: 'Request' },
     askInstead: 'Request GB',
     seePackages: 'See packages',
@@ -248,6 +354,8 @@ export const share = defineMessages({
       open_zero: 'To open another, cancel one or wait for an answer.',
       open_one: 'You can have 1 more open.',
       open_other: 'You can have {{count}} more open at once.',
+      account: "This line sends only to the account's.",
+      nobody: 'This line has sending switched off.',
       reserve: 'You keep {{amount}} in reserve.',
       cap: 'Your cap allows {{amount}} more until {{day}}.',
     },
@@ -293,16 +401,18 @@ export const share = defineMessages({
       allOrPart: 'You can send all or part of it',
       review: 'Review',
       decline: 'Decline',
-      block: 'Decline and block their requests',
+      block: 'Decline and block this number',
       cancel: 'Cancel request',
       waiting: 'Waiting for an answer',
       deadline: 'Open until',
       letThemKnow: 'Let them know',
-      message: `Hi! I asked you for {{amount}} on {{brand}}. You can answer in the app within ${requestHours} hours.`,
+      message: `Hi! I asked you for {{amount}} on {{brand}}. You can answer within ${requestHours} hours: {{link}}`,
     },
     detail: {
       send: 'GB transfer',
       request: 'GB request',
+      standing: 'Standing gift',
+      report: 'Report a problem',
       reference: 'Reference',
       undo: 'Undo ({{left}})',
       saveContact: 'Save contact',
@@ -316,6 +426,7 @@ export const share = defineMessages({
       giver: 'Sent',
       receiver: 'Received',
       undone: 'Undone',
+      returned: 'Given back',
       pending: 'Pending',
       accepted: 'Accepted',
       declined: 'Declined',
@@ -327,6 +438,8 @@ export const share = defineMessages({
       theySent: '{{name}} sent you {{amount}}',
       youUndid: 'You undid it and got {{amount}} back',
       theyUndid: '{{name}} took back {{amount}}',
+      youReturned: 'You gave {{amount}} back to {{name}}',
+      theyReturned: '{{name}} gave you {{amount}} back',
       youAsked: 'You asked {{name}} for {{amount}}',
       theyAsked: '{{name}} asked you for {{amount}}',
       youAccepted: 'You accepted and sent {{amount}}',
@@ -365,6 +478,16 @@ export const share = defineMessages({
         hint: '{{amount}} shared so far. It resets on {{day}}.',
         amount: 'GB a cycle',
       },
+      sendsTo: {
+        label: 'Can send to',
+        anyone: 'Anyone',
+        account: "The account's lines",
+        nobody: 'Nobody',
+      },
+      off: 'No',
+      setBy: '{{holder}} sets the limits.',
+      tooOften: 'That was a lot of changes. Try again in a minute.',
+      noTrialData: "The free trial's data can't be shared.",
       takesRequests: 'Take requests',
       takesRequestsHint: 'When off, people can still send you GB.',
       outOfRange: `Type a whole number of GB, from 1 to ${largestOwnLimitGB}.`,
@@ -378,11 +501,13 @@ export const share = defineMessages({
       incomingLeft: 'Requests you can receive',
       giftsLeft: 'Gifts you can receive',
       leftOf: '{{left}} of {{most}}',
-      resets: `Daily limits reset at midnight in Buenos Aires; the others, when a request ends or received data is used or expires. You can look up ${numbersCheckedPerDay} different numbers a day.`,
+      resets:
+        'Daily limits reset at midnight in Buenos Aires; the others, when a request ends or received data is used or expires. You can look up {{most}} different numbers a day.',
     },
     blocked: {
       title: 'Blocked numbers',
-      hint: "They can't ask you for GB, and aren't told that you blocked them.",
+      hint: "They can't ask you for GB or send you any, and aren't told that you blocked them.",
+      by: 'Blocked by {{holder}}',
       number: 'Number to block',
       block: 'Block',
       unblock: 'Unblock',
@@ -391,7 +516,15 @@ export const share = defineMessages({
       ...common.en.reasons,
       no_number: 'Type a number or choose a contact.',
       whole_gb: 'Type a whole number of GB, from 1.',
-      request_too_large: `You can request up to ${largestRequestGB} GB.`,
+      request_too_large: 'You can request up to {{most}} GB.',
+      sharing_unavailable:
+        "GB can't be shared between these two lines for now. If it lasts, write to us from Help.",
+      recently_declined:
+        'They declined your last request. You can ask again 24 hours after it, or try someone else.',
+      unlimited_line: 'This line has unlimited data: it needs no GB.',
+      nothing_to_return: 'You have nothing left of that gift.',
+      sender_gone:
+        'The sender no longer has that line. The data is still yours.',
       more_than_asked: "That's more than they asked for. Lower the amount.",
       not_a_customer:
         "That number isn't one of our customers. Check it or choose another.",
@@ -403,7 +536,7 @@ export const share = defineMessages({
       not_enough_data:
         "You don't have enough data. Lower the amount or get more GB.",
       own_limit:
-        'That passes a limit you set. Lower the amount or change it in Limits.',
+        "That passes one of the line's limits. You can see it in Limits.",
       daily_limit: "You've reached today's limit. Try again after midnight.",
       too_many_open_requests:
         'You have too many open requests. Cancel one or wait for an answer.',
@@ -414,7 +547,7 @@ export const share = defineMessages({
       recipient_full: "That line can't take any more for now. Try again later.",
       request_expired: 'The request has expired. It takes a new one.',
       already_settled: 'The request was already settled. See it in History.',
-      undo_unavailable: `It can no longer be undone: ${undoMinutes} minutes passed, or they used some of it. You can request it back.`,
+      undo_unavailable: 'It can no longer be undone. You can ask for it back.',
       too_many_blocked:
         "You can't block more numbers. Unblock one, or turn off Take requests.",
       rate_limited:

@@ -2,6 +2,8 @@ import { defineMessages } from '../defineMessages';
 
 export const shareHistory = defineMessages({
   es: {
+    standing: 'automático',
+    returned: 'devolución de {{amount}}',
     thisCycle: 'En este ciclo',
     sent: 'enviados',
     received: 'recibidos',
@@ -46,6 +48,8 @@ export const shareHistory = defineMessages({
     showEverything: 'Ver todo el historial',
   },
   en: {
+    standing: 'standing gift',
+    returned: '{{amount}} given back',
     thisCycle: 'This cycle',
     sent: 'sent',
     received: 'received',

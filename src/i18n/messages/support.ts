@@ -1,10 +1,6 @@
 import { defineMessages } from '../defineMessages';
 import { common } from './common';
 
-export { agentConsole } from './agentConsole';
-export { assistant } from './assistant';
-export { phoneSetup } from './phoneSetup';
-
 export const support = defineMessages({
   es: {
     help: {
@@ -72,11 +68,19 @@ export const support = defineMessages({
       attached: 'Foto adjunta',
       enlarge: 'Ampliar la foto',
     },
+    transfer: {
+      attached:
+        'Adjuntamos la operación {{reference}}: no hace falta que copies sus datos.',
+      label: 'Operación {{reference}}',
+      giver: '{{gb}} GB para {{number}} · {{when}}',
+      receiver: '{{gb}} GB de {{number}} · {{when}}',
+    },
     categories: {
       no_service: 'Sin servicio',
       slow_connection: 'Conexión lenta',
       calls: 'Llamadas',
       billing: 'Facturación',
+      share_gb: 'Compartir GB',
       equipment: 'Equipo o SIM',
       cancel_service: 'Baja del servicio',
       other: 'Otro tema',
@@ -171,11 +175,19 @@ export const support = defineMessages({
       attached: 'Attached photo',
       enlarge: 'Enlarge photo',
     },
+    transfer: {
+      attached:
+        "Transfer {{reference}} is attached, so you needn't copy its details.",
+      label: 'Transfer {{reference}}',
+      giver: '{{gb}} GB for {{number}} · {{when}}',
+      receiver: '{{gb}} GB from {{number}} · {{when}}',
+    },
     categories: {
       no_service: 'No service',
       slow_connection: 'Slow connection',
       calls: 'Calls',
       billing: 'Billing',
+      share_gb: 'Share GB',
       equipment: 'Equipment or SIM',
       cancel_service: 'Cancel a service',
       other: 'Something else',

@@ -9,7 +9,7 @@ import { NoProduct } from '../../components/NoProduct';
 import { ProductSwitcher } from '../../components/ProductSwitcher';
 import { Screen } from '../../components/Screen';
 import { useSelectedProduct } from '../../hooks/useAccount';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { useOnline } from '../../stores/connection';
 import { space } from '../../theme/tokens';
 import { explain } from '../../components/thread/explain';

@@ -12,7 +12,7 @@ import { Screen } from '../../components/Screen';
 import { useNow } from '../../hooks/useNow';
 import { formatDay } from '../../i18n/format';
 import { go } from '../../navigation/go';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { useOnline } from '../../stores/connection';
 import { AmountRow } from './AmountRow';
 import { BillItems } from './BillItems';

@@ -5,6 +5,7 @@ import { Awaiting } from '../../components/Awaiting';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
+import { useIsHolder } from '../../hooks/useAccount';
 import { formatMoney } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import { useOnline } from '../../stores/connection';
@@ -25,10 +26,14 @@ export function MoneyCard({ product }: { product: Product }) {
   ).length;
   const waiting = useWaitingTopUps().filter(({ line }) => line === number);
   const prepaid = isPrepaid(product);
+  const isHolder = useIsHolder();
+  if (!isHolder && !prepaid && balanceCents === 0) {
+    return <PendingPurchases line={number} />;
+  }
   return (
     <Card>
       {!openBills && !prepaid && <Awaiting live={live} />}
-      {openBills && (!prepaid || openBills.length > 0) && (
+      {isHolder && openBills && (!prepaid || openBills.length > 0) && (
         <AmountDue openBills={openBills} />
       )}
       {waiting.length > 0 && (

@@ -9,8 +9,9 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useProducts } from '../../hooks/useAccount';
+import { usePackageActivating } from '../../hooks/useActivating';
 import { formatMoney, formatReference } from '../../i18n/format';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import {
   describePurchase,
   fullMoment,
@@ -33,6 +34,11 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
     ({ number }) => number === payment?.target.line,
   );
   useTellsFailure(payment);
+  const activating = usePackageActivating(
+    payment?.target.kind === 'package' && payment.status === 'succeeded'
+      ? id
+      : undefined,
+  );
   if (!payment) {
     return (
       <Screen title={t('receipt.title')}>
@@ -53,7 +59,11 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
     pending: t('receipt.pendingHint'),
     succeeded: refund
       ? refundSentence(refund)
-      : t(`receipt.delivered.${delivery}`),
+      : t(
+          activating
+            ? 'common:activating.package'
+            : `receipt.delivered.${delivery}`,
+        ),
     reversed: t('receipt.reversedHint'),
     failed: cause && t(`causes.${cause}`),
     unknown: t('common:unknown.sentence'),

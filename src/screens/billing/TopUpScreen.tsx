@@ -13,7 +13,7 @@ import { ProductSwitcher } from '../../components/ProductSwitcher';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { formatMoney } from '../../i18n/format';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { useOnline } from '../../stores/connection';
 import { AmountRow } from './AmountRow';
 import { topUpRange } from './labels';

@@ -4,40 +4,25 @@ import { i18n } from '../../i18n/i18n';
 import type { Feature } from '../../navigation/feature';
 import { BillDetailScreen } from './BillDetailScreen';
 import { BillsScreen } from './BillsScreen';
+import type { BillingParams } from './params';
 import { PaymentScreen } from './PaymentScreen';
 import { PaymentsScreen } from './PaymentsScreen';
 import { PaymentWatcher } from './PaymentWatcher';
 import { ReceiptScreen } from './ReceiptScreen';
 import { TopUpScreen } from './TopUpScreen';
 
-export type BillingParams = {
-  Bills: undefined;
-  BillDetail: { id: string };
-  /**
-   * A package with `line` and `packageId`, a top-up with `line` and
-   * `amountCents`, and otherwise a bill: `billId`, or the one due first.
-   */
-  Payment:
-    | {
-        billId?: string;
-        line?: string;
-        packageId?: string;
-        amountCents?: string;
-        /** The package that a top-up is for. */
-        forPackageId?: string;
-      }
-    | undefined;
-  Receipt: { id: string; forPackageId?: string };
-  Payments: undefined;
-  TopUp: { line?: string; packageId?: string } | undefined;
-};
-
 export const billing: Feature<BillingParams> = {
   routes: {
-    Bills: { path: '', screen: () => BillsScreen, sensitive: true },
+    Bills: {
+      path: '',
+      screen: () => BillsScreen,
+      audience: 'holders',
+      sensitive: true,
+    },
     BillDetail: {
       path: 'bill/:id',
       screen: () => BillDetailScreen,
+      audience: 'holders',
       sensitive: true,
     },
     Payment: {
@@ -49,6 +34,7 @@ export const billing: Feature<BillingParams> = {
         label: () => i18n.t('billing:payBill'),
         places: { home: 1 },
         needsConnection: true,
+        holdersOnly: true,
         suits: product => !isPrepaid(product),
       },
     },

@@ -5,14 +5,14 @@ import {
   LEDGER_ID,
   refunds,
 } from '@domain/billing/collections';
+import { useHolders, useHoldersList } from '../../hooks/useHolders';
 import { useLinkedDoc } from '../../hooks/useLinkedDoc';
-import { useLiveDoc, useLiveList, type Live } from '../../hooks/useLive';
-import { useUid } from '../../stores/session';
+import { useLiveDoc, type Live } from '../../hooks/useLive';
 import { orListed } from './orListed';
 
 /** What is still owed, in the order in which it falls due. */
 export const useOpenBills = () =>
-  useLiveList(bills(useUid()), {
+  useHoldersList(bills, {
     where: [['status', 'in', OPEN_BILL_STATUSES]],
     orderBy: ['dueOn', 'asc'],
     pageSize: 200,
@@ -22,7 +22,7 @@ export const useOpenBills = () =>
 /** Every product's bills, the latest first. Until they come, those that Home keeps. */
 export function useBills(): Live<Bill[]> {
   const open = useOpenBills();
-  const all = useLiveList(bills(useUid()), {
+  const all = useHoldersList(bills, {
     orderBy: ['dueOn', 'desc'],
     pageSize: 24,
     keep: true,
@@ -33,15 +33,15 @@ export function useBills(): Live<Bill[]> {
 }
 
 export const useBill = (id: string) =>
-  orListed(useLinkedDoc(bills(useUid()), billId, id), useBills(), id);
+  orListed(useLinkedDoc(useHolders(bills), billId, id), useBills(), id);
 
 /** Next-bill top-ups that no bill carries yet. */
 export const useWaitingTopUps = () =>
-  useLiveDoc(charges(useUid()).doc(LEDGER_ID), { keep: true }).data?.waiting ??
-  [];
+  useLiveDoc(useHolders(charges)?.doc(LEDGER_ID) ?? null, { keep: true }).data
+    ?.waiting ?? [];
 
 export const useRefunds = () =>
-  useLiveList(refunds(useUid()), {
+  useHoldersList(refunds, {
     orderBy: ['createdAtMs', 'desc'],
     pageSize: 10,
     keep: true,

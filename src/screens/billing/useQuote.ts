@@ -9,7 +9,7 @@ import { catalogueId, packages } from '@domain/plan/collections';
 import { refuse } from '@domain/result';
 import { useSelectedProduct } from '../../hooks/useAccount';
 import { useLinkedDoc } from '../../hooks/useLinkedDoc';
-import type { BillingParams } from './feature';
+import type { BillingParams } from './params';
 import { useOpenBills } from './useBills';
 
 type Params = NonNullable<BillingParams['Payment']>;

@@ -6,7 +6,7 @@ import { CENTS_PER_PESO } from '@domain/units';
 import { useSelectedProduct } from '../../hooks/useAccount';
 import { formatNumber } from '../../i18n/format';
 import { go } from '../../navigation/go';
-import type { BillingParams } from './feature';
+import type { BillingParams } from './params';
 import { topUpRange } from './labels';
 import { usePackage } from './useQuote';
 

@@ -5,7 +5,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { Tabs } from '../../components/Tabs';
 import { go } from '../../navigation/go';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { CloudContactList } from './CloudContactList';
 import { PhoneBookPicker } from './PhoneBookPicker';
 import { shareWith } from './shareWith';

@@ -4,15 +4,8 @@ import { ContactsScreen } from './ContactsScreen';
 import { ContactSync } from './ContactSync';
 import { EditContactScreen } from './EditContactScreen';
 import { ImportContactScreen } from './ImportContactScreen';
+import type { ContactsParams } from './params';
 import { PickContactScreen } from './PickContactScreen';
-
-export type ContactsParams = {
-  Contacts: undefined;
-  /** With `id` it edits that contact; otherwise it adds one, starting from `name` and `phone`. */
-  EditContact: { id?: string; name?: string; phone?: string } | undefined;
-  ImportContact: undefined;
-  PickContact: { mode: 'send' | 'request' } | undefined;
-};
 
 export const contacts: Feature<ContactsParams> = {
   routes: {

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useSelectedProduct, useUser } from '../../hooks/useAccount';
 import { go } from '../../navigation/go';
 import { MoneyCard } from '../billing/MoneyCard';
+import { FamilyCard } from '../family/FamilyCard';
 import { InboxCard } from '../share/inbox/InboxCard';
 import { Alerts } from './Alerts';
 import { PlanCard } from './PlanCard';
@@ -18,6 +19,8 @@ import { Shortcuts } from './Shortcuts';
 export function HomeScreen() {
   const { t } = useTranslation('home');
   const user = useUser().data;
+  // A member whose line has no name goes by its number.
+  const name = user && ('dni' in user ? givenNameOf(user.name) : user.name);
   const { live, choices, product } = useSelectedProduct();
 
   return (
@@ -26,16 +29,17 @@ export function HomeScreen() {
       action={
         <RoundButton
           label={t('account')}
-          initials={user ? initialsOf(user.name) : undefined}
+          icon="user"
+          initials={initialsOf(user?.name ?? '') || undefined}
           onPress={() => go('Settings')}
         />
       }
     >
       <LastUpdated live={live} />
-      {user && (
+      {!!name && (
         <Stack accessible gap="none">
           <Text color="quiet">{t('hello')}</Text>
-          <Text variant="heading">{givenNameOf(user.name)}</Text>
+          <Text variant="heading">{name}</Text>
         </Stack>
       )}
       <Alerts product={product} />
@@ -46,6 +50,7 @@ export function HomeScreen() {
           <ProductSwitcher choices={choices} product={product} />
           <PlanCard product={product} />
           <Shortcuts product={product} />
+          <FamilyCard />
           <MoneyCard product={product} />
         </>
       )}

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { Meter } from '@domain/line/meters';
+import { sharePolicy } from '@domain/share/policy';
 import { Ring } from '../../components/Ring';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatData, formatNumber } from '../../i18n/format';
-
-const LOW_SHARE = 0.1;
 
 export function MeterRing({ meter: { kind, used, limit } }: { meter: Meter }) {
   const { t } = useTranslation('home');
@@ -14,7 +13,7 @@ export function MeterRing({ meter: { kind, used, limit } }: { meter: Meter }) {
   const amount = format(limit ? limit.remaining : used);
   const total = limit && format(limit.total);
   const share = limit ? limit.remaining / (limit.total || 1) : 1;
-  const runningLow = !!limit?.total && share < LOW_SHARE;
+  const runningLow = !!limit?.total && share < sharePolicy.lowShare;
   return (
     <Stack
       accessible

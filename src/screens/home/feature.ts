@@ -1,7 +1,6 @@
 import type { Feature } from '../../navigation/feature';
 import { HomeScreen } from './HomeScreen';
-
-export type HomeParams = { Home: undefined };
+import type { HomeParams } from './params';
 
 export const home: Feature<HomeParams> = {
   routes: { Home: { path: '', screen: () => HomeScreen } },

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { useLeave } from '../../navigation/useLeave';
 import { CoverageCard } from './CoverageCard';
 import { CoverageMap } from './CoverageMap';

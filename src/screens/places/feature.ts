@@ -1,12 +1,7 @@
 import { i18n } from '../../i18n/i18n';
 import type { Feature } from '../../navigation/feature';
 import { CoverageScreen, StoresScreen, TownCoverageScreen } from './mapScreens';
-
-export type PlacesParams = {
-  Stores: undefined;
-  Coverage: undefined;
-  TownCoverage: { town: string };
-};
+import type { PlacesParams } from './params';
 
 export const places: Feature<PlacesParams> = {
   routes: {

@@ -5,7 +5,7 @@ import { LastUpdated } from '../../components/LastUpdated';
 import { ListCard } from '../../components/ListCard';
 import { Screen } from '../../components/Screen';
 import { go } from '../../navigation/go';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { FormerProductCard } from './FormerProductCard';
 import { MovementsLink } from './MovementsLink';
 import { UsageHistory } from './UsageHistory';

@@ -8,9 +8,9 @@ import { NoProduct } from '../../components/NoProduct';
 import { ProductSwitcher } from '../../components/ProductSwitcher';
 import { Screen } from '../../components/Screen';
 import { useSelectedProduct } from '../../hooks/useAccount';
-import { useContactNames } from '../../hooks/useContacts';
+import { useNames } from '../../hooks/useFamily';
 import { go } from '../../navigation/go';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { FormerProductCard } from './FormerProductCard';
 import { LineFunds } from './LineFunds';
 import { OwedData } from './OwedData';
@@ -26,7 +26,7 @@ export function MovementsScreen({ route }: ScreenProps<'Movements'>) {
   const former = useFormerProducts().data?.find(one => one.number === line);
   const number = (product ?? former)?.number;
   const live = useMovements(number);
-  const nameOf = useContactNames();
+  const nameOf = useNames();
   if (!number) {
     return (
       <Screen title={t('title')}>

@@ -12,7 +12,7 @@ import { ProductSwitcher } from '../../components/ProductSwitcher';
 import { Screen } from '../../components/Screen';
 import { useSelectedProduct } from '../../hooks/useAccount';
 import { useLiveList } from '../../hooks/useLive';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { useOnline } from '../../stores/connection';
 import { LineFunds } from './LineFunds';
 import { PackageCard } from './PackageCard';

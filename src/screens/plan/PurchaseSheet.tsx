@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '@domain/identity/phone';
 import { packageEndMs } from '@domain/plan/packages';
 import { Banner } from '../../components/Banner';
 import { Fact } from '../../components/Fact';
 import { Sheet } from '../../components/Sheet';
+import { usePackageActivating } from '../../hooks/useActivating';
 import { useNow } from '../../hooks/useNow';
-import { formatData, formatLastMoment, formatMoney } from '../../i18n/format';
+import {
+  formatData,
+  formatLastMoment,
+  formatLine,
+  formatMoney,
+} from '../../i18n/format';
 import { BalanceAfter, SpendButton } from './spendBalance';
 import type { Order, Purchase } from './usePurchase';
 
@@ -20,6 +25,7 @@ export function PurchaseSheet({ order, purchase }: Props) {
   const nowMs = useNow();
   const { line, pack } = order;
   const { activation } = purchase;
+  const activating = usePackageActivating(activation?.id);
   const endsAtMs = activation?.endsAtMs ?? packageEndMs(pack, nowMs);
   const sale = { line, priceCents: pack.priceCents };
   const price = formatMoney(pack.priceCents);
@@ -29,13 +35,19 @@ export function PurchaseSheet({ order, purchase }: Props) {
       closeLabel={t(purchase.placed ? 'common:close' : 'common:cancel')}
       onClose={purchase.close}
     >
-      <Fact label={t('packages.line')} value={formatPhone(line.number)} />
+      <Fact label={t('packages.line')} value={formatLine(line)} />
       <Fact label={t('packages.data')} value={formatData(pack.dataMB)} />
       <Fact label={t('packages.until')} value={formatLastMoment(endsAtMs)} />
       <Fact label={t('packages.price')} value={price} />
       <BalanceAfter {...sale} />
       {activation ? (
-        <Banner tone="good" text={t('packages.activated')} />
+        <Banner
+          tone={activating ? 'caution' : 'good'}
+          icon={activating ? 'clock' : undefined}
+          text={t(
+            activating ? 'common:activating.package' : 'packages.activated',
+          )}
+        />
       ) : (
         <SpendButton
           {...sale}

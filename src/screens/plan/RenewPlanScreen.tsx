@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useSelectedProduct } from '../../hooks/useAccount';
 import { formatDay } from '../../i18n/format';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { useLeave } from '../../navigation/useLeave';
 import { LineFunds } from './LineFunds';
 import { RenewalOffer } from './RenewalOffer';

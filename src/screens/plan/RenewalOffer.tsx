@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '@domain/identity/phone';
 import type { Product } from '@domain/line/product';
 import { planOfferOf } from '@domain/line/renewal';
 import { renewPlan } from '@domain/plan/calls';
@@ -10,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useCallOnce } from '../../hooks/useAction';
-import { formatLastMoment, formatMoney } from '../../i18n/format';
+import { formatLastMoment, formatLine, formatMoney } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import { Allowances } from './Allowances';
 import { BalanceAfter, SpendButton } from './spendBalance';
@@ -47,7 +46,7 @@ export function RenewalOffer({ line }: { line: Product }) {
           })}
         </Text>
         <Stack gap="xs">
-          <Fact label={t('packages.line')} value={formatPhone(number)} />
+          <Fact label={t('packages.line')} value={formatLine(line)} />
           <Allowances product={line} amounts={offer} />
           <Fact
             label={t('packages.until')}

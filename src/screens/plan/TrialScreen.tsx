@@ -6,6 +6,7 @@ import { NoProduct } from '../../components/NoProduct';
 import { ProductSwitcher } from '../../components/ProductSwitcher';
 import { Screen } from '../../components/Screen';
 import { useSelectedProduct } from '../../hooks/useAccount';
+import { useCarrierSettings } from '../../hooks/useCarrierSettings';
 import { ActivateTrial } from './ActivateTrial';
 import { TrialStatus } from './TrialStatus';
 import { TrialTerms } from './TrialTerms';
@@ -13,7 +14,8 @@ import { TrialTerms } from './TrialTerms';
 export function TrialScreen() {
   const { t } = useTranslation('plan');
   const { live, choices, product } = useSelectedProduct(isMobile);
-  const eligible = product && !checkTrial(product);
+  const settings = useCarrierSettings();
+  const eligible = product && !checkTrial(product, settings);
   return (
     <Screen
       title={t('trial.title')}

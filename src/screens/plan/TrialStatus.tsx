@@ -12,6 +12,7 @@ import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useCarrierSettings } from '../../hooks/useCarrierSettings';
 import { useNow } from '../../hooks/useNow';
 import { formatData, formatDay, formatLastMoment } from '../../i18n/format';
 import { go } from '../../navigation/go';
@@ -95,7 +96,7 @@ function Ended() {
 
 function Unavailable({ line }: Props) {
   const { t } = useTranslation('plan');
-  const reason = checkTrial(line);
+  const reason = checkTrial(line, useCarrierSettings());
   return reason && <Banner tone="caution" text={t(`reasons.${reason}`)} />;
 }
 
@@ -110,8 +111,8 @@ const UNKNOWN_STATE = { tone: 'quiet', Details: () => null } as const;
 
 export function TrialStatus({ line }: Props) {
   const { t } = useTranslation('plan');
-  const status =
-    line.trial?.status ?? (checkTrial(line) ? 'unavailable' : 'eligible');
+  const refusal = checkTrial(line, useCarrierSettings());
+  const status = line.trial?.status ?? (refusal ? 'unavailable' : 'eligible');
   const { tone, Details } = STATES[status] ?? UNKNOWN_STATE;
   return (
     <Card>

@@ -6,21 +6,10 @@ import { BenefitsScreen } from './BenefitsScreen';
 import { FormerProductScreen } from './FormerProductScreen';
 import { MovementsScreen } from './MovementsScreen';
 import { PackagesScreen } from './PackagesScreen';
+import type { PlanParams } from './params';
 import { RenewPlanScreen } from './RenewPlanScreen';
 import { TrialScreen } from './TrialScreen';
 import { UsageScreen } from './UsageScreen';
-
-export type PlanParams = {
-  Usage: undefined;
-  /** Without a `line`, the one in the switcher. */
-  Movements: { line?: string } | undefined;
-  FormerProduct: { line: string };
-  RenewPlan: { line: string };
-  /** With a `packageId`, a prepaid line is asked to confirm that package. */
-  Packages: { packageId?: string } | undefined;
-  Trial: undefined;
-  Benefits: undefined;
-};
 
 export const plan: Feature<PlanParams> = {
   routes: {
@@ -35,7 +24,11 @@ export const plan: Feature<PlanParams> = {
       },
     },
     Movements: { path: 'movements', screen: () => MovementsScreen },
-    FormerProduct: { path: 'former/:line', screen: () => FormerProductScreen },
+    FormerProduct: {
+      path: 'former/:line',
+      screen: () => FormerProductScreen,
+      audience: 'holders',
+    },
     RenewPlan: {
       path: 'renew/:line',
       screen: () => RenewPlanScreen,
@@ -66,6 +59,7 @@ export const plan: Feature<PlanParams> = {
     Benefits: {
       path: 'benefits',
       screen: () => BenefitsScreen,
+      audience: 'holders',
       tile: {
         icon: 'award',
         label: () => i18n.t('benefits.title', { ns: 'plan' }),

@@ -1,12 +1,11 @@
 import { formerProducts } from '@domain/plan/collections';
 import { useProducts } from '../../hooks/useAccount';
-import { useLiveList } from '../../hooks/useLive';
-import { useUid } from '../../stores/session';
+import { useHoldersList } from '../../hooks/useHolders';
 
 /** The products that left the account and have not come back, the latest first. */
 export function useFormerProducts() {
   const held = new Set(useProducts().data?.map(({ number }) => number));
-  const live = useLiveList(formerProducts(useUid()), {
+  const live = useHoldersList(formerProducts, {
     orderBy: ['endedAtMs', 'desc'],
     keep: true,
   });

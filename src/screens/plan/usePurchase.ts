@@ -5,7 +5,7 @@ import { activatePackage } from '@domain/plan/calls';
 import type { Activation, Package } from '@domain/plan/collections';
 import { useCallOnce } from '../../hooks/useAction';
 import { go } from '../../navigation/go';
-import type { PlanParams } from './feature';
+import type { PlanParams } from './params';
 
 export interface Order {
   line: Product;

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { useLinkedDoc } from '../../hooks/useLinkedDoc';
 import { formatMoney } from '../../i18n/format';
 import { go } from '../../navigation/go';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { DeviceSpecs } from './DeviceSpecs';
 import { useDevices } from './useDevices';
 

@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { useLeave } from '../../navigation/useLeave';
 import { OrderProgress } from './OrderProgress';
 import { useTrackedOrder } from './useTrackedOrder';

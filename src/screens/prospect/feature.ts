@@ -6,17 +6,8 @@ import { FindOrderScreen } from './FindOrderScreen';
 import { OffersScreen } from './OffersScreen';
 import { OrderSimScreen } from './OrderSimScreen';
 import { OrderStatusScreen } from './OrderStatusScreen';
+import type { ProspectParams } from './params';
 import { ProspectHomeScreen } from './ProspectHomeScreen';
-
-export type ProspectParams = {
-  ProspectHome: undefined;
-  OrderSim: undefined;
-  FindOrder: undefined;
-  OrderStatus: { id: string };
-  Devices: undefined;
-  DeviceDetail: { id: string };
-  Offers: undefined;
-};
 
 export const prospect: Feature<ProspectParams> = {
   routes: {

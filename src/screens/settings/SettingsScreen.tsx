@@ -5,22 +5,27 @@ import { Card } from '../../components/Card';
 import { ListCard } from '../../components/ListCard';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useUser } from '../../hooks/useAccount';
+import { useIsHolder, useUser } from '../../hooks/useAccount';
 import { go } from '../../navigation/go';
 import { NotificationsCard } from './NotificationsCard';
 import { SignOutButton } from './SignOutButton';
 import { SignOutEverywhere } from './SignOutEverywhere';
 
 export function SettingsScreen() {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'common', 'family']);
   const user = useUser().data;
+  const isHolder = useIsHolder();
   return (
     <Screen title={t('title')}>
       {user && (
         <ListCard
           initials={initialsOf(user.name)}
           title={user.name}
-          subtitle={'dni' in user ? t('dni', { dni: user.dni }) : undefined}
+          subtitle={
+            'dni' in user
+              ? t('dni', { dni: user.dni })
+              : t('family:memberOf', { holder: user.holderName })
+          }
         />
       )}
       <Card compact>
@@ -41,13 +46,15 @@ export function SettingsScreen() {
         onPress={() => go('SetPassword')}
       />
       <SignOutEverywhere />
-      <ListCard
-        icon="trash-2"
-        tone="bad"
-        title={t('deletion.title')}
-        subtitle={t('deletion.hint')}
-        onPress={() => go('DeleteAccount')}
-      />
+      {isHolder && (
+        <ListCard
+          icon="trash-2"
+          tone="bad"
+          title={t('deletion.title')}
+          subtitle={t('deletion.hint')}
+          onPress={() => go('DeleteAccount')}
+        />
+      )}
       <SignOutButton />
     </Screen>
   );

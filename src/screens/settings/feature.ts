@@ -2,13 +2,8 @@ import { i18n } from '../../i18n/i18n';
 import type { Feature } from '../../navigation/feature';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { MenuScreen } from './MenuScreen';
+import type { SettingsParams } from './params';
 import { SettingsScreen } from './SettingsScreen';
-
-export type SettingsParams = {
-  Menu: undefined;
-  Settings: undefined;
-  DeleteAccount: undefined;
-};
 
 export const settings: Feature<SettingsParams> = {
   routes: {
@@ -26,6 +21,7 @@ export const settings: Feature<SettingsParams> = {
     DeleteAccount: {
       path: 'delete-account',
       screen: () => DeleteAccountScreen,
+      audience: 'holders',
       sensitive: true,
     },
   },

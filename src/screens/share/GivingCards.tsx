@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '@domain/identity/phone';
 import { totalMB } from '@domain/line/allowance';
 import type { Product } from '@domain/line/product';
 import { previewGiving, type GivingPreview } from '@domain/share/gift';
@@ -9,9 +8,9 @@ import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useNow } from '../../hooks/useNow';
-import { formatData } from '../../i18n/format';
+import { formatData, formatLine } from '../../i18n/format';
 import { GiftFacts } from './GiftFacts';
+import { useSharing } from './useSharing';
 
 function Forecast({ preview }: { preview: GivingPreview }) {
   const { t } = useTranslation('share');
@@ -32,14 +31,14 @@ function Forecast({ preview }: { preview: GivingPreview }) {
 /** What giving `gb` would mean. It follows the line, so it cannot go stale. */
 export function GivingCards({ line, gb }: { line: Product; gb: number }) {
   const { t } = useTranslation('share');
-  const preview = previewGiving(line, gb, useNow());
+  const preview = previewGiving(line, gb, useSharing().rules);
   const heldMB = totalMB(line.parts);
   const kept = formatData(preview.keptMB);
   const keptShare = preview.keptMB / (heldMB || 1);
   return (
     <>
       <Card>
-        <Fact label={t('ownLine.giver')} value={formatPhone(line.number)} />
+        <Fact label={t('ownLine.giver')} value={formatLine(line)} />
         <GiftFacts gift={preview.gift} role="giver" />
         <Fact label={t('review.cost')} value={t('review.free')} />
         <Fact

@@ -1,7 +1,5 @@
 import { isMobile } from '@domain/line/product';
 import { requestGb, sendGb } from '@domain/share/calls';
-import type { TransferRole } from '@domain/line/sharing';
-import type { Transfer } from '@domain/share/transfer';
 import { i18n } from '../../i18n/i18n';
 import type { Feature } from '../../navigation/feature';
 import { ShareScreen } from './compose/ShareScreen';
@@ -9,19 +7,11 @@ import { HistoryScreen } from './history/HistoryScreen';
 import { InboxScreen } from './inbox/InboxScreen';
 import { ShareWatcher } from './inbox/ShareWatcher';
 import { LimitsScreen } from './limits/LimitsScreen';
+import type { ShareParams } from './params';
 import { ReviewScreen } from './review/ReviewScreen';
+import { StandingGiftScreen } from './standing/StandingGiftScreen';
+import { StandingGiftsScreen } from './standing/StandingGiftsScreen';
 import { TransferScreen } from './transfer/TransferScreen';
-
-export type ShareParams = {
-  Share:
-    | { mode?: Transfer['kind']; to?: string; name?: string; gb?: string }
-    | undefined;
-  ShareReview: undefined;
-  Transfer: { id: string; role?: TransferRole };
-  ShareHistory: undefined;
-  ShareInbox: undefined;
-  ShareLimits: { line?: string } | undefined;
-};
 
 export const share: Feature<ShareParams> = {
   routes: {
@@ -50,6 +40,13 @@ export const share: Feature<ShareParams> = {
     },
     ShareHistory: { path: 'transfers', screen: () => HistoryScreen },
     ShareInbox: { path: 'requests', screen: () => InboxScreen },
+    StandingGifts: { path: 'standing', screen: () => StandingGiftsScreen },
+    StandingGift: {
+      path: 'standing/edit',
+      screen: () => StandingGiftScreen,
+      audience: 'holders',
+      sensitive: true,
+    },
     ShareLimits: { path: 'limits', screen: () => LimitsScreen },
   },
   watcher: () => ShareWatcher,

@@ -1,5 +1,6 @@
 import { dataMoved } from '@domain/share/story';
 import type { Transfer } from '@domain/share/transfer';
+import type { BadgeProps } from '../../components/Badge';
 import type { IconName } from '../../components/Icon';
 import { i18n } from '../../i18n/i18n';
 import type { Tone } from '../../theme/palettes';
@@ -14,12 +15,23 @@ const TONES: Record<Transfer['status'], Tone> = {
   expired: 'quiet',
 };
 
-export const badgeOf = ({ status, role }: Transfer) => ({
-  tone: TONES[status],
-  label: i18n.t(`share:status.${status === 'done' ? role : status}`),
-});
+export function badgeOf(transfer: Transfer, activating = false): BadgeProps {
+  const { status, role, returned } = transfer;
+  if (activating && dataMoved(transfer)) {
+    return { tone: 'caution', label: i18n.t('activating.label') };
+  }
+  return returned
+    ? { tone: 'brand', label: i18n.t('share:status.returned') }
+    : {
+        tone: TONES[status],
+        label: i18n.t(`share:status.${status === 'done' ? role : status}`),
+      };
+}
 
 export function iconOf(transfer: Transfer): IconName {
+  if (transfer.returned) {
+    return 'corner-up-left';
+  }
   if (dataMoved(transfer)) {
     return transfer.role === 'giver' ? 'arrow-up-right' : 'arrow-down-left';
   }

@@ -15,6 +15,8 @@ export function useOwnLines() {
     lineOf,
     /** Tells a line from the customer's others in little room. Empty when there are no others. */
     noteOf: (number: string) =>
-      lines.length > 1 ? t('onLine', { digits: number.slice(-4) }) : '',
+      lines.length > 1
+        ? (lineOf(number)?.name ?? t('onLine', { digits: number.slice(-4) }))
+        : '',
   };
 }

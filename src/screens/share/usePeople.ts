@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { formatPhone } from '@domain/identity/phone';
 import { initialsOf } from '@domain/text';
-import { useContactNames } from '../../hooks/useContacts';
+import { useNames } from '../../hooks/useFamily';
 import { createStored } from '../../stores/storedState';
 
 export interface Person {
@@ -30,10 +30,10 @@ export const usePickedNames = createStored(
 
 /** Gives the function that says who the other party of a transfer is. */
 export function usePeople() {
-  const contactNameOf = useContactNames();
+  const nameOf = useNames();
   const picked = usePickedNames();
   return ({ otherNumber: number, otherInitials = '' }: OtherParty): Person => {
-    const name = contactNameOf(number) ?? picked[number];
+    const name = nameOf(number) ?? picked[number];
     return {
       number,
       name,

@@ -1,14 +1,9 @@
 import type { Feature } from '../../navigation/feature';
+import type { SignInParams } from './params';
 import { PasswordOffer } from './PasswordOffer';
 import { SetPasswordScreen } from './SetPasswordScreen';
 import { SignInScreen } from './SignInScreen';
 import { WelcomeScreen } from './WelcomeScreen';
-
-export type SignInParams = {
-  Welcome: undefined;
-  SignIn: undefined;
-  SetPassword: undefined;
-};
 
 export const signIn: Feature<SignInParams> = {
   routes: {

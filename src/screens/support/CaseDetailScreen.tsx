@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useNow } from '../../hooks/useNow';
 import { go } from '../../navigation/go';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { call } from '../../stores/connection';
 import { useUid } from '../../stores/session';
 import { CaseThread } from '../../components/thread/CaseThread';

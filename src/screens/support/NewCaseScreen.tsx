@@ -12,17 +12,22 @@ import { NoProduct } from '../../components/NoProduct';
 import { ProductSwitcher } from '../../components/ProductSwitcher';
 import { Screen } from '../../components/Screen';
 import { useSelectedProduct } from '../../hooks/useAccount';
+import { formatReference } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/params';
 import { useOnline } from '../../stores/connection';
 import { CATEGORY_ICONS } from '../../components/thread/caseLooks';
 import { explain } from '../../components/thread/explain';
 import { PhotoField } from './PhotoField';
 import { useNewCase } from './useNewCase';
 
-export function NewCaseScreen() {
+export function NewCaseScreen({ route }: ScreenProps<'NewCase'>) {
+  const { transferId, line } = route.params ?? {};
   const { t } = useTranslation(['support', 'common']);
   const online = useOnline();
-  const { live, choices, product } = useSelectedProduct();
-  const { form, photo, opening } = useNewCase(product);
+  const { live, choices, product } = useSelectedProduct(
+    ({ number }) => !line || number === line,
+  );
+  const { form, photo, opening } = useNewCase(product, transferId);
 
   if (!product) {
     return (
@@ -52,6 +57,15 @@ export function NewCaseScreen() {
         </>
       }
     >
+      {!!transferId && (
+        <Banner
+          tone="brand"
+          icon="paperclip"
+          text={t('transfer.attached', {
+            reference: formatReference(transferId),
+          })}
+        />
+      )}
       <Labelled label={t('form.product')}>
         <ProductSwitcher choices={choices} product={product} />
       </Labelled>

@@ -6,18 +6,9 @@ import { PhoneSetupScreen } from '../phoneSetup/PhoneSetupScreen';
 import { CaseDetailScreen } from './CaseDetailScreen';
 import { HelpScreen } from './HelpScreen';
 import { NewCaseScreen } from './NewCaseScreen';
+import type { SupportParams } from './params';
 import { ReplyNotices } from './ReplyNotices';
 import { SupportScreen } from './SupportScreen';
-
-export type SupportParams = {
-  Help: undefined;
-  Support: undefined;
-  NewCase: undefined;
-  CaseDetail: { id: string };
-  /** With an `id`, it shows that chat in place of the current one. */
-  Assistant: { id?: string } | undefined;
-  PhoneSetup: undefined;
-};
 
 export const support: Feature<SupportParams> = {
   routes: {

@@ -23,12 +23,15 @@ function validate({ category, description }: Values) {
   };
 }
 
-export function useNewCase(product: Product | undefined) {
+export function useNewCase(product: Product | undefined, transferId?: string) {
   const leave = useLeave();
   const photo = usePhoto();
   const opening = useCallOnce(openCase);
   const form = useFormik<Values>({
-    initialValues: { category: null, description: '' },
+    initialValues: {
+      category: transferId ? 'share_gb' : null,
+      description: '',
+    },
     validate,
     async onSubmit({ category, description }) {
       if (!product || !category) {
@@ -38,6 +41,7 @@ export function useNewCase(product: Product | undefined) {
         line: product.number,
         category,
         description,
+        transferId,
         photoBase64: photo.chosen?.base64,
       });
       if (reply?.ok) {

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { logins, users, type User } from '@domain/account/collections';
+import { nameKeysOf } from '@domain/desk/nameKeys';
 import type { MobileSurvey } from '@domain/imports/holders';
 import type { ProductRecord } from '@domain/imports/productRecord';
 import type { Line } from '@domain/line/product';
@@ -30,6 +31,7 @@ export async function saveAccount(
   const user: User = {
     ...before,
     name,
+    nameKeys: nameKeysOf(name),
     email: records.find(({ email }) => email)?.email ?? before.email,
     mobile: before.mobile ?? (await claimMobile(tx, uid, records, survey)),
   };

@@ -8,7 +8,7 @@ import type { Product } from '@domain/line/product';
 import { Button } from '../../../components/Button';
 import { Field } from '../../../components/Field';
 import { FieldButton } from '../../../components/FieldButton';
-import { useContactNames } from '../../../hooks/useContacts';
+import { useNames } from '../../../hooks/useFamily';
 import { go } from '../../../navigation/go';
 import type { Draft } from '../draft';
 import { QuickPeople } from './QuickPeople';
@@ -25,7 +25,7 @@ interface Props {
 /** The other party: a typed number, a contact, a recent person or one of the customer's lines. */
 export function PersonField({ kind, line, to, name, error, onChange }: Props) {
   const { t } = useTranslation('share');
-  const contactNameOf = useContactNames();
+  const nameOf = useNames();
   const label = t(`person.${kind}`);
   const phone = parsePhone(to);
   const number = phone.ok ? phone.number : '';
@@ -34,7 +34,7 @@ export function PersonField({ kind, line, to, name, error, onChange }: Props) {
   return (
     <>
       <Field
-        label={`${label} ${contactNameOf(number) ?? name ?? ''}`}
+        label={`${label} ${nameOf(number) ?? name ?? ''}`}
         aria-label={label}
         placeholder={t('person.placeholder')}
         inputMode="tel"

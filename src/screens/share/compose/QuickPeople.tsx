@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { formatPhone } from '@domain/identity/phone';
-import { isMobile } from '@domain/line/product';
 import { Circle } from '../../../components/Circle';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useSelectedProduct } from '../../../hooks/useAccount';
+import { useIsHolder } from '../../../hooks/useAccount';
+import { useAccountLines } from '../../../hooks/useFamily';
 import { space } from '../../../theme/tokens';
 import { usePeople } from '../usePeople';
 import { useRecentTransfers } from '../useRecentTransfers';
@@ -19,11 +18,12 @@ interface Choice {
   initials?: string;
 }
 
-/** The customer's other lines, after the people they last shared with. */
+/** The account's other lines, after the people they last shared with. */
 function useChoices(from: string): Choice[] {
   const { t } = useTranslation('share');
   const personOf = usePeople();
-  const own = useSelectedProduct(isMobile).choices.map(line => line.number);
+  const isHolder = useIsHolder();
+  const own = useAccountLines().map(line => line.number);
   const recent = new Map(
     useRecentTransfers()
       .data?.filter(transfer => !own.includes(transfer.otherNumber))
@@ -33,10 +33,12 @@ function useChoices(from: string): Choice[] {
     ...[...recent.values()].slice(0, MOST_RECENT_PEOPLE),
     ...own
       .filter(number => number !== from)
-      .map(number => ({
-        number,
-        label: own.length > 2 ? formatPhone(number) : t('person.otherLine'),
-      })),
+      .map(number => personOf({ otherNumber: number }))
+      .map(person =>
+        person.name || !isHolder || own.length > 2
+          ? person
+          : { ...person, label: t('person.otherLine') },
+      ),
   ];
 }
 

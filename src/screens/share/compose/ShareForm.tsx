@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { parsePhone } from '@domain/identity/phone';
 import type { Product } from '@domain/line/product';
-import { headroomOf } from '@domain/share/limits';
-import { sharePolicy } from '@domain/share/policy';
+import { parseWholeGB } from '@domain/share/amount';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { NeedsConnection } from '../../../components/NeedsConnection';
@@ -9,8 +9,10 @@ import { Row, Stack } from '../../../components/Stack';
 import { Tabs } from '../../../components/Tabs';
 import { go } from '../../../navigation/go';
 import { useOnline } from '../../../stores/connection';
-import type { ShareParams } from '../feature';
+import { OwnLimitBanner } from '../OwnLimitBanner';
+import type { ShareParams } from '../params';
 import { GbStepper } from '../GbStepper';
+import { useSharing } from '../useSharing';
 import { LimitsNote } from './LimitsNote';
 import { PersonField } from './PersonField';
 import { useShareForm } from './useShareForm';
@@ -27,10 +29,12 @@ const FIELD_AT_FAULT: Partial<Record<Reason, 'to' | 'gb'>> = {
   line_suspended: 'to',
   recipient_full: 'to',
   already_requested: 'to',
+  recently_declined: 'to',
+  requests_not_accepted: 'to',
+  sharing_unavailable: 'to',
   whole_gb: 'gb',
   request_too_large: 'gb',
   not_enough_data: 'gb',
-  own_limit: 'gb',
 };
 
 const KINDS = ['send', 'request'] as const;
@@ -44,12 +48,16 @@ export function ShareForm({ line, prefill }: Props) {
   const { t } = useTranslation(['share', 'common']);
   const online = useOnline();
   const { values, change, submit, busy, reason } = useShareForm(line, prefill);
+  const { rules, roomOf } = useSharing();
+  const phone = parsePhone(values.to);
   const errorAt = (field?: 'to' | 'gb') =>
-    reason && FIELD_AT_FAULT[reason] === field ? t(`reasons.${reason}`) : null;
+    reason && FIELD_AT_FAULT[reason] === field
+      ? t(`reasons.${reason}`, { most: rules.largestRequestGB })
+      : null;
   const formError = errorAt();
   const shortOfData =
     reason === 'not_enough_data' ||
-    (values.kind === 'send' && headroomOf(line).heldGB === 0);
+    (values.kind === 'send' && roomOf(line).heldGB === 0);
 
   return (
     <Stack>
@@ -69,7 +77,7 @@ export function ShareForm({ line, prefill }: Props) {
         label={t('amount.label')}
         value={values.gb}
         error={errorAt('gb')}
-        mostGB={sharePolicy.largestRequestGB}
+        mostGB={rules.largestRequestGB}
         onChangeText={gb => change({ gb })}
       />
       {shortOfData && (
@@ -88,7 +96,15 @@ export function ShareForm({ line, prefill }: Props) {
           />
         </Row>
       )}
-      {formError && <Banner tone="bad" text={formError} />}
+      {reason === 'own_limit' && phone.ok ? (
+        <OwnLimitBanner
+          line={line}
+          to={phone.number}
+          gb={parseWholeGB(values.gb) ?? 0}
+        />
+      ) : (
+        formError && <Banner tone="bad" text={formError} />
+      )}
       <NeedsConnection />
       <Button
         label={t('common:continue')}

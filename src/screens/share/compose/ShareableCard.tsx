@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Product } from '@domain/line/product';
-import { checkLine, headroomOf } from '@domain/share/limits';
+import { checkLine } from '@domain/share/limits';
 import { Gradient } from '../../../components/Gradient';
 import { Icon } from '../../../components/Icon';
 import { ListCard } from '../../../components/ListCard';
@@ -15,14 +15,12 @@ import { go } from '../../../navigation/go';
 import { radius, space } from '../../../theme/tokens';
 import { formatGB } from '../formatShare';
 import { usePeople } from '../usePeople';
+import { useSharing } from '../useSharing';
 
 interface Props {
   line: Product;
   lines: readonly Product[];
 }
-
-const shareable = (line: Product) =>
-  formatGB(checkLine(line) ? 0 : headroomOf(line).shareableGB);
 
 /** What the chosen line can share. With several lines, a tap chooses another. */
 export function ShareableCard({ line, lines }: Props) {
@@ -31,6 +29,9 @@ export function ShareableCard({ line, lines }: Props) {
   const [choosing, setChoosing] = useState(false);
   const labelOf = ({ number }: Product) =>
     personOf({ otherNumber: number }).label;
+  const { rules, roomOf } = useSharing();
+  const shareable = (one: Product) =>
+    formatGB(checkLine(one, rules) ? 0 : roomOf(one).shareableGB);
   const several = lines.length > 1;
   const figure = (
     <>

@@ -5,15 +5,16 @@ import { formatPhone, parsePhone } from '@domain/identity/phone';
 import type { Product } from '@domain/line/product';
 import { refuse, succeed } from '@domain/result';
 import { parseWholeGB } from '@domain/share/amount';
-import { previewGbSend } from '@domain/share/calls';
-import { checkAsking, checkGiving, headroomOf } from '@domain/share/limits';
-import { sharePolicy } from '@domain/share/policy';
-import { useCall } from '../../../hooks/useAction';
+import { previewGbRequest, previewGbSend } from '@domain/share/calls';
+import { checkAsking, checkGiving } from '@domain/share/limits';
+import { useAction } from '../../../hooks/useAction';
 import { useContactNames } from '../../../hooks/useContacts';
 import { go } from '../../../navigation/go';
+import { call } from '../../../stores/connection';
 import { useDraft, type Draft } from '../draft';
-import type { ShareParams } from '../feature';
+import type { ShareParams } from '../params';
 import { usePickedNames } from '../usePeople';
+import { useSharing, type Sharing } from '../useSharing';
 
 interface Values {
   kind: Draft['kind'];
@@ -22,15 +23,18 @@ interface Values {
   gb: string;
 }
 
-const blankFor = (line: Product): Values => ({
-  kind: headroomOf(line).heldGB > 0 ? 'send' : 'request',
+const blankFor = (line: Product, { roomOf }: Sharing): Values => ({
+  kind:
+    roomOf(line).heldGB > 0 && line.sharing.settings.sendsTo !== 'nobody'
+      ? 'send'
+      : 'request',
   to: '',
   name: undefined,
   gb: '1',
 });
 
 /** All that can be checked without asking the server. */
-function check(line: Product, values: Values) {
+function check(line: Product, values: Values, { rules, otherOf }: Sharing) {
   const phone = parsePhone(values.to);
   if (!phone.ok) {
     return values.to.trim() ? phone : refuse('no_number');
@@ -39,32 +43,40 @@ function check(line: Product, values: Values) {
   if (gb === null) {
     return refuse('whole_gb');
   }
-  if (values.kind === 'request' && gb > sharePolicy.largestRequestGB) {
+  if (values.kind === 'request' && gb > rules.largestRequestGB) {
     return refuse('request_too_large');
   }
-  const reason =
-    values.kind === 'send'
-      ? checkGiving(line, phone.number, gb)
-      : checkAsking(line, phone.number);
+  const checkOwn = values.kind === 'send' ? checkGiving : checkAsking;
+  const reason = checkOwn(line, otherOf(phone.number), gb, rules);
   return reason ? refuse(reason) : succeed({ to: phone.number, gb });
 }
+
+const askServer = async (
+  kind: Draft['kind'],
+  line: string,
+  to: string,
+  gb: number,
+) =>
+  kind === 'send'
+    ? call(previewGbSend, { line, to, gb })
+    : call(previewGbRequest, { line, from: to, gb });
 
 export function useShareForm(line: Product, prefill: ShareParams['Share']) {
   const navigation = useNavigation();
   const contactNameOf = useContactNames();
-  const preview = useCall(previewGbSend);
+  const sharing = useSharing();
+  const preview = useAction((kind: Draft['kind'], to: string, gb: number) =>
+    askServer(kind, line.number, to, gb),
+  );
 
   async function review(values: Values) {
-    const checked = check(line, values);
+    const checked = check(line, values, sharing);
     if (!checked.ok) {
       return;
     }
     const { kind, name } = values;
     const { to, gb } = checked;
-    const holder =
-      kind === 'send'
-        ? await preview.run({ line: line.number, to, gb })
-        : succeed({ initials: '' });
+    const holder = await preview.run(kind, to, gb);
     if (holder?.ok && navigation.isFocused()) {
       const other = { otherNumber: to, otherInitials: holder.initials };
       if (name && !contactNameOf(to)) {
@@ -75,7 +87,10 @@ export function useShareForm(line: Product, prefill: ShareParams['Share']) {
     }
   }
 
-  const form = useFormik({ initialValues: blankFor(line), onSubmit: review });
+  const form = useFormik({
+    initialValues: blankFor(line, sharing),
+    onSubmit: review,
+  });
 
   function change(values: Partial<Values>) {
     preview.clear();
@@ -101,7 +116,7 @@ export function useShareForm(line: Product, prefill: ShareParams['Share']) {
     }
   }, [prefill]);
 
-  const checked = check(line, form.values);
+  const checked = check(line, form.values, sharing);
   const mistake = !checked.ok && form.submitCount > 0 ? checked.reason : null;
   return {
     values: form.values,

@@ -17,9 +17,19 @@ export function CycleTotals({ line: only }: { line: string | undefined }) {
   const count = new Set(
     lines.flatMap(line => line.sharing.openRequests.map(({ id }) => id)),
   ).size;
+  // A move between two of the lines that are added up is neither.
+  const within = (mb: number) => (lines.length > 1 ? mb : 0);
   const totals = [
-    [t('sent'), formatData(sum(line => line.cycle.sentMB))],
-    [t('received'), formatData(sum(line => line.cycle.receivedMB))],
+    [
+      t('sent'),
+      formatData(sum(({ cycle }) => cycle.sentMB - within(cycle.sentWithinMB))),
+    ],
+    [
+      t('received'),
+      formatData(
+        sum(({ cycle }) => cycle.receivedMB - within(cycle.receivedWithinMB)),
+      ),
+    ],
     [t('open', { count }), count],
   ];
   return (

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { dataMoved } from '@domain/share/story';
 import { transferAt, type Transfer } from '@domain/share/transfer';
 import { ListCard } from '../../../components/ListCard';
+import { useIsActivating } from '../../../hooks/useActivating';
 import { useNow } from '../../../hooks/useNow';
-import { formatMoment } from '../../../i18n/format';
+import { formatData, formatMoment } from '../../../i18n/format';
 import { go } from '../../../navigation/go';
 import { formatExpiry, formatGB, joinNotes } from '../formatShare';
 import { handOver } from '../transfer/useTransfer';
@@ -21,6 +22,7 @@ export function TransferRow({ stored }: { stored: Transfer }) {
   const transfer = transferAt(stored, nowMs);
   const { role, status, line, amountGB, requestedGB, expiresAtMs } = transfer;
   const moved = dataMoved(transfer);
+  const activating = useIsActivating()(transfer);
   const kind = moved ? 'send' : transfer.kind;
   const name = personOf(transfer).label;
   const amount = formatGB(amountGB);
@@ -31,6 +33,9 @@ export function TransferRow({ stored }: { stored: Transfer }) {
     !!requestedGB &&
       requestedGB !== amountGB &&
       t(`asked.${role}`, { amount: formatGB(requestedGB) }),
+    transfer.standing && t('standing'),
+    transfer.returned &&
+      t('returned', { amount: formatData(transfer.returned.dataMB) }),
   );
   const open = () => go('Transfer', handOver(stored));
 
@@ -44,7 +49,9 @@ export function TransferRow({ stored }: { stored: Transfer }) {
         subtitle={notes}
         value={amount}
         badge={
-          moved ? { tone: 'brand', label: t('within.done') } : badgeOf(transfer)
+          moved && !activating
+            ? { tone: 'brand', label: t('within.done') }
+            : badgeOf(transfer, activating)
         }
         onPress={open}
       />
@@ -56,7 +63,7 @@ export function TransferRow({ stored }: { stored: Transfer }) {
       title={t(`${kind}.${role}`, { name })}
       subtitle={joinNotes(notes, noteOf(line))}
       value={moved ? `${SIGNS[role] ?? ''}${amount}` : amount}
-      badge={badgeOf(transfer)}
+      badge={badgeOf(transfer, activating)}
       onPress={open}
     />
   );

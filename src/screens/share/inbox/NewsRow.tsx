@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { transfers } from '@domain/share/collections';
-import { otherPartyActedLast } from '@domain/share/story';
+import { isStandingRun, otherPartyActedLast } from '@domain/share/story';
 import { transferAt, type Transfer } from '@domain/share/transfer';
 import { CardRow } from '../../../components/CardRow';
 import { FieldButton } from '../../../components/FieldButton';
@@ -22,7 +22,11 @@ function useCopyToTell(id: string): Transfer | undefined {
     where: [['id', '==', id]],
   });
   const copies = older.data ?? recent;
-  return copies?.find(otherPartyActedLast) ?? copies?.[0];
+  return (
+    copies?.find(isStandingRun) ??
+    copies?.find(otherPartyActedLast) ??
+    copies?.[0]
+  );
 }
 
 /** What last happened to a transfer, until it is opened or dismissed. */

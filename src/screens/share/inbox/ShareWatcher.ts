@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
-import { otherPartyActedLast } from '@domain/share/story';
+import { memberOf } from '@domain/account/access';
+import { isStandingRun, otherPartyActedLast } from '@domain/share/story';
 import { transferAt } from '@domain/share/transfer';
 import { useNews } from '../../../hooks/useNews';
 import { announce } from '../../../hooks/useNotices';
 import { useNow } from '../../../hooks/useNow';
 import { targetOf } from '../../../navigation/go';
+import { useStops } from '../standing/useStops';
 import { useOwnLines } from '../useOwnLines';
 import { useRecentTransfers } from '../useRecentTransfers';
 import { markUnread } from './unread';
@@ -22,7 +24,7 @@ function useRecentAsOfNow() {
   );
 }
 
-/** Raises a notice for each step that somebody else takes, and for a request that expires. */
+/** Raises a notice for each step that somebody else takes, a request that expires, and a standing gift's run. */
 export function ShareWatcher() {
   const textOf = useNewsText();
   const { live, lineOf } = useOwnLines();
@@ -30,11 +32,14 @@ export function ShareWatcher() {
   useNews(
     'transfers',
     live.data && recent,
-    ({ id, role, status }) => `${id} ${role} ${status}`,
+    ({ id, role, status, returned }) =>
+      `${id} ${role} ${status}${returned ? ' returned' : ''}`,
     transfer => {
       const { id, role, status, otherNumber } = transfer;
-      const byOthers = otherPartyActedLast(transfer) && !lineOf(otherNumber);
-      if (byOthers || status === 'expired') {
+      const other = lineOf(otherNumber);
+      const byOthers =
+        otherPartyActedLast(transfer) && (!other || memberOf(other));
+      if (byOthers || isStandingRun(transfer) || status === 'expired') {
         const target = targetOf('Transfer', { id, role });
         announce({ id, target, ...textOf(transfer) });
         // An open request has a row of its own.
@@ -43,6 +48,14 @@ export function ShareWatcher() {
         }
       }
     },
+  );
+  const stops = useStops();
+  useNews(
+    'standingGifts',
+    stops,
+    ({ key }) => key,
+    ({ key: id, title, body }) =>
+      announce({ id, title, body, target: targetOf('StandingGifts') }),
   );
   return null;
 }

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { dataMoved, lastEventOf } from '@domain/share/story';
+import { dataMoved, lastStepOf } from '@domain/share/story';
 import type { Transfer } from '@domain/share/transfer';
+import { useIsActivating } from '../../../hooks/useActivating';
 import { useNow } from '../../../hooks/useNow';
 import {
   formatData,
   formatLastMoment,
   formatMoment,
 } from '../../../i18n/format';
-import { formatGB, joinNotes } from '../formatShare';
+import { joinNotes } from '../formatShare';
 import { useOwnLines } from '../useOwnLines';
 import { usePeople } from '../usePeople';
 
@@ -16,6 +17,7 @@ export function useNewsText() {
   const { t } = useTranslation('share');
   const nowMs = useNow();
   const personOf = usePeople();
+  const isActivating = useIsActivating();
   const { noteOf } = useOwnLines();
 
   function bodyOf(transfer: Transfer) {
@@ -23,8 +25,11 @@ export function useNewsText() {
     if (status === 'pending' && expiresAtMs) {
       return `${t('request.deadline')}: ${formatMoment(expiresAtMs)}`;
     }
+    if (dataMoved(transfer) && isActivating(transfer)) {
+      return t('activating.waiting');
+    }
     const part = gift.find(one => one.expiresAtMs > nowMs) ?? gift.at(-1);
-    if (!dataMoved(transfer) || !part) {
+    if (!dataMoved(transfer) || transfer.returned || !part) {
       return formatMoment(transfer.changedAtMs);
     }
     const when = formatLastMoment(part.expiresAtMs);
@@ -32,16 +37,27 @@ export function useNewsText() {
       return t('inbox.giftExpired', { when });
     }
     const amount = formatData(part.dataMB);
-    return `${t(gift.length > 1 ? 'usable.part' : 'usable.receiver', { amount })}: ${when}`;
+    return `${t(gift.length > 1 ? 'usable.part' : `usable.${transfer.role}`, { amount })}: ${when}`;
   }
 
-  return (transfer: Transfer) => ({
-    title: t(
-      transfer.status === 'expired'
-        ? `inbox.requestExpired.${transfer.role}`
-        : `events.${lastEventOf(transfer)}`,
-      { name: personOf(transfer).label, amount: formatGB(transfer.amountGB) },
-    ),
-    body: joinNotes(bodyOf(transfer), noteOf(transfer.line)),
-  });
+  return (transfer: Transfer) => {
+    const { status, role, line, standing } = transfer;
+    const { event, dataMB } = lastStepOf(transfer);
+    return {
+      title: t(
+        status === 'expired'
+          ? `inbox.requestExpired.${role}`
+          : `events.${event}`,
+        {
+          name: personOf(transfer).label,
+          amount: formatData(dataMB),
+        },
+      ),
+      body: joinNotes(
+        standing && t('detail.standing'),
+        bodyOf(transfer),
+        noteOf(line),
+      ),
+    };
+  };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatPhone } from '@domain/identity/phone';
 import type { Product } from '@domain/line/product';
 import { setGbLimits } from '@domain/share/calls';
+import { isHoldersBlock } from '@domain/share/settings';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Field } from '../../../components/Field';
@@ -10,11 +11,15 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useCall } from '../../../hooks/useAction';
 import { useContactNames } from '../../../hooks/useContacts';
+import { useMembership } from '../../../hooks/useFamily';
 import { useOnline } from '../../../stores/connection';
+import { sentenceOf } from './sentenceOf';
 
 export function BlockedNumbers({ line }: { line: Product }) {
   const { t } = useTranslation('share');
   const contactNameOf = useContactNames();
+  const member = useMembership();
+  const { settings } = line.sharing;
   const [typed, setTyped] = useState('');
   const { run, busy, reason } = useCall(setGbLimits);
   const waiting = !useOnline() || busy;
@@ -30,20 +35,26 @@ export function BlockedNumbers({ line }: { line: Product }) {
       <Text variant="small" color="quiet">
         {t('blocked.hint')}
       </Text>
-      {line.sharing.settings.blocked.map(number => {
+      {settings.blocked.map(number => {
         const who = [contactNameOf(number), formatPhone(number)]
           .filter(Boolean)
           .join(' · ');
         return (
           <Row key={number} wrap gap="none" justify="space-between">
             <Text>{who}</Text>
-            <Button
-              variant="link"
-              label={t('blocked.unblock')}
-              spokenLabel={`${t('blocked.unblock')} ${who}`}
-              disabled={waiting}
-              onPress={() => run({ line: line.number, unblock: number })}
-            />
+            {member && isHoldersBlock(settings, number) ? (
+              <Text variant="small" color="quiet">
+                {t('blocked.by', { holder: member.holderName })}
+              </Text>
+            ) : (
+              <Button
+                variant="link"
+                label={t('blocked.unblock')}
+                spokenLabel={`${t('blocked.unblock')} ${who}`}
+                disabled={waiting}
+                onPress={() => run({ line: line.number, unblock: number })}
+              />
+            )}
           </Row>
         );
       })}
@@ -52,7 +63,7 @@ export function BlockedNumbers({ line }: { line: Product }) {
         inputMode="tel"
         maxLength={64}
         value={typed}
-        error={reason && t(`reasons.${reason}`)}
+        error={reason && t(sentenceOf(reason))}
         onChangeText={setTyped}
       />
       <Button

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import type { Product } from '@domain/line/product';
-import { headroomOf } from '@domain/share/limits';
-import { sharePolicy } from '@domain/share/policy';
 import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/Fact';
 import { Text } from '../../../components/Text';
+import { useSharing } from '../useSharing';
 
 export function CarrierLimits({ line }: { line: Product }) {
   const { t } = useTranslation('share');
-  const room = headroomOf(line);
+  const { rules, roomOf } = useSharing();
+  const room = roomOf(line);
   const limits = [
-    ['sendsLeft', room.sends, sharePolicy.sendsPerDay],
-    ['requestsLeft', room.requests, sharePolicy.requestsPerDay],
-    ['openLeft', room.openRequests, sharePolicy.openOutgoingRequests],
-    ['incomingLeft', room.incomingRequests, sharePolicy.openIncomingRequests],
-    ['giftsLeft', room.gifts, sharePolicy.heldGifts],
+    ['sendsLeft', room.sends, rules.sendsPerDay],
+    ['requestsLeft', room.requests, rules.requestsPerDay],
+    ['openLeft', room.openRequests, rules.openOutgoingRequests],
+    ['incomingLeft', room.incomingRequests, rules.openIncomingRequests],
+    ['giftsLeft', room.gifts, rules.heldGifts],
   ] as const;
   return (
     <Card title={t('limits.carrier')}>
@@ -25,8 +25,11 @@ export function CarrierLimits({ line }: { line: Product }) {
           value={t('limits.leftOf', { left, most })}
         />
       ))}
+      {!rules.trialData && (
+        <Text variant="small">{t('limits.noTrialData')}</Text>
+      )}
       <Text variant="caption" color="quiet">
-        {t('limits.resets')}
+        {t('limits.resets', { most: rules.numbersCheckedPerDay })}
       </Text>
     </Card>
   );

@@ -4,7 +4,7 @@ import { NeedsConnection } from '../../../components/NeedsConnection';
 import { NoProduct } from '../../../components/NoProduct';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../navigation/params';
 import { useOwnLines } from '../useOwnLines';
 import { BlockedNumbers } from './BlockedNumbers';
 import { CarrierLimits } from './CarrierLimits';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Product } from '@domain/line/product';
 import { parseWholeGB } from '@domain/share/amount';
 import { setGbLimits } from '@domain/share/calls';
+import { useIsHolder } from '../../../hooks/useAccount';
 import { useCall } from '../../../hooks/useAction';
 
 export const GB_LIMITS = ['reserveGB', 'cycleCapGB'] as const;
@@ -13,13 +14,16 @@ const read = (text: string | null) =>
 
 export function useOwnLimits(line: Product, onSaved: () => void) {
   const { t } = useTranslation('share');
+  const isHolder = useIsHolder();
   const saving = useCall(setGbLimits);
-  const { reserveGB, cycleCapGB, takesRequests } = line.sharing.settings;
+  const { reserveGB, cycleCapGB, sendsTo, takesRequests } =
+    line.sharing.settings;
   const form = useFormik({
     enableReinitialize: true,
     initialValues: {
       reserveGB: reserveGB?.toString() ?? null,
       cycleCapGB: cycleCapGB?.toString() ?? null,
+      sendsTo,
       takesRequests,
     },
     validate: values =>
@@ -32,8 +36,11 @@ export function useOwnLimits(line: Product, onSaved: () => void) {
     async onSubmit(values) {
       const reply = await saving.run({
         line: line.number,
-        reserveGB: read(values.reserveGB),
-        cycleCapGB: read(values.cycleCapGB),
+        ...(isHolder && {
+          reserveGB: read(values.reserveGB),
+          cycleCapGB: read(values.cycleCapGB),
+          sendsTo: values.sendsTo,
+        }),
         takesRequests: values.takesRequests,
       });
       if (reply?.ok) {

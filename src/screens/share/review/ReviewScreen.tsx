@@ -14,13 +14,14 @@ import { Headline } from '../Headline';
 import { useLineBeforeCall } from '../useLineBeforeCall';
 import { usePeople } from '../usePeople';
 import { AskingCard } from './AskingCard';
+import { RepeatOffer } from './RepeatOffer';
 import { useConfirm } from './useConfirm';
 
 export function ReviewScreen() {
   const { t } = useTranslation(['share', 'common']);
   const online = useOnline();
   const personOf = usePeople();
-  const { draft, confirm, busy, unsure, reason } = useConfirm();
+  const { draft, confirm, busy, unsure, reason, ...repeat } = useConfirm();
   const line = useLineBeforeCall(draft?.line, busy);
 
   if (!draft || !line) {
@@ -64,6 +65,14 @@ export function ReviewScreen() {
         <GivingCards line={line} gb={gb} />
       ) : (
         <AskingCard line={line} />
+      )}
+      {kind === 'send' && (
+        <RepeatOffer
+          line={line}
+          to={draft.otherNumber}
+          value={repeat.repeats}
+          onChange={repeat.setRepeats}
+        />
       )}
       <Text variant="caption" color="quiet" align="center">
         {t(`review.${kind}.wayBack`)}

@@ -39,6 +39,14 @@ export function NextSteps({ transfer, person }: Props) {
           onPress={() => go('EditContact', { phone: person.number })}
         />
       )}
+      <Button
+        variant="link"
+        icon="flag"
+        label={t('detail.report')}
+        onPress={() =>
+          go('NewCase', { transferId: transfer.id, line: transfer.line })
+        }
+      />
     </Row>
   );
 }

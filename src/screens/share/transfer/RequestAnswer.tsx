@@ -14,6 +14,7 @@ import { formatExpiry, formatGB } from '../formatShare';
 import { GbStepper } from '../GbStepper';
 import { GivingCards } from '../GivingCards';
 import { Headline } from '../Headline';
+import { OwnLimitBanner } from '../OwnLimitBanner';
 import { usePeople } from '../usePeople';
 import { useAnswer } from './useAnswer';
 
@@ -68,17 +69,24 @@ export function RequestAnswer({ request }: { request: Transfer }) {
         <GbStepper
           {...answer.amount}
           label={t('amount.label')}
-          error={mistake && t(`reasons.${mistake}`)}
+          error={
+            mistake && mistake !== 'own_limit' ? t(`reasons.${mistake}`) : null
+          }
         />
       </Card>
+      {line && mistake === 'own_limit' && (
+        <OwnLimitBanner line={line} to={request.otherNumber} gb={gb ?? 0} />
+      )}
       {line && gb !== null && !mistake && <GivingCards line={line} gb={gb} />}
-      <Button
-        variant="link"
-        icon="slash"
-        label={t('request.block')}
-        disabled={waiting}
-        onPress={answer.block}
-      />
+      {answer.canBlock && (
+        <Button
+          variant="link"
+          icon="slash"
+          label={t('request.block')}
+          disabled={waiting}
+          onPress={answer.block}
+        />
+      )}
     </Screen>
   );
 }

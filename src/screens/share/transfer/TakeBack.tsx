@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { NeedsConnection } from '../../../components/NeedsConnection';
 import { useOnline } from '../../../stores/connection';
 import { formatCountdown } from '../formatShare';
+import { UndoClosed } from './UndoClosed';
 import { useTransferStep } from './useTransfer';
 
 interface Props {
@@ -20,11 +21,19 @@ export function TakeBack({ transfer, nowMs }: Props) {
   const { id, kind, status, undoUntilMs } = transfer;
   const step = useTransferStep(kind === 'send' ? undoGbSend : cancelGbRequest);
 
-  if (step.reason === 'undo_unavailable') {
-    return <Banner tone="bad" text={t('reasons.undo_unavailable')} />;
-  }
-  if (status !== 'pending' && !undoIsOpen(transfer, nowMs)) {
-    return null;
+  if (
+    step.reason === 'undo_unavailable' ||
+    (status !== 'pending' && !undoIsOpen(transfer, nowMs))
+  ) {
+    // A refusal while time is left can only be for the data. The stored copy soon says so too.
+    const lost = transfer.undoLost ?? undoIsOpen(transfer, nowMs);
+    return (
+      <UndoClosed
+        transfer={transfer}
+        cause={lost ? 'used' : 'time'}
+        nowMs={nowMs}
+      />
+    );
   }
   return (
     <>

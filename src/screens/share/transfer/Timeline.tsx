@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { timelineOf } from '@domain/share/story';
+import { dataMoved, timelineOf } from '@domain/share/story';
 import type { Transfer } from '@domain/share/transfer';
 import { Circle, type CircleProps } from '../../../components/Circle';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { formatMoment } from '../../../i18n/format';
-import { formatExpiry, formatGB } from '../formatShare';
+import { useIsActivating } from '../../../hooks/useActivating';
+import { formatData, formatMoment } from '../../../i18n/format';
+import { formatExpiry } from '../formatShare';
 import { badgeOf, iconOf } from '../transferLook';
 import type { Person } from '../usePeople';
 
@@ -31,21 +32,44 @@ interface Props {
 
 export function Timeline({ transfer, person, nowMs }: Props) {
   const { t } = useTranslation('share');
-  const { status, expiresAtMs } = transfer;
+  const { status, expiresAtMs, usableAtMs, returned } = transfer;
+  const activating = useIsActivating()(transfer);
+  const given = { ...transfer, returned: undefined };
   return (
     <Stack aria-live="polite">
-      {timelineOf(transfer).map(({ event, gb, atMs }, index) => (
+      {timelineOf(transfer).map(
+        ({ event, dataMB, atMs }, index, { length }) => {
+          const shown = returned && index === length - 1 ? transfer : given;
+          return (
+            <Step
+              key={event}
+              icon={index === 0 ? 'check' : iconOf(shown)}
+              tone={index === 0 ? 'good' : badgeOf(shown).tone}
+              what={t(`events.${event}`, {
+                name: person.label,
+                amount: formatData(dataMB),
+              })}
+              when={formatMoment(atMs)}
+            />
+          );
+        },
+      )}
+      {dataMoved(transfer) && activating && (
         <Step
-          key={event}
-          icon={index === 0 ? 'check' : iconOf(transfer)}
-          tone={index === 0 ? 'good' : badgeOf(transfer).tone}
-          what={t(`events.${event}`, {
-            name: person.label,
-            amount: formatGB(gb),
-          })}
-          when={formatMoment(atMs)}
+          icon="clock"
+          tone="caution"
+          what={t('activating.waiting')}
+          when={t('activating.hint')}
         />
-      ))}
+      )}
+      {dataMoved(transfer) && !!usableAtMs && (
+        <Step
+          icon="wifi"
+          tone="good"
+          what={t('activating.done')}
+          when={formatMoment(usableAtMs)}
+        />
+      )}
       {status === 'pending' && expiresAtMs !== null && (
         <Step
           icon="clock"

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../../components/Awaiting';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../navigation/params';
 import { useMarkRead } from '../inbox/unread';
 import { RequestAnswer } from './RequestAnswer';
 import { TransferDetail } from './TransferDetail';

@@ -3,10 +3,11 @@ import type { ReasonOf } from '@domain/contract';
 import type { Product } from '@domain/line/product';
 import { parseWholeGB } from '@domain/share/amount';
 import { answerGbRequest, setGbLimits } from '@domain/share/calls';
-import { checkGiving, headroomOf } from '@domain/share/limits';
+import { checkGiving } from '@domain/share/limits';
 import type { Transfer } from '@domain/share/transfer';
 import { useCall } from '../../../hooks/useAction';
 import { useLineBeforeCall } from '../useLineBeforeCall';
+import { useSharing, type Sharing } from '../useSharing';
 import { useTransferStep } from './useTransfer';
 
 type Mistake =
@@ -16,6 +17,7 @@ function check(
   line: Product | undefined,
   request: Transfer,
   gb: number | null,
+  { rules, otherOf }: Sharing,
 ): Mistake | null {
   if (!line) {
     return 'not_your_line';
@@ -25,7 +27,7 @@ function check(
   }
   return gb > request.amountGB
     ? 'more_than_asked'
-    : checkGiving(line, request.otherNumber, gb);
+    : checkGiving(line, otherOf(request.otherNumber), gb, rules);
 }
 
 /** Accepting all or part of a request, declining it, or blocking who asked. */
@@ -36,27 +38,27 @@ export function useAnswer(request: Transfer) {
   const blocking = useCall(setGbLimits);
   const line = useLineBeforeCall(request.line, accepting.busy);
 
+  const sharing = useSharing();
   const [typed, setTyped] = useState<string>();
-  const mostGB = Math.min(amountGB, line ? headroomOf(line).shareableGB : 0);
+  const mostGB = Math.min(
+    amountGB,
+    line ? sharing.roomOf(line).shareableGB : 0,
+  );
   const text = typed ?? String(Math.max(1, mostGB));
   const gb = parseWholeGB(text);
-  const decline = () => declining.run({ id, answer: 'decline' });
 
   return {
     line,
     gb,
     amount: { value: text, mostGB, onChangeText: setTyped },
-    mistake: check(line, request, gb),
+    mistake: check(line, request, gb, sharing),
+    canBlock: !sharing.otherOf(otherNumber).isInAccount,
     reason: accepting.reason ?? declining.reason ?? blocking.reason,
     accepting: accepting.busy,
     declining: declining.busy || blocking.busy,
     accept: () => accepting.run({ id, answer: 'accept', gb }),
-    decline,
-    async block() {
-      const edit = { line: request.line, block: otherNumber };
-      if ((await blocking.run(edit))?.ok) {
-        await decline();
-      }
-    },
+    decline: () => declining.run({ id, answer: 'decline' }),
+    // A block declines the request too.
+    block: () => blocking.run({ line: request.line, block: otherNumber }),
   };
 }

@@ -5,6 +5,7 @@ import { brand } from '../../../config/brand';
 import { selectProduct } from '../../../hooks/useAccount';
 import { go } from '../../../navigation/go';
 import { shareMessage } from '../../../services/shareSheet';
+import { webOrigin } from '../../../services/webOrigin';
 import { formatGB } from '../formatShare';
 
 export function useNextSteps(transfer: Transfer) {
@@ -22,7 +23,8 @@ export function useNextSteps(transfer: Transfer) {
     },
     letThemKnow() {
       const amount = formatGB(amountGB);
-      const text = t('request.message', { amount, brand: brand.name });
+      const link = `${webOrigin}/share/transfer/${transfer.id}?role=giver`;
+      const text = t('request.message', { amount, brand: brand.name, link });
       shareMessage({ text, to });
     },
   };

@@ -15,7 +15,7 @@ import { useNow } from '../../../hooks/useNow';
 import { call } from '../../../stores/connection';
 import { useUid } from '../../../stores/session';
 import { createStored } from '../../../stores/storedState';
-import type { ShareParams } from '../feature';
+import type { ShareParams } from '../params';
 import { useRecentTransfers } from '../useRecentTransfers';
 
 const useHandedOver = createStored(
@@ -50,7 +50,7 @@ export function useTransfer({ id, role }: ShareParams['Transfer']) {
 }
 
 type Step = (typeof calls)[
-  'answerGbRequest' | 'cancelGbRequest' | 'undoGbSend'];
+  'answerGbRequest' | 'cancelGbRequest' | 'undoGbSend' | 'returnGbGift'];
 
 /** A later step of a transfer. Its reply shows without waiting for the listener. */
 export const useTransferStep = (contract: Step) =>

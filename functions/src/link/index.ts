@@ -1,0 +1,2 @@
+export { carrier } from './api/carrier';
+export { eventQueued } from './deliverEvents';

@@ -1,0 +1,4 @@
+export type FamilyParams = {
+  Family: undefined;
+  FamilyLine: { line: string };
+};

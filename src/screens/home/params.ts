@@ -1,0 +1,1 @@
+export type HomeParams = { Home: undefined };

@@ -1,0 +1,5 @@
+export type PlacesParams = {
+  Stores: undefined;
+  Coverage: undefined;
+  TownCoverage: { town: string };
+};

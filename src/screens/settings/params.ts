@@ -1,0 +1,5 @@
+export type SettingsParams = {
+  Menu: undefined;
+  Settings: undefined;
+  DeleteAccount: undefined;
+};

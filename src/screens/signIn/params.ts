@@ -1,0 +1,5 @@
+export type SignInParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SetPassword: undefined;
+};
