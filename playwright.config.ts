@@ -7,6 +7,9 @@ if (!process.env.WEB_URL) {
   throw new Error('These tests need the emulators: run `npm run backend`.');
 }
 
+/** Its tests change the carrier's settings, which every other test would feel. */
+const ALONE = 'carrier.spec.ts';
+
 export default defineConfig({
   testDir: 'e2e',
   outputDir: '.run/e2e',
@@ -25,6 +28,15 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: browserOptions(),
   },
+  projects: [
+    { name: 'together', testIgnore: ALONE },
+    {
+      name: 'alone',
+      testMatch: ALONE,
+      dependencies: ['together'],
+      fullyParallel: false,
+    },
+  ],
   webServer: {
     command: 'tsx scripts/serveTestWeb.ts',
     url: process.env.WEB_URL,

@@ -4,6 +4,7 @@ import { transferSchema } from '@domain/share/transfer';
 import { MB_PER_GB } from '@domain/units';
 import { ALL_PRODUCTS, CUSTOMERS } from '../scripts/demo/customers';
 import { loadDemo } from '../scripts/demo/loadDemo';
+import { differences } from '../test/audit';
 import { readAll } from '../test/customers';
 import { importedAccount } from '../test/importFiles';
 import { showProduct } from './customers/showProduct';
@@ -53,4 +54,9 @@ test.each([
   expect((await readAll(usageMonths(uid))).length).toBeGreaterThanOrEqual(
     3 * 6,
   );
+  expect(shown[0].sharing.standingGifts).toHaveLength(1);
+  expect(shown.filter(({ member }) => member)).toMatchObject([
+    { name: 'Emma' },
+  ]);
+  expect(await differences()).toEqual([]);
 });

@@ -2,10 +2,12 @@ import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Command } from 'commander';
 import { SECOND_MS } from '@domain/time';
+import { indexNames } from '../functions/src/desk/indexNames';
 import { runDue } from '../functions/src/schedule/runDue';
 import { connect } from '../operator/connect';
 import { DEMO_PORTS } from '../operator/emulatorEnv';
 import { loadDemo } from './demo/loadDemo';
+import { forgetStandIn, runNetwork } from './demo/network';
 import { welcomeText } from './demo/welcomeText';
 import { startEmulators } from './lib/emulators';
 import { claimPorts } from './lib/ports';
@@ -18,8 +20,9 @@ const FOLDER = '.run/demo';
 const LOADED_MARK = `${FOLDER}/loaded`;
 const SCHEDULE_EVERY_MS = 15 * SECOND_MS;
 
-const { reset } = new Command('npm run demo --')
+const { reset, network } = new Command('npm run demo --')
   .option('--reset', 'drop the saved data and start over')
+  .option('--network', 'run a stand-in carrier on the public API')
   .parse()
   .opts();
 
@@ -50,9 +53,10 @@ script(async () => {
     await loadDemo(Date.now());
     writeFileSync(LOADED_MARK, '');
   }
+  await Promise.all([indexNames(), forgetStandIn()]);
 
   console.log('Building the app…');
   await serveWeb(`${FOLDER}/web`, env);
   console.log(welcomeText(env.WEB_URL));
-  await runScheduledWork();
+  await Promise.all([runScheduledWork(), network && runNetwork()]);
 });

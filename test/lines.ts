@@ -1,3 +1,4 @@
+import { DEFAULT_SETTINGS } from '@domain/carrier/settings';
 import { booksFor } from '@domain/line/booksFor';
 import { newLine, type Opening } from '@domain/line/newLine';
 import type { Line } from '@domain/line/product';
@@ -67,3 +68,5 @@ export function afterUsing(stored: Line, mb: number, atMs = stored.asOfMs) {
   };
   return withUsage({ line, months: {}, late: [] }, use).book.line;
 }
+
+export const RULES = DEFAULT_SETTINGS.sharing;

@@ -1,8 +1,10 @@
-import { orderSim, pay } from '../functions/src';
+import { orderSim, pay, setStandingGift } from '../functions/src';
+import { transact } from '../functions/src/core/transact';
+import { leaveHolder } from '../functions/src/line/leaveHolder';
 import { seedBill, topUpOrder } from './bills';
 import { seedBenefit, seedPackage } from './catalogue';
 import { seedContacts } from './contacts';
-import { seedCustomer } from './customers';
+import { newId, seedCustomer } from './customers';
 import { orderInput, seedDevice, visitor } from './prospects';
 import { ask, send } from './sharing';
 import { openCaseAs } from './support';
@@ -12,7 +14,7 @@ export async function seedTour() {
   const [customer, friend] = await Promise.all([
     seedCustomer({
       name: 'Maximiliano Etchegaray',
-      products: [{}, { type: 'mobile_prepaid' }, { type: 'landline' }],
+      products: [{}, { type: 'mobile_prepaid' }, { type: 'landline' }, {}],
     }),
     seedCustomer(),
   ]);
@@ -30,9 +32,26 @@ export async function seedTour() {
     seedPackage(),
     seedBenefit(),
   ]);
+  const former = customer.numbers.pop();
+  await Promise.all([
+    transact(tx => leaveHolder(tx, former, Date.now())),
+    setStandingGift.invoke(
+      {
+        id: newId(),
+        line: customer.number,
+        to: friend.number,
+        gb: 2,
+        when: 'each_cycle',
+      },
+      customer.at(),
+    ),
+  ]);
   return {
     customer,
     params: {
+      FamilyLine: { line: customer.numbers[1] },
+      FormerProduct: { line: former },
+      RenewPlan: { line: customer.numbers[1] },
       BillDetail: { id: bill.id },
       Receipt: { id: paid.payment.id },
       Transfer: { id: asked.transfer.id },

@@ -12,6 +12,24 @@ const meterSchema: z.ZodType<Meter> = z.object({
   limit: z.object({ remaining: z.number(), total: z.number() }).nullable(),
 });
 
+const daysSchema = z.object({ from: z.string(), to: z.string() });
+
+/** Topics whose answer is the same for everyone. */
+export const GUIDES = [
+  'phoneSetup',
+  'movements',
+  'stores',
+  'coverage',
+  'devices',
+  'password',
+  'lostPhone',
+  'cases',
+  'greeting',
+  'thanks',
+  'unknown',
+  'agent',
+] as const;
+
 /** The facts of an answer. Each reader, customer or agent, sees them in their own language. */
 export const answerSchema = z.discriminatedUnion('kind', [
   z.object({
@@ -33,6 +51,47 @@ export const answerSchema = z.discriminatedUnion('kind', [
     kind: z.literal('balance'),
     product: productRefSchema,
     balanceCents: z.number(),
+    /** "Saldo" also means what is owed. */
+    overdueCents: z.number().optional(),
+  }),
+  z.object({
+    kind: z.literal('usedIn'),
+    product: productRefSchema,
+    days: daysSchema,
+    /** Of those days, how many the network has reported. */
+    reportedDays: z.number(),
+    used: z.array(meterSchema),
+  }),
+  z.object({
+    kind: z.literal('plan'),
+    product: productRefSchema,
+    name: z.string(),
+    /** Null where it has no limit, or no data. */
+    dataMB: z.number().nullable(),
+    priceCents: z.number(),
+    renewsOn: z.string(),
+  }),
+  z.object({
+    kind: z.literal('outOfData'),
+    product: productRefSchema,
+    remainingMB: z.number(),
+  }),
+  z.object({
+    kind: z.literal('suspended'),
+    product: productRefSchema,
+    overdueCents: z.number(),
+  }),
+  z.object({
+    kind: z.literal('paid'),
+    /** Null for the latest payment. */
+    days: daysSchema.nullable(),
+    amountCents: z.number(),
+    lastAtMs: z.number().nullable(),
+  }),
+  z.object({
+    kind: z.literal('nextBill'),
+    amountCents: z.number(),
+    closesOn: z.string(),
   }),
   z.object({
     kind: z.literal('bill'),
@@ -49,16 +108,24 @@ export const answerSchema = z.discriminatedUnion('kind', [
     kind: z.enum([
       'nothingDue',
       'paymentPending',
+      ...GUIDES,
+      'cannotTell',
+      'whichProduct',
+      'holderOnly',
+      'noBills',
+      'notSuspended',
       'share',
+      'requestGb',
+      'undoSend',
+      'shareHistory',
+      'expiry',
+      'trial',
+      'seeBills',
+      'benefits',
       'topUp',
       'packages',
       'needsMobile',
-      'phoneSetup',
       'newCase',
-      'greeting',
-      'thanks',
-      'unknown',
-      'agent',
       'handedOff',
     ]),
   }),
@@ -85,10 +152,17 @@ export function forecastAnswer(product: Product, nowMs: number): Answer {
   };
 }
 
-export const balanceAnswer = (product: Product): Answer => ({
+export const offersAgent = ({ kind }: Answer) =>
+  kind === 'unknown' || kind === 'agent' || kind === 'cannotTell';
+
+export const balanceAnswer = (
+  product: Product,
+  overdueCents: number,
+): Answer => ({
   kind: 'balance',
   product: productRefSchema.parse(product),
   balanceCents: product.balanceCents,
+  overdueCents,
 });
 
 export function billAnswer(openBills: readonly Bill[], nowMs: number): Answer {
@@ -108,5 +182,17 @@ export function billAnswer(openBills: readonly Bill[], nowMs: number): Answer {
       dueOn: first.dueOn,
       overdue: isPastDue(first, nowMs),
     },
+  };
+}
+
+export function planAnswer(product: Product): Answer {
+  const { plan, cycle } = product;
+  return {
+    kind: 'plan',
+    product: productRefSchema.parse(product),
+    name: plan.name,
+    dataMB: plan.dataMB || null,
+    priceCents: plan.priceCents,
+    renewsOn: cycle.renewsOn,
   };
 }

@@ -12,11 +12,16 @@ import {
   type Written,
 } from '../support/thread';
 import { answerSchema, type Answer } from './answer';
+import type { Question } from './question';
 
 export const chatSchema = threadSchema.extend({
   status: z.enum(['bot', 'waiting', 'with_agent', 'ended']),
   /** Lets agents read it, for good. What the customer asks after it ends is a new chat. */
   handedOff: z.boolean(),
+  /** What the next message may add to, or say yes to. */
+  last: z
+    .object({ question: z.custom<Question>(), offeredAgent: z.boolean() })
+    .optional(),
 });
 export type Chat = z.infer<typeof chatSchema>;
 

@@ -54,7 +54,10 @@ function stepsOfPayment({
   amountCents,
   changedAtMs: atMs,
 }: Payment): Step[] {
-  if (status !== 'succeeded' || target.kind === 'bill') {
+  if (
+    status !== 'succeeded' ||
+    !('pack' in target || target.kind === 'topup')
+  ) {
     return [];
   }
   return target.kind === 'topup'

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { aLine, at, GB, NOW } from '../../test/lines';
+import { aLine, at, GB, NOW, RULES } from '../../test/lines';
 import { pairAt } from '../share/change';
 import { send, undo } from '../share/send';
 import { sumOf } from '../sum';
@@ -47,7 +47,7 @@ class Story {
         { giver, receiver: aLine('1155550102', { gb: 0 }) },
         giver.asOfMs,
       );
-      this.change = send(pair, { id: `${time}`, gb }).change;
+      this.change = send(pair, { id: `${time}`, gb }, RULES).change;
       return this.change.giver.line;
     });
   }

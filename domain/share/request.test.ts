@@ -1,4 +1,4 @@
-import { aLine, NOW } from '../../test/lines';
+import { aLine, NOW, RULES } from '../../test/lines';
 import { accept, dismiss, request } from './request';
 import { editSettings } from './settings';
 
@@ -7,13 +7,19 @@ const asked = aLine('1155550102', { gb: 3 });
 const someone = n => aLine(String(1155560000 + n));
 
 const ask = (receiver, giver, gb = 2) =>
-  request({ giver, receiver }, { id: receiver.number + giver.number, gb });
+  request(
+    { giver, receiver },
+    { id: receiver.number + giver.number, gb },
+    RULES,
+  );
+const edit = (line, fields) =>
+  editSettings(line, fields, { byMember: false }, RULES);
 const linesOf = ({ giver, receiver }) => ({
   giver: giver.line,
   receiver: receiver.line,
 });
 const answer = (change, gb?) =>
-  accept(linesOf(change), change.giver.transfer, gb);
+  accept(linesOf(change), change.giver.transfer, gb, RULES);
 
 test('a request reserves nothing, and may ask for more than the other line has', () => {
   const { change } = ask(asker, asked, 100);
@@ -33,17 +39,17 @@ test('an answer cannot give more than was asked for', () => {
 });
 
 test('a block looks the same as taking no requests, and stops only that number', () => {
-  const blocking = editSettings(asked, { block: '011 15 5555-0101' }).line;
-  const closed = editSettings(asked, { takesRequests: false }).line;
+  const blocking = edit(asked, { block: '011 15 5555-0101' }).line;
+  const closed = edit(asked, { takesRequests: false }).line;
   expect(ask(asker, blocking)).toEqual({
     ok: false,
     reason: 'requests_not_accepted',
   });
   expect(ask(asker, closed)).toEqual(ask(asker, blocking));
   expect(ask(someone(1), blocking).ok).toBe(true);
-  expect(
-    ask(asker, editSettings(blocking, { unblock: asker.number }).line).ok,
-  ).toBe(true);
+  expect(ask(asker, edit(blocking, { unblock: asker.number }).line).ok).toBe(
+    true,
+  );
 });
 
 test('one request can be open to the same number', () => {

@@ -1,4 +1,5 @@
-import { afterUsing, aLine, at, GB, NOW } from '../../test/lines';
+import { afterUsing, aLine, at, GB, NOW, RULES } from '../../test/lines';
+import { lineAt } from '../line/lineAt';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { parseWholeGB } from './amount';
 import { pairAt } from './change';
@@ -20,7 +21,9 @@ const holding = (...parts) =>
     })),
   });
 const give = (giver, gb, { to = beto, nowMs = NOW, id = 'a' } = {}) =>
-  send(pairAt({ giver, receiver: to }, nowMs), { id, gb });
+  send(pairAt({ giver, receiver: to }, nowMs), { id, gb }, RULES);
+const edit = (line, fields) =>
+  editSettings(line, fields, { byMember: false }, RULES);
 const takeBack = ({ giver, receiver }, nowMs) =>
   undo(
     pairAt({ giver: giver.line, receiver: receiver.line }, nowMs),
@@ -72,7 +75,9 @@ describe('shared data', () => {
     expect(back.change.receiver.transfer.gift).toEqual([
       { dataMB: GB, expiresAtMs: extendedTo },
     ]);
-    expect(previewGiving(receiver.line, 1, nowMs).giftExpiresSoon).toBe(true);
+    expect(
+      previewGiving(lineAt(receiver.line, nowMs), 1, RULES).giftExpiresSoon,
+    ).toBe(true);
   });
 });
 
@@ -83,7 +88,7 @@ describe('undo', () => {
     const { giver, receiver } = takeBack(sent, NOW + 5 * MINUTE_MS - 1).change;
     expect(giver.line).toMatchObject({ parts: ana.parts, cycle: ana.cycle });
     expect(receiver.line).toMatchObject({ parts: [], cycle: beto.cycle });
-    expect(headroomOf(giver.line).sends).toBe(9);
+    expect(headroomOf(giver.line, RULES).sends).toBe(9);
   });
 
   test('closes after 5 minutes', () => {
@@ -116,14 +121,13 @@ describe('limits', () => {
   });
 
   test("the owner's reserve is kept", () => {
-    const { line } = editSettings(ana, { reserveGB: 12 });
+    const { line } = edit(ana, { reserveGB: 12 });
     expect(give(line, 3).ok).toBe(true);
     expect(give(line, 4).reason).toBe('own_limit');
   });
 
   test("the owner's cap counts the cycle's sends", () => {
-    const { line } = give(editSettings(ana, { cycleCapGB: 3 }).line, 2).change
-      .giver;
+    const { line } = give(edit(ana, { cycleCapGB: 3 }).line, 2).change.giver;
     expect(give(line, 1).ok).toBe(true);
     expect(give(line, 2).reason).toBe('own_limit');
     expect(give(line, 3, { nowMs: RENEWAL }).ok).toBe(true);
@@ -148,7 +152,7 @@ test.each([
   'at 1 GB a day and 8 days from renewal, giving %i of 15 GB previews %j',
   (gb, preview) => {
     const giver = { ...ana, recentMB: { '2027-01-09': GB } };
-    expect(previewGiving(giver, gb, NOW)).toMatchObject({
+    expect(previewGiving(giver, gb, RULES)).toMatchObject({
       ...preview,
       daysToRenewal: 8,
     });

@@ -1,4 +1,5 @@
 import {
+  eachPersonReads,
   ownerReads,
   serverOnly,
   type AccessTable,
@@ -6,7 +7,7 @@ import {
 
 export const table: AccessTable = {
   'users/owner/bills': ownerReads,
-  'users/owner/payments': ownerReads,
+  'users/owner/payments': eachPersonReads,
   'users/owner/charges': ownerReads,
   'users/owner/refunds': ownerReads,
   'users/owner/billPeriods': serverOnly,

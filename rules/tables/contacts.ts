@@ -1,9 +1,9 @@
 import { serverTimestamp } from 'firebase/firestore';
 import type { AccessTable } from '../../test/rules/access';
 
-export const sampleContact = (id: string) => ({
+export const sampleContact = (id: string, userId = 'owner') => ({
   id,
-  userId: 'owner',
+  userId,
   name: 'Mamá',
   phone: '3515550103',
   updatedAt: Date.now(),
@@ -14,6 +14,7 @@ export const sampleContact = (id: string) => ({
 export const table: AccessTable = {
   'users/owner/contacts': {
     allowed: { owner: ['get', 'list', 'create', 'update'] },
+    membersToo: true,
     sample: sampleContact,
   },
 };

@@ -1,5 +1,5 @@
 import {
-  ownerReads,
+  eachPersonReads,
   serverOnly,
   type AccessTable,
 } from '../../test/rules/access';
@@ -13,8 +13,8 @@ export const table: AccessTable = {
   'lines/owner/journal': serverOnly,
   lateUsage: serverOnly,
   giftRuns: serverOnly,
-  'users/owner/movements': ownerReads,
-  'users/owner/products': ownerReads,
-  'users/owner/usage': ownerReads,
-  'users/owner/transfers': ownerReads,
+  'users/owner/movements': eachPersonReads,
+  'users/owner/products': eachPersonReads,
+  'users/owner/usage': eachPersonReads,
+  'users/owner/transfers': eachPersonReads,
 };

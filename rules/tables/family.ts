@@ -1,3 +1,7 @@
-import { ownerReads, type AccessTable } from '../../test/rules/access';
+import { READ, type AccessTable } from '../../test/rules/access';
 
-export const table: AccessTable = { 'users/owner/namedLines': ownerReads };
+export const table: AccessTable = {
+  'users/owner/namedLines': {
+    allowed: { owner: READ, "the owner's member": READ },
+  },
+};

@@ -1,12 +1,15 @@
 import {
-  ownerReads,
+  eachPersonReads,
   READ,
   serverOnly,
   type Access,
   type AccessTable,
 } from '../../test/rules/access';
 
-const ownerAndAgentsRead: Access = { allowed: { owner: READ, agent: READ } };
+const ownerAndAgentsRead: Access = {
+  allowed: { owner: READ, agent: READ },
+  membersToo: true,
+};
 
 export const table: AccessTable = {
   agents: { allowed: { agent: ['get'] } },
@@ -16,6 +19,9 @@ export const table: AccessTable = {
   'users/owner/cases/owner/messages': ownerAndAgentsRead,
   'users/owner/cases/owner/photos': ownerAndAgentsRead,
   // Until it is handed off: see support.test.ts.
-  'users/owner/chats': { ...ownerReads, sample: () => ({ handedOff: false }) },
-  'users/owner/chats/owner/messages': ownerReads,
+  'users/owner/chats': {
+    ...eachPersonReads,
+    sample: () => ({ handedOff: false }),
+  },
+  'users/owner/chats/owner/messages': eachPersonReads,
 };

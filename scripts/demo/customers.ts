@@ -34,12 +34,15 @@ const plan = (name: string, price: number, gb = 0, minutes = 0, sms = 0) => ({
 
 const PLAN_8_GB = plan('Plan 8 GB', 12_900, 8, 500, 200);
 
+/** Lucía's daughter, who has one of her lines and signs in with its number. */
+export const MEMBER = { name: 'Emma', number: '1155550109' };
+
 /** Invented people, by the name that the demo's story knows them by. */
 export const CUSTOMERS = {
   lucia: {
     name: 'Lucía Fernández',
     dni: '31480101',
-    about: 'two lines and fibre, a bill to pay',
+    about: 'a family of three lines, fibre, a bill to pay',
     products: [
       {
         type: 'mobile_postpaid',
@@ -55,6 +58,13 @@ export const CUSTOMERS = {
         terms: PLAN_8_GB,
         daysIntoCycle: 18,
         usualDay: { dataMB: 160, minutes: 6, sms: 0.5 },
+      },
+      {
+        type: 'mobile_postpaid',
+        number: MEMBER.number,
+        terms: plan('Plan 3 GB', 7400, 3, 300, 100),
+        daysIntoCycle: 18,
+        usualDay: { dataMB: 150, minutes: 2 },
       },
       {
         type: 'fibre',

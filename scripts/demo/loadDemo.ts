@@ -23,6 +23,7 @@ import {
   firstNumberOf,
   type DemoCustomer,
 } from './customers';
+import { loadFamily, loadStandingGift } from './family';
 import { billIdOf, billsFile, productsFile, usageFile } from './files';
 import { loadShareHistory } from './shareHistory';
 
@@ -144,9 +145,11 @@ export async function loadDemo(nowMs: number) {
   await Promise.all(Object.values(CUSTOMERS).map(setPassword));
   await importBills(billsFile(today, PAID_IN_APP), nowMs);
   // A line's clock only moves forward, so these go oldest first.
+  await loadFamily(nowMs);
   await loadPayments(nowMs);
   await loadShareHistory(nowMs);
   await importUsage(usageFile(today), nowMs);
+  await loadStandingGift(nowMs);
   await loadContacts(nowMs);
   await loadSupport(nowMs);
   await act(null, orderSim, SIM_ORDER, nowMs - 2 * HOUR_MS);

@@ -1,6 +1,6 @@
 import { formatPhone } from '@domain/identity/phone';
 import { isMobile } from '@domain/line/product';
-import { AGENT_EMAIL, CUSTOMERS, DEMO_PASSWORD } from './customers';
+import { AGENT_EMAIL, CUSTOMERS, DEMO_PASSWORD, MEMBER } from './customers';
 
 const accounts = Object.values(CUSTOMERS).map(
   ({ name, dni, products, about }) => {
@@ -17,6 +17,7 @@ The demo is ready.
 
   Customer         DNI       Mobile
 ${accounts.join('\n')}
+  ${MEMBER.name.padEnd(27)}${formatPhone(MEMBER.number).padEnd(14)}Lucía's daughter, who signs in with this number
 
 Every password is ${DEMO_PASSWORD}. One-time codes appear on the screen.
 Pay with the card 4242 4242 4242 4242, any future expiry and any CVV.

@@ -8,6 +8,7 @@ import {
 } from 'firebase-functions/https';
 import { REGION } from '@domain/contract';
 import { firestore } from '../../functions/src/core/admin';
+import { answerParseErrors } from '../../functions/src/link/api/answerParseErrors';
 
 /** A group of functions has no endpoint. */
 const takesHttp = ({ __endpoint }: Partial<HttpsFunction>) =>
@@ -33,6 +34,8 @@ export function inOnePool(functions: Record<string, HttpsFunction>) {
         await named(request, response);
       } else {
         // A warm-up, whose read opens the connection that a first call would wait for.
+        // It is also the first request that the carrier's API needs, in each process.
+        answerParseErrors(request);
         await firestore().doc('warm/up').get();
         response.sendStatus(404);
       }

@@ -2,7 +2,7 @@ import * as messages from './messages';
 
 /** Names, loanwords and patterns. */
 const SAME_IN_BOTH =
-  /^(Total|Chats|Español|English|D MMM( YYYY)?|DNI( {{dni}})?|SMS|APN|e?SIM|Natural Earth .*|MCC|MNC|Samsung|Motorola|Xiaomi|iPhone)$/;
+  /^(No|Total|Chats|Español|English|D MMM( YYYY)?|DNI( {{dni}})?|SMS|APN|e?SIM|Natural Earth .*|MCC|MNC|Samsung|Motorola|Xiaomi|iPhone)$/;
 
 const pairsOf = (es, en, key) =>
   typeof es === 'string'

@@ -4,6 +4,8 @@ export const CALLERS = [
   'another customer',
   'owner',
   'agent',
+  "the owner's member",
+  'an ended member',
 ] as const;
 
 export const OPERATIONS = [
@@ -19,8 +21,10 @@ type Operation = (typeof OPERATIONS)[number];
 export interface Access {
   /** Whatever is not listed must be denied. */
   allowed: Partial<Record<(typeof CALLERS)[number], readonly Operation[]>>;
+  /** A member has a collection of this name too, under their own uid. */
+  membersToo?: true;
   /** A document that the rules would accept, where they look at its fields. */
-  sample?(id: string): object;
+  sample?(id: string, uid?: string): object;
 }
 
 /** By collection path, with every id in it spelled `owner`. */
@@ -30,6 +34,7 @@ export const READ = ['get', 'list'] as const;
 
 export const serverOnly: Access = { allowed: {} };
 export const ownerReads: Access = { allowed: { owner: READ } };
+export const eachPersonReads: Access = { ...ownerReads, membersToo: true };
 export const everyoneReads: Access = {
   allowed: Object.fromEntries(CALLERS.map(caller => [caller, READ])),
 };

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
+import { NO_SESSIONS } from '@domain/account/session';
 import { firestore } from '../../functions/src/core/admin';
 
 export const SIGNED_IN_AT_MS = 1_000_000;
@@ -33,6 +34,8 @@ export function withRules() {
       'another customer': user('another', 'customer'),
       owner: user('owner', 'customer'),
       agent: user('agent', 'agent'),
+      "the owner's member": user('owner_child', 'customer'),
+      'an ended member': user('owner_former', 'customer'),
     });
   });
 
@@ -40,6 +43,9 @@ export function withRules() {
     Promise.all([
       seed('users/owner', { sessionsFromMs: 0 }),
       seed('users/another', { sessionsFromMs: 0 }),
+      seed('users/owner_child', { sessionsFromMs: 0 }),
+      seed('users/owner_sibling', { sessionsFromMs: 0 }),
+      seed('users/owner_former', { sessionsFromMs: NO_SESSIONS }),
       seed('agents/agent', {}),
     ]),
   );

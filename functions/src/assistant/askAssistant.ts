@@ -1,4 +1,4 @@
-import type { Answer } from '@domain/assistant/answer';
+import { offersAgent, type Answer } from '@domain/assistant/answer';
 import * as calls from '@domain/assistant/calls';
 import {
   answerIdOf,
@@ -8,11 +8,12 @@ import {
   writeInChat,
 } from '@domain/assistant/chat';
 import { chatMessages, chats } from '@domain/assistant/collections';
-import { intentOf } from '@domain/assistant/intentOf';
+import { readQuestion } from '@domain/assistant/reading/readQuestion';
 import { products } from '@domain/line/collections';
 import { productAt } from '@domain/line/lineAt';
 import { refuse, succeed } from '@domain/result';
 import { about, checkMessage, type Written } from '@domain/support/thread';
+import { dayOf } from '@domain/time';
 import { readAsCustomer } from '../account/readAsCustomer';
 import { handle } from '../core/handle';
 import { countUse, rateWindowDoc } from '../core/rateLimit';
@@ -79,10 +80,22 @@ export const askAssistant = handle(
         tx.put(chatDoc, posted.thread);
         return succeed({ answer: null });
       }
-      const answer: Answer = handOff
+      const read = readQuestion(
+        question.text,
+        dayOf(nowMs),
+        chat.last?.question,
+      );
+      const saidYes =
+        !handOff && read.topic === 'yes' && chat.last?.offeredAgent;
+      const handsOff =
+        handOff ||
+        (saidYes &&
+          (await countUse(tx, [supportLimit('handOffs', uid)], nowMs)));
+      const answer: Answer = handsOff
         ? { kind: 'handedOff' }
-        : await answerTo(intentOf(question.text), product, context);
-      const current = { ...posted.thread, ...about(product) };
+        : await answerTo(read, product, context);
+      const last = { question: read, offeredAgent: offersAgent(answer) };
+      const current = { ...posted.thread, ...about(product), last };
       const { thread, message } = appendAnswer(current, id, answer, nowMs);
       tx.put(chatDoc, thread);
       tx.put(answerDoc, message);

@@ -1,9 +1,12 @@
 import { chatMessages, chats } from '@domain/assistant/collections';
 import { bills } from '@domain/billing/collections';
-import { DAY_MS } from '@domain/time';
+import { DAY_MS, dayOf } from '@domain/time';
 import { seedAgent } from '../../../test/agents';
+import { seedBill, topUpOrder } from '../../../test/bills';
 import { newId, readAll, readDoc, seedCustomer } from '../../../test/customers';
 import { sevenDaysLeft } from '../../../test/support';
+import { reportUsage } from '../../../test/usage';
+import { pay } from '../billing/pay';
 import { firestore } from '../core/admin';
 import { answerChat, askAssistant, endChat, leaveChat } from '../support';
 
@@ -137,4 +140,80 @@ test('only its customer can leave a chat', async () => {
   expect((await leaveChat.invoke({ uid, chatId }, other.at())).ok).toBe(false);
   await leaveChat.invoke({ chatId }, customer.at());
   expect((await readDoc(chats(uid).doc(chatId))).status).toBe('ended');
+});
+
+describe('questions that once got another answer', () => {
+  let customer, chatId;
+  const answerOf = async (text: string) =>
+    (
+      await askAssistant.invoke(
+        { id: newId(), chatId, line: customer.number, text },
+        customer.at(),
+      )
+    ).answer;
+  const seedWith = async (...seeds) => {
+    customer = await seedCustomer({ products: seeds });
+    chatId = newId();
+  };
+
+  test('a suspended customer in debt is told of both', async () => {
+    await seedWith({ status: 'suspended' });
+    await seedBill(customer, { dueOn: '2020-01-01' });
+    expect(await answerOf('¿tengo saldo pendiente?')).toMatchObject({
+      kind: 'bill',
+      first: { overdue: true },
+    });
+    expect(await answerOf('mi saldo')).toMatchObject({
+      kind: 'balance',
+      overdueCents: 1_845_000,
+    });
+    expect(await answerOf('por qué no tengo datos')).toMatchObject({
+      kind: 'suspended',
+      overdueCents: 1_845_000,
+    });
+  });
+
+  test('a period or a product that is named is the one answered', async () => {
+    await seedWith({}, { type: 'fibre' });
+    const day = dayOf(Date.now() - DAY_MS);
+    await reportUsage(customer.number, { day, dataMB: 321 }, Date.now());
+    await pay.invoke(topUpOrder(customer.number, 50_000), customer.at());
+    expect(await answerOf('cuántos datos usé ayer')).toMatchObject({
+      kind: 'usedIn',
+      days: { from: day, to: day },
+      used: [{ used: 321 }],
+    });
+    expect(await answerOf('cuánto pagué el mes pasado')).toMatchObject({
+      kind: 'paid',
+      amountCents: 0,
+    });
+    expect(await answerOf('cuál fue mi último pago')).toMatchObject({
+      kind: 'paid',
+      amountCents: 50_000,
+    });
+    expect(await answerOf('cuánto consumí de la fibra')).toMatchObject({
+      product: { type: 'fibre' },
+    });
+    expect(await answerOf('cuántos minutos usé del fijo')).toEqual({
+      kind: 'whichProduct',
+    });
+    expect(await answerOf('cuánto me van a cobrar')).toMatchObject({
+      kind: 'nextBill',
+      amountCents: 2 * 1_845_000,
+    });
+  });
+
+  test.each(['sí', 'dale'])(
+    '"%s" hands off only after the offer of an agent',
+    async yes => {
+      await seedWith({ gb: 0 });
+      expect((await answerOf('me quedé sin datos')).kind).toBe('outOfData');
+      expect((await answerOf('mandé gigas a un número equivocado')).kind).toBe(
+        'undoSend',
+      );
+      expect((await answerOf(yes)).kind).toBe('thanks');
+      await answerOf('asdf');
+      expect((await answerOf(yes)).kind).toBe('handedOff');
+    },
+  );
 });

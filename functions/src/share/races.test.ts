@@ -1,3 +1,4 @@
+import { differences } from '../../../test/audit';
 import { spendData } from '../../../test/usage';
 import { HOUR_MS } from '@domain/time';
 import { newId, readLine, seedCustomer } from '../../../test/customers';
@@ -153,3 +154,7 @@ test('a slow send against its own settlement is done or voided, never both', () 
     expect(settled.outcome).toBe(sent.ok ? 'done' : 'voided');
     expect(await heldGB(beto)).toEqual([sent.ok ? 1 : 0]);
   }));
+
+test('the books are whole after all those races', async () => {
+  expect(await differences()).toEqual([]);
+});

@@ -12,7 +12,8 @@ import {
   undo,
 } from '../../../test/sharing';
 import { transact } from '../core/transact';
-import { cancelOpenRequests, expireRequests } from './closeRequests';
+import { expireRequests } from './closeRequests';
+import { cutAllTies } from './cutTies';
 
 const DEADLINE = NOW + 48 * HOUR_MS;
 const customer = () => seedCustomer({ products: [{ gb: 5 }], nowMs: NOW });
@@ -122,7 +123,7 @@ test('only the one asked answers, and only the asker cancels', async () => {
 
 test("a line's open requests can be cancelled both ways at once", async () => {
   await ask(asked, asker);
-  await transact(tx => cancelOpenRequests(tx, asked.number, NOW));
+  await transact(tx => cutAllTies(tx, asked.number, NOW));
   expect(await statusesOf(asker, asked)).toEqual(Array(4).fill('cancelled'));
   expect((await readLine(asker.number)).sharing.openRequests).toEqual([]);
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import type { Answer } from '@domain/assistant/answer';
+import { offersAgent, type Answer } from '@domain/assistant/answer';
 import { Button } from '../../components/Button';
 import { selectProduct } from '../../hooks/useAccount';
 import { go } from '../../navigation/go';
-import { nextStepOf } from './nextStepOf';
+import { nextStepsOf } from './nextStepsOf';
 
 interface Props {
   answer: Answer;
@@ -13,28 +13,31 @@ interface Props {
 
 export function AnswerButton({ answer, onHandOff }: Props) {
   const { t } = useTranslation('assistant');
-  const step = nextStepOf(answer);
-  if (step) {
+  if (offersAgent(answer)) {
     return (
-      <Button
-        variant="secondary"
-        label={t(`open.${step[0]}`)}
-        onPress={() => {
-          if ('product' in answer) {
-            selectProduct(answer.product.number);
-          }
-          go(...step);
-        }}
-      />
+      onHandOff && (
+        <Button
+          variant="secondary"
+          icon="headphones"
+          label={t('handOff')}
+          onPress={onHandOff}
+        />
+      )
     );
   }
-  const offersAgent = answer.kind === 'unknown' || answer.kind === 'agent';
-  return offersAgent && onHandOff ? (
+  return nextStepsOf(answer).map(step => (
     <Button
+      key={step[0]}
       variant="secondary"
-      icon="headphones"
-      label={t('handOff')}
-      onPress={onHandOff}
+      label={t(
+        step[0] === 'Share' && step[1] ? 'requestGb' : `open.${step[0]}`,
+      )}
+      onPress={() => {
+        if ('product' in answer) {
+          selectProduct(answer.product.number);
+        }
+        go(...step);
+      }}
     />
-  ) : null;
+  ));
 }

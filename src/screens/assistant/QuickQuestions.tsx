@@ -4,6 +4,7 @@ import { isMobile, isPrepaid, type Product } from '@domain/line/product';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsHolder } from '../../hooks/useAccount';
 import { radius, space } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useColors';
 
@@ -29,20 +30,21 @@ interface Props {
 export function QuickQuestions({ product, disabled, wrap, onAsk }: Props) {
   const { t } = useTranslation('assistant');
   const styles = useStyles();
-  const chips = QUESTIONS.filter(({ suits }) => suits(product)).map(
-    ({ name }) => (
-      <Touchable
-        key={name}
-        disabled={disabled}
-        onPress={() => onAsk(t(`quick.${name}`), name === 'agent')}
-        style={styles.chip}
-      >
-        <Text variant="label" color="brand">
-          {t(`quick.${name}`)}
-        </Text>
-      </Touchable>
-    ),
-  );
+  const isHolder = useIsHolder();
+  const chips = QUESTIONS.filter(
+    ({ name, suits }) => suits(product) && (isHolder || name !== 'bill'),
+  ).map(({ name }) => (
+    <Touchable
+      key={name}
+      disabled={disabled}
+      onPress={() => onAsk(t(`quick.${name}`), name === 'agent')}
+      style={styles.chip}
+    >
+      <Text variant="label" color="brand">
+        {t(`quick.${name}`)}
+      </Text>
+    </Touchable>
+  ));
   return wrap ? (
     <Row wrap gap="sm" justify="center">
       {chips}

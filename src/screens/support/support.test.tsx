@@ -3,7 +3,7 @@ import Voice from '@react-native-voice/voice';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { intentOf } from '@domain/assistant/intentOf';
+import { readQuestion } from '@domain/assistant/reading/readQuestion';
 import { casePhotos, cases } from '@domain/support/collections';
 import { answerCase } from '../../../functions/src/support/workOnCase';
 import { seedAgent } from '../../../test/agents';
@@ -118,5 +118,7 @@ test("dials a help number, and shows this phone's guide", async () => {
 
 test.each(['es', 'en'])('every quick chip is understood in %s', language => {
   const { quick } = assistant[language];
-  expect(Object.values(quick).map(intentOf)).toEqual(Object.keys(quick));
+  expect(
+    Object.values(quick).map(text => readQuestion(text, '2027-01-10').topic),
+  ).toEqual(Object.keys(quick));
 });

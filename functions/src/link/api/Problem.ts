@@ -11,6 +11,11 @@ export class Problem extends Error {
     super(detail);
   }
 
+  static tooLarge = () => new Problem(413, 'The body is over 1 MB.');
+
+  static malformed = () =>
+    new Problem(400, 'The body is not JSON, or is nested too deeply.');
+
   get headers() {
     return {
       'content-type': PROBLEM_TYPE,

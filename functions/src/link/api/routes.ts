@@ -33,11 +33,11 @@ function check<T>(
 
 async function bodyOf({ req }: Context) {
   if ((await req.arrayBuffer()).byteLength > linkPolicy.mostBodyBytes) {
-    throw new Problem(413, 'The body is over 1 MB.');
+    throw Problem.tooLarge();
   }
   const body: unknown = await req.json().catch(() => undefined);
   if (body === undefined || isDeeperThan(MOST_DEPTH, body)) {
-    throw new Problem(400, 'The body is not JSON, or is nested too deeply.');
+    throw Problem.malformed();
   }
   return body;
 }

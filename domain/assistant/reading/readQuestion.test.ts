@@ -1,5 +1,5 @@
-import { fold } from '../text';
-import { intentOf } from './intentOf';
+import { fold } from '../../text';
+import { readQuestion } from './readQuestion';
 
 // Written and labelled by a model.
 const PHRASINGS = {
@@ -150,10 +150,48 @@ const PHRASINGS = {
   ],
 };
 
-describe.each(Object.entries(PHRASINGS))('%s', (intent, phrasings) => {
+/** The topics that each heading above covers, where it is more than its own. */
+const TOPICS = {
+  usage: ['usage', 'remaining', 'plan'],
+  bill: ['bill', 'billCopy', 'howToPay', 'nextBill'],
+  share: ['share', 'requestGb'],
+  packages: ['packages', 'outOfData'],
+  newCase: ['complaint', 'fault', 'noInternet', 'lostPhone'],
+};
+
+const TODAY = '2027-01-13';
+
+describe.each(Object.entries(PHRASINGS))('%s', (heading, phrasings) => {
   test.each(phrasings)('%s', phrasing => {
     const bare = fold(phrasing).replace(/[¿?,!]/g, '');
-    const spellings = [phrasing, bare, phrasing.toUpperCase().normalize('NFD')];
-    expect(spellings.map(intentOf)).toEqual([intent, intent, intent]);
+    for (const text of [
+      phrasing,
+      bare,
+      phrasing.toUpperCase().normalize('NFD'),
+    ]) {
+      expect(TOPICS[heading] ?? [heading]).toContain(
+        readQuestion(text, TODAY).topic,
+      );
+    }
+  });
+});
+
+test.each([
+  ['cuántos datos usé ayer', { from: '2027-01-12', to: '2027-01-12' }],
+  ['cuánto usé hace 3 días', { from: '2027-01-10', to: '2027-01-10' }],
+  ['consumo de los últimos 3 días', { from: '2027-01-11', to: TODAY }],
+  ['cuánto consumí en diciembre', { from: '2026-12-01', to: '2026-12-31' }],
+  ['cuánto voy a usar mañana', 'future'],
+  ['cuántos datos me quedan', null],
+])('"%s" is about %j', (text, period) => {
+  expect(readQuestion(text, TODAY).period).toEqual(period);
+});
+
+test('a follow-up keeps the topic and changes the period or the product', () => {
+  const first = readQuestion('cuántos datos usé ayer', TODAY);
+  expect(readQuestion('¿y en la fibra?', TODAY, first)).toMatchObject({
+    topic: 'usage',
+    period: first.period,
+    product: { types: ['fibre'] },
   });
 });

@@ -1,0 +1,91 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { Validator } from '@cfworker/json-schema';
+import { Webhook } from 'standardwebhooks';
+import description from '../docs/openapi.json';
+import { createApiKey } from '../functions/src/link/apiKeys';
+import { routes } from '../functions/src/link/api/routes';
+import { setWebhook } from '../functions/src/link/webhook';
+import { newId } from './customers';
+
+function expectToFit(schema: object, value: unknown) {
+  const validator = new Validator(
+    {
+      ...structuredClone(schema),
+      components: structuredClone(description.components),
+    },
+    '2020-12',
+  );
+  expect(validator.validate(value).errors).toEqual([]);
+}
+
+/** Calls the API in this process with a key of its own. Every reply must be one that the description lists. */
+export async function apiClient() {
+  const name = newId();
+  const { key } = await createApiKey(name, Date.now());
+  async function call(
+    path: string,
+    body?: unknown,
+    authorization = `Bearer ${key}`,
+  ) {
+    const method = body === undefined ? 'get' : 'post';
+    const response = await routes.request(`/v1${path}`, {
+      method: method.toUpperCase(),
+      headers: authorization ? { authorization } : {},
+      body: typeof body === 'string' ? body : JSON.stringify(body),
+    });
+    const { status, headers } = response;
+    const json = status === 204 ? null : await response.json();
+    const template = path
+      .replace(/\?.*/, '')
+      .replace(/^\/lines\/[^/]+/, '/lines/{number}');
+    const { content } = description.paths[template][method].responses[status];
+    if (content) {
+      expectToFit(content[headers.get('content-type')].schema, json);
+    }
+    return { status, headers, json };
+  }
+  const post = async (path: string, ...records: unknown[]) =>
+    (await call(path, { records })).json.results;
+  return { name, key, call, post };
+}
+
+/** A webhook on loopback. `answer` gives the status for each verified event, and may take its time. */
+export async function startReceiver() {
+  const receiver = {
+    taken: [],
+    attempts: 0,
+    answer: (_event): unknown => 204,
+    stop: () => {},
+    url: '',
+  };
+  let secret;
+  const server = createServer(async (request, response) => {
+    const verified = new Webhook(secret).verify(
+      await text(request),
+      request.headers,
+    );
+    const event = { ...verified, id: request.headers['webhook-id'] };
+    receiver.attempts++;
+    const status = await receiver.answer(event);
+    if (status >= 200 && status < 300) {
+      receiver.taken.push(event);
+    }
+    return status
+      ? response.writeHead(status, { location: '/elsewhere' }).end()
+      : response.destroy();
+  });
+  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
+  receiver.url = `http://127.0.0.1:${server.address().port}/events`;
+  receiver.stop = () => server.close().closeAllConnections();
+  ({ secret } = await setWebhook(receiver.url));
+  return receiver;
+}
+
+export const expectDescribed = ({ id: _, ...event }) =>
+  expectToFit(
+    description.webhooks.event.post.requestBody.content['application/json']
+      .schema,
+    event,
+  );
