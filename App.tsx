@@ -9,6 +9,7 @@ import { Toasts } from './src/components/Toasts';
 import { startI18n } from './src/i18n/i18n';
 import { Navigation } from './src/navigation/Navigation';
 import { CrashScreen } from './src/screens/crash/CrashScreen';
+import { DeletionNotice } from './src/screens/settings/DeletionNotice';
 import { UpdateGate } from './src/screens/update/UpdateGate';
 import { reportError } from './src/services/crashReports/crashReports';
 import { noteActivity } from './src/stores/idle';
@@ -66,6 +67,7 @@ export default function App() {
           </ErrorBoundary>
         )}
         <Toasts />
+        <DeletionNotice />
       </View>
     </SafeAreaProvider>
   );

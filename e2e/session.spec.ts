@@ -170,7 +170,7 @@ test('the app survives a damaged stored copy, and a backend that stops and comes
   const banner = text(page, 'Connecting… · last updated');
   await context.route(BACKEND, route => route.abort('connectionrefused'));
   await page.evaluate(() => window.stop());
-  await hurryUntil(page, () => banner.isVisible());
+  await expect(banner).toBeVisible({ timeout: 10_000 });
   await send(tomas, lucia);
   await expectDataLeft(page, 15);
   await context.unrouteAll();

@@ -100,3 +100,39 @@ test('deleting the account wipes this device, signs out another, and allows a fr
   await button(page, 'Assistant').click();
   await expect(text(page, 'How can I help?')).toBeVisible();
 });
+
+test('a deletion whose reply is cut off says "deleted" once the network is back, and leaves no SIM order', async ({
+  page,
+  context,
+}) => {
+  await signIn(page, await seedCustomer());
+  const order = JSON.stringify({
+    orders: [],
+    unconfirmedId: 'K7M2Q9XD4T6B8RWC',
+  });
+  await page.evaluate(
+    value => localStorage.setItem('app/v1/device/simOrders', value),
+    order,
+  );
+  await page.goto('/menu/delete-account');
+  await button(page, /^Request/).click();
+  await page.route(/requestAccountDeletion/, async route => {
+    await context.route(/Listen/, listen => listen.abort());
+    await page.evaluate(() => window.stop());
+    await fetch(route.request().url(), {
+      method: 'POST',
+      headers: route.request().headers(),
+      body: route.request().postData(),
+    });
+    await route.abort().catch(() => {});
+  });
+  await page.getByRole('dialog').getByRole('button').first().click();
+  await expect(text(page, "We couldn't connect")).toBeVisible();
+
+  await context.unrouteAll();
+  await page.reload();
+  await expect(page.getByText(/deleted/)).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
+    'K7M2',
+  );
+});

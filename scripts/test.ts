@@ -1,4 +1,5 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { checkFirestoreUse } from './firestoreUse/checkFirestoreUse';
 import { browserOptions } from './lib/browser';
 import { DEMO_PROJECT } from '../operator/emulatorEnv';
@@ -9,6 +10,8 @@ import { runInBackground } from './lib/runInBackground';
 
 const FOLDER = '.run/test';
 const PROJECTS_FILE = `${FOLDER}/projects.txt`;
+// Each takes about a gigabyte.
+const WORKERS = String(Math.min(4, Math.max(2, availableParallelism())));
 
 // In a run this short, Java's optimising compiler costs more than it saves.
 process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
@@ -29,8 +32,8 @@ script(async () => {
     run(['npm', 'run', 'lint']),
     run(['npm', 'run', 'types']),
   ]);
-  await run(['jest', '--maxWorkers', '2'], { ...env, PROJECTS_FILE });
-  await run(['playwright', 'test'], env);
+  await run(['jest', '--maxWorkers', WORKERS], { ...env, PROJECTS_FILE });
+  await run(['playwright', 'test', '--workers', WORKERS], env);
   await checkFirestoreUse(env.FIRESTORE_EMULATOR_HOST, PROJECTS_FILE);
   await finishReleaseChecks();
 });

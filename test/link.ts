@@ -1,12 +1,7 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { text } from 'node:stream/consumers';
 import { Validator } from '@cfworker/json-schema';
-import { Webhook } from 'standardwebhooks';
 import description from '../docs/openapi.json';
 import { createApiKey } from '../functions/src/link/apiKeys';
 import { routes } from '../functions/src/link/api/routes';
-import { setWebhook } from '../functions/src/link/webhook';
 import { newId } from './customers';
 
 function expectToFit(schema: object, value: unknown) {
@@ -15,7 +10,7 @@ function expectToFit(schema: object, value: unknown) {
       ...structuredClone(schema),
       components: structuredClone(description.components),
     },
-    '2020-12',
+    { defaultDraft: '2020-12' },
   );
   expect(validator.validate(value).errors).toEqual([]);
 }
@@ -49,38 +44,6 @@ export async function apiClient() {
   const post = async (path: string, ...records: unknown[]) =>
     (await call(path, { records })).json.results;
   return { name, key, call, post };
-}
-
-/** A webhook on loopback. `answer` gives the status for each verified event, and may take its time. */
-export async function startReceiver() {
-  const receiver = {
-    taken: [],
-    attempts: 0,
-    answer: (_event): unknown => 204,
-    stop: () => {},
-    url: '',
-  };
-  let secret;
-  const server = createServer(async (request, response) => {
-    const verified = new Webhook(secret).verify(
-      await text(request),
-      request.headers,
-    );
-    const event = { ...verified, id: request.headers['webhook-id'] };
-    receiver.attempts++;
-    const status = await receiver.answer(event);
-    if (status >= 200 && status < 300) {
-      receiver.taken.push(event);
-    }
-    return status
-      ? response.writeHead(status, { location: '/elsewhere' }).end()
-      : response.destroy();
-  });
-  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
-  receiver.url = `http://127.0.0.1:${server.address().port}/events`;
-  receiver.stop = () => server.close().closeAllConnections();
-  ({ secret } = await setWebhook(receiver.url));
-  return receiver;
 }
 
 export const expectDescribed = ({ id: _, ...event }) =>

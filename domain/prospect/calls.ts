@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { startSignIn } from '../account/calls';
 import { defineCall, typedNumber } from '../contract';
 import { PHONE_REASONS } from '../identity/phone';
 import { ORDER_STATUSES, REJECTIONS } from './collections';
@@ -52,10 +53,22 @@ export const moveSimOrder = defineCall({
 });
 
 /** The reply is the same whatever was stored, so it tells nobody who is subscribed. */
+/** To opt in a number that is not the signed-in caller's: call once for a code, and again with it. */
 export const setOfferSubscription = defineCall({
   name: 'setOfferSubscription',
   access: 'anyone',
-  input: z.object({ phone: typedNumber, optedIn: z.boolean() }),
-  output: z.object({ phone: z.string(), optedIn: z.boolean() }),
-  reasons: PHONE_REASONS,
+  input: startSignIn.input.pick({ recaptchaToken: true, locale: true }).extend({
+    phone: typedNumber,
+    optedIn: z.boolean(),
+    proof: z
+      .object({ sessionInfo: z.string().max(8192), code: z.string().max(16) })
+      .nullish(),
+  }),
+  output: z.object({
+    phone: z.string(),
+    optedIn: z.boolean(),
+    /** A code has been texted, and nothing has changed yet. */
+    sessionInfo: z.string().optional(),
+  }),
+  reasons: [...PHONE_REASONS, 'check_failed', 'sign_in_refused', 'wrong_code'],
 });

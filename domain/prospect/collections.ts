@@ -61,6 +61,8 @@ const subscriptionSchema = z.object({
   atMs: z.number(),
   /** The latest consent, kept after unsubscribing. */
   consentAtMs: z.number(),
+  /** How the number was shown to be theirs. Format 1 asked for no proof. */
+  provedBy: z.enum(['session', 'code']).optional(),
 });
 
 /** By number. */

@@ -139,6 +139,7 @@ describe('limits', () => {
         ...[...Array(count).keys()].map(n => ['gift', 1, NOW + DAY_MS + n]),
       ),
       number: beto.number,
+      owner: beto.owner,
     });
     expect(give(ana, 1, { to: withGifts(99) }).ok).toBe(true);
     expect(give(ana, 1, { to: withGifts(100) }).reason).toBe('recipient_full');

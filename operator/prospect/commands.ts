@@ -5,5 +5,9 @@ export const addProspectCommands: AddCommands = ({ exports }) => {
   exports
     .command('subscribers')
     .description('the numbers that agree to get offers')
-    .action(() => exportSubscribers());
+    .option(
+      '--unproven',
+      'instead, those that 1.0.0 took with no proof of the number',
+    )
+    .action(options => exportSubscribers(undefined, options));
 };

@@ -2,13 +2,31 @@ import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { offerSubscriptions } from '@domain/prospect/collections';
 import { prospectPolicy } from '@domain/prospect/policy';
+import { firestore } from '../../functions/src/core/admin';
 import { setOfferSubscription } from '../../functions/src/prospect';
-import { readDoc } from '../../test/customers';
+import { newNumber, readDoc, seedCustomer } from '../../test/customers';
+import { rowsWritten } from '../../test/operatorIo';
 import { visitor } from '../../test/prospects';
 import { exportSubscribers } from './exportSubscribers';
 
-const set = (phone, optedIn, atMs = 0) =>
-  setOfferSubscription.invoke({ phone, optedIn }, visitor(atMs));
+async function codeFor(sessionInfo: string) {
+  const { FIREBASE_AUTH_EMULATOR_HOST: host } = process.env;
+  const response = await fetch(
+    `http://${host}/emulator/v1/projects/demo-telecom/verificationCodes`,
+  );
+  const { code } = (await response.json()).verificationCodes.find(
+    sent => sent.sessionInfo === sessionInfo,
+  );
+  return { sessionInfo, code };
+}
+
+/** As a visitor who has the phone. */
+async function set(phone, optedIn, atMs = 0) {
+  const call = (proof?) =>
+    setOfferSubscription.invoke({ phone, optedIn, proof }, visitor(atMs));
+  const reply = await call();
+  return reply.sessionInfo ? call(await codeFor(reply.sessionInfo)) : reply;
+}
 const stored = phone => readDoc(offerSubscriptions().doc(phone));
 
 test('the export lists those who agree now, with the time of their consent', async () => {
@@ -42,6 +60,7 @@ test('a number that has used up its opt-ins can still leave, and its consent sta
     optedIn: false,
     atMs: 2000,
     consentAtMs: 1000,
+    provedBy: 'code',
   });
 });
 
@@ -49,4 +68,32 @@ test('unsubscribing an unknown number succeeds, and stores nothing', async () =>
   const phone = '1155550105';
   expect(await set(phone, false)).toEqual({ ok: true, phone, optedIn: false });
   expect(await stored(phone)).toBeUndefined();
+});
+
+test("consent is proved by the number's own session or code, and never by another's", async () => {
+  const [ana, beto] = await Promise.all([seedCustomer(), seedCustomer()]);
+  const optIn = (phone, proof?) =>
+    setOfferSubscription.invoke({ phone, optedIn: true, proof }, ana.at());
+  expect((await optIn(ana.number)).optedIn).toBe(true);
+  const { sessionInfo, optedIn } = await optIn(beto.number);
+  expect(optedIn).toBe(false);
+  expect((await optIn(beto.number, { sessionInfo, code: '0' })).reason).toBe(
+    'wrong_code',
+  );
+  const forAnother = await codeFor((await optIn(newNumber())).sessionInfo);
+  expect((await optIn(beto.number, forAnother)).reason).toBe('wrong_code');
+  expect(await stored(beto.number)).toBeUndefined();
+});
+
+test('what 1.0.0 took with no proof is kept, and exported apart', async () => {
+  const phone = '1155550106';
+  await firestore()
+    .doc(offerSubscriptions().doc(phone).path)
+    .set({ phone, optedIn: true, atMs: 0, consentAtMs: 0 });
+  const phones = async unproven =>
+    (await rowsWritten(output => exportSubscribers(output, { unproven }))).map(
+      row => row.phone,
+    );
+  expect(await phones(false)).not.toContain(phone);
+  expect(await phones(true)).toEqual([phone]);
 });

@@ -45,7 +45,11 @@ export async function runNetwork() {
   }
   secret = hook.secret;
   const numbers = ALL_PRODUCTS.filter(isMobile).map(({ number }) => number);
-  const useData = openSessions(functionUrl('carrier/v1'), created.key, numbers);
+  const letLinesBrowse = openSessions(
+    functionUrl('carrier/v1'),
+    created.key,
+    numbers,
+  );
 
   let stopped = false;
   beforeExit(() => (stopped = true));
@@ -53,7 +57,7 @@ export async function runNetwork() {
     '\nThe stand-in carrier is reporting usage, and prints each event that it verifies.',
   );
   while (!stopped) {
-    await useData(MOST_BYTES_A_REPORT).catch(
+    await letLinesBrowse(MOST_BYTES_A_REPORT).catch(
       error => stopped || console.error(error.message),
     );
     await sleep(REPORT_EVERY_MS);

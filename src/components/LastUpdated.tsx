@@ -3,7 +3,7 @@ import { SECOND_MS } from '@domain/time';
 import { useHeld } from '../hooks/useHeld';
 import type { Live } from '../hooks/useLive';
 import { formatMoment } from '../i18n/format';
-import { useOnline } from '../stores/connection';
+import { useBackendAnswers, useOnline } from '../stores/connection';
 import { Banner } from './Banner';
 
 const SLOW_MS = 3 * SECOND_MS;
@@ -16,8 +16,9 @@ export function LastUpdated({
 }) {
   const { t } = useTranslation();
   const online = useOnline();
+  const answers = useBackendAnswers();
   const slow = useHeld(!live.live, SLOW_MS);
-  if (live.updatedAtMs === null || (online && !slow)) {
+  if (live.updatedAtMs === null || (online && answers && !slow)) {
     return null;
   }
   const when = formatMoment(live.updatedAtMs);

@@ -2,9 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import { createStored } from '../stores/storedState';
 
-// It outlasts an expired session, so that what arrived meanwhile is still news.
 const useKnown = createStored(
-  'outbox',
+  'copy',
   'news',
   z.record(z.array(z.string())),
   {},

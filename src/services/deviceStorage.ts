@@ -21,6 +21,12 @@ export async function loadDeviceStorage() {
   for (const [key, text] of entries) {
     texts.set(key.slice(FORMAT.length), text ?? '');
   }
+  // Release 1.0.0 kept what it had told where the end of a session did not wipe it.
+  const isOldNews = (key: string) => /^outbox\/[^/]+\/news$/.test(key);
+  for (const key of [...texts.keys()].filter(isOldNews)) {
+    texts.set(key.replace('outbox', 'copy'), texts.get(key)!);
+  }
+  await removeStored(isOldNews);
 }
 
 /** Takes in what a browser's other tabs store, and tells `listener` each key. */

@@ -8,6 +8,8 @@ import { expireSession } from './session';
 
 export const useOnline = create(() => true);
 
+export const useBackendAnswers = create(() => true);
+
 /**
  * Calls a function, once an idle customer has confirmed who they are. Any
  * answer proves that we are online, whatever NetInfo says.

@@ -2,11 +2,15 @@ import { SECOND_MS } from '@domain/time';
 import { onForeground, watchConnection } from '../services/deviceEvents';
 import { loadDeviceStorage } from '../services/deviceStorage';
 import {
+  backendAnswers,
+  PROBE_EVERY_MS,
+} from '../services/firebase/backendAnswers';
+import {
   signOutOfFirebase,
   watchFirebaseUser,
 } from '../services/firebase/signIn';
 import { syncClock } from './clock';
-import { useOnline } from './connection';
+import { useBackendAnswers, useOnline } from './connection';
 import { checkIdle, IDLE_STEP_MS } from './idle';
 import { expireSession, useSession } from './session';
 import { reloadStores, switchStoredUser } from './storedState';
@@ -30,6 +34,13 @@ export async function restoreFromDevice() {
 export function watchDevice() {
   const timers = [
     setInterval(checkIdle, IDLE_STEP_MS),
+    setInterval(
+      async () =>
+        useBackendAnswers.setState(
+          !useSession.getState().uid || (await backendAnswers()),
+        ),
+      PROBE_EVERY_MS,
+    ),
     // NetInfo can be wrong, as on a line that reaches only the carrier's hosts.
     setInterval(() => useOnline.getState() || syncClock(), OFFLINE_PROBE_MS),
   ];

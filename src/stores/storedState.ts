@@ -48,7 +48,19 @@ export function createStored<T extends object>(
       return false;
     }
     useStore.setState(change);
-    return writeStored(key(), useStore.getState());
+    const state = useStore.getState();
+    // An outbox outlasts its session, so an empty one must leave no trace.
+    if (
+      scope === 'outbox' &&
+      JSON.stringify(state) === JSON.stringify(initial)
+    ) {
+      const emptied = key();
+      return removeStored(one => one === emptied).then(
+        () => true,
+        () => false,
+      );
+    }
+    return writeStored(key(), state);
   }
   return Object.assign(useStore, { save });
 }

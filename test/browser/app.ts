@@ -66,9 +66,14 @@ export async function typeShownCode(page: Page) {
   await field(page, '6-digit code').fill(shown);
 }
 
-export async function signIn(page: Page, customer: { dni: string }) {
+export async function signIn(
+  page: Page,
+  customer: { dni?: string; number?: string },
+) {
   await page.goto('/sign-in');
-  await field(page, 'DNI or mobile number').fill(customer.dni);
+  await field(page, 'DNI or mobile number').fill(
+    customer.dni ?? customer.number,
+  );
   await button(page, 'Use my password').click();
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Sign in').click();

@@ -203,7 +203,7 @@ export function pureWorld() {
 
   function leave(number, nowMs) {
     for (const { id } of lines.get(number).sharing.openRequests) {
-      const [{ uid: _, ...copy }] = copies.get(id);
+      const [copy] = copies.get(id);
       commit(
         dismiss(
           pairOf(copy.line, copy.otherNumber, nowMs),

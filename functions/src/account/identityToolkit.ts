@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import { authPhoneOf } from '@domain/identity/login';
 import { refuse, succeed } from '@domain/result';
+import { auth } from '../core/admin';
 
 const DEFAULT_LOCALE = 'es-419';
 
@@ -83,4 +84,36 @@ export async function checkPassword(alias: string, password: string) {
     },
   );
   return reply.ok ? succeed({}) : reply;
+}
+
+const verifiedSchema = z.object({
+  phoneNumber: z.string(),
+  localId: z.string(),
+  isNewUser: z.boolean().optional(),
+});
+
+/** Whether a code is the one that was texted to a number. It signs nobody in. */
+export async function checkCode(
+  mobile: string,
+  proof: { sessionInfo: string; code: string },
+) {
+  const reply = await post('signInWithPhoneNumber', proof, {
+    codes: [
+      'INVALID_CODE',
+      'INVALID_SESSION_INFO',
+      'SESSION_EXPIRED',
+      'MISSING_CODE',
+    ],
+    reason: 'wrong_code',
+  });
+  if (!reply.ok) {
+    return reply;
+  }
+  const { phoneNumber, localId, isNewUser } = verifiedSchema.parse(reply.body);
+  if (isNewUser) {
+    await auth().deleteUser(localId);
+  }
+  return phoneNumber === authPhoneOf(mobile)
+    ? succeed({})
+    : refuse('wrong_code');
 }

@@ -25,7 +25,7 @@ export interface SessionCheck<T = unknown> {
 }
 
 /** That of the call under way. */
-export const sessionChecks = new AsyncLocalStorage<SessionCheck>();
+export const sessionChecks = new AsyncLocalStorage<SessionCheck | undefined>();
 
 export function judgeSession(
   check: SessionCheck,

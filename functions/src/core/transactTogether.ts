@@ -71,7 +71,7 @@ export function transactTogether<R>(
     } else {
       const queue = [turn];
       queues.set(key, queue);
-      sessionChecks.exit(() => drain(key, queue));
+      sessionChecks.run(undefined, () => drain(key, queue));
     }
   });
 }

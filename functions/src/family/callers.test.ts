@@ -1,4 +1,5 @@
 import { existsSync, readdirSync } from 'node:fs';
+import { WriteBatch } from 'firebase-admin/firestore';
 import { isCustomers } from '@domain/contract';
 import { CALL_INPUTS } from '../../../bench/calls/callInputs';
 import { topUpOrder } from '../../../test/bills';
@@ -16,6 +17,8 @@ const contracts = readdirSync('domain')
   .filter(declared => declared.access);
 const namesOf = (is): string[] => contracts.filter(is).map(({ name }) => name);
 
+afterEach(() => jest.restoreAllMocks());
+
 const FUNDED = { type: 'mobile_prepaid', balanceCents: 500_000 };
 
 async function seedFamily() {
@@ -27,15 +30,17 @@ async function seedFamily() {
 }
 
 test.each(namesOf(isCustomers))(
-  '%s refuses a session that has ended',
+  '%s refuses a session that has ended, and writes nothing',
   async name => {
     const account = await seedFamily();
     const { as = account, ...input } = await CALL_INPUTS[name](account);
     await endSessions(as.uid, Date.now());
+    const commits = jest.spyOn(WriteBatch.prototype, 'commit');
     expect(await functions[name].invoke(input, as.at())).toEqual({
       ok: false,
       reason: 'not_signed_in',
     });
+    expect(commits).not.toHaveBeenCalled();
   },
 );
 
@@ -103,12 +108,16 @@ test.each(Object.entries(MEMBER_GETS))(
           : holder;
       // In these the subject is the other party.
       const isAsked = name === 'answerGbRequest' || name === 'returnGbGift';
-      const { as: _, ...input } = await CALL_INPUTS[name](
+      const input = await CALL_INPUTS[name](
         isAsked ? { ...holder.friend, friend: subject } : subject,
       );
       got.push(
-        (await functions[name].invoke(input, member.at(Date.now()))).reason ??
-          'ok',
+        (
+          await functions[name].invoke(
+            { ...input, as: null },
+            member.at(Date.now()),
+          )
+        ).reason ?? 'ok',
       );
     }
     expect(got).toEqual(expected);

@@ -17,7 +17,8 @@ import {
   seedCustomer,
 } from '../../../test/customers';
 import { GB } from '../../../test/lines';
-import { expectDescribed, startReceiver } from '../../../test/link';
+import { expectDescribed } from '../../../test/link';
+import { startReceiver } from '../../../test/receiver';
 import { historyOf, send, undo } from '../../../test/sharing';
 import { reportUsage } from '../../../test/usage';
 import { pay, requestAccountDeletion } from '..';
@@ -34,14 +35,14 @@ import {
 } from './webhook';
 
 let receiver;
-beforeEach(async () => (receiver = await startReceiver()));
-afterEach(async () => {
+beforeEach(async () => {
+  const { docs } = await firestore().collectionGroup('events').select().get();
+  await Promise.all(docs.map(({ ref }) => ref.delete()));
+  receiver = await startReceiver();
+});
+afterEach(() => {
   jest.restoreAllMocks();
   receiver.stop();
-  const { docs } = await firestore().collectionGroup('events').select().get();
-  const writer = firestore().bulkWriter({ throttling: false });
-  docs.forEach(doc => writer.delete(doc.ref));
-  await writer.close();
 });
 
 const queuedFor = async ({ number }) =>

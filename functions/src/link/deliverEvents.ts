@@ -27,6 +27,7 @@ const ERROR_NOTED_EVERY_MS = 5 * SECOND_MS;
 /** Then the line waits for the next run, well before its instance is stopped. */
 const LONGEST_TURN_MS = 240 * SECOND_MS;
 
+const PAGE_SIZE = 25;
 const FAILED_PRECONDITION = 9;
 
 interface Line {
@@ -37,11 +38,11 @@ interface Line {
 
 const readWebhook = async () => (await new Tx().read(WEBHOOK_DOC))[0];
 
-async function oldestPending(number: string) {
+async function oldestPending(number: string, most: number) {
   const pending = firestore()
     .collection(events(number).path)
     .where('pending', '==', true);
-  return (await pending.limit(1).get()).docs[0];
+  return (await pending.limit(most).get()).docs;
 }
 
 /** False if another sender changed it first. */
@@ -119,17 +120,25 @@ async function send(line: Line, stored: QueryDocumentSnapshot) {
 /** Sends a line's events in order, until one is not due or is not taken. False in that last case. */
 async function sendDue(line: Line) {
   const { number, clock } = line;
-  for (const untilMs = Date.now() + LONGEST_TURN_MS; Date.now() < untilMs;) {
-    const next = await oldestPending(number);
-    const isOurs =
+  const untilMs = Date.now() + LONGEST_TURN_MS;
+  let page: QueryDocumentSnapshot[] = [];
+  while (Date.now() < untilMs) {
+    const isFresh = page.length === 0;
+    page = isFresh ? await oldestPending(number, PAGE_SIZE) : page;
+    const next = page.shift();
+    if (
       next &&
       next.get('dueAtMs') <= clock() &&
-      (await reschedule(next, clock() + linkPolicy.leaseMs));
-    if (!isOurs) {
+      (await reschedule(next, clock() + linkPolicy.leaseMs))
+    ) {
+      if (!(await send(line, next))) {
+        return false;
+      }
+    } else if (isFresh) {
       break;
-    }
-    if (!(await send(line, next))) {
-      return false;
+    } else {
+      // Its trigger may have given it up since the page was read.
+      page = [];
     }
   }
   return true;
@@ -140,9 +149,9 @@ export async function deliverQueued(
   number: string,
   queued: QueryDocumentSnapshot,
 ) {
-  const [webhook, oldest] = await Promise.all([
+  const [webhook, [oldest]] = await Promise.all([
     readWebhook(),
-    oldestPending(number),
+    oldestPending(number, 1),
   ]);
   if (!webhook || !oldest) {
     return;

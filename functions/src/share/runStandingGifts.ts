@@ -59,7 +59,7 @@ async function run(tx: Tx, due: StandingGift, nowMs: number) {
 }
 
 /** Runs the standing gifts that a line sets off, each in a commit of its own. */
-async function runGiftsOf(number: string, nowMs: number) {
+export async function runGiftsOf(number: string, nowMs: number) {
   const ranOne = await transact(async tx => {
     const [stored] = await tx.read(lines().doc(number));
     // Writing the line also moves its next run on.

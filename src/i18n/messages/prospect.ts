@@ -101,6 +101,8 @@ export const prospect = defineMessages({
       phone: 'Número de celular',
       consent: 'Acepto recibir ofertas de {{brand}} en este número',
       subscribe: 'Suscribirme',
+      codeSent: 'Te lo mandamos por SMS, para confirmar que el número es tuyo.',
+      resend: 'Mandar otro código',
       unsubscribe: 'Darme de baja',
       subscribed: 'Listo: vas a recibir ofertas en el {{phone}}.',
       unsubscribed: 'Listo: no vamos a mandar ofertas al {{phone}}.',
@@ -125,6 +127,11 @@ export const prospect = defineMessages({
     },
     reasons: {
       ...common.es.reasons,
+      wrong_code:
+        'Ese código no es, o ya venció. Revisalo, o borralo para pedir otro.',
+      check_failed: 'No pudimos comprobar que no sos un robot. Probá de nuevo.',
+      sign_in_refused:
+        'No pudimos mandar el código a ese número. Revisá que sea un celular.',
       name_incomplete: 'Escribí tu nombre y apellido, como en el DNI.',
       invalid_dni: 'El DNI tiene 7 u 8 dígitos.',
       address_incomplete: 'Escribí la calle, el número y la localidad.',
@@ -243,6 +250,8 @@ export const prospect = defineMessages({
       phone: 'Phone number',
       consent: 'I agree to get offers from {{brand}} on this number',
       subscribe: 'Subscribe',
+      codeSent: 'We texted it to you, to confirm that the number is yours.',
+      resend: 'Send another code',
       unsubscribe: 'Unsubscribe',
       subscribed: "Done: you'll get offers on {{phone}}.",
       unsubscribed: "Done: we won't send offers to {{phone}}.",
@@ -264,6 +273,11 @@ export const prospect = defineMessages({
     },
     reasons: {
       ...common.en.reasons,
+      wrong_code:
+        "That isn't the code, or it has expired. Check it, or clear it to get another.",
+      check_failed: "We couldn't check that you aren't a robot. Try again.",
+      sign_in_refused:
+        "We couldn't send the code to that number. Check that it is a mobile.",
       name_incomplete: 'Type your name and surname, as on your DNI.',
       invalid_dni: 'A DNI has 7 or 8 digits.',
       address_incomplete: 'Type the street, the number and the town.',

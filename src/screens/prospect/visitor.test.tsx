@@ -121,5 +121,8 @@ test('subscribes to offers', async () => {
   await type('Phone number', newNumber());
   await press(/I agree/, 'checkbox');
   await press('Subscribe');
+  const shown = await screen.findByText(/Test code/);
+  await type('6-digit code', shown.props.children);
+  await press('Subscribe');
   expect(await screen.findByText(/you'll get offers/)).toBeOnTheScreen();
 });

@@ -9,7 +9,6 @@ import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { showDone } from '../../components/Toasts';
 import { brand } from '../../config/brand';
 import { useAction } from '../../hooks/useAction';
 import { useOnline } from '../../stores/connection';
@@ -31,11 +30,9 @@ export function DeleteAccountScreen() {
   const { run, busy, reason } = useAction(deleteAccount);
   const help = brand.helpNumbers.fromAnywhere;
 
-  async function confirm() {
+  function confirm() {
     setAsking(false);
-    if ((await run())?.ok) {
-      showDone(t('deletion.done'));
-    }
+    run();
   }
 
   return (

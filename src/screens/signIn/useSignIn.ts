@@ -3,17 +3,15 @@ import { startSignIn } from '@domain/account/calls';
 import type { Person } from '@domain/account/collections';
 import { parseLogin } from '@domain/identity/login';
 import { refuse, succeed } from '@domain/result';
-import { emulators } from '../../config/backend';
 import { useAction } from '../../hooks/useAction';
 import { i18n } from '../../i18n/i18n';
+import { prepareCodeRequest } from '../../services/codeRequest';
 import {
   peekDemoCode,
   requestCode,
-  setSignInLanguage,
   signInWithCode,
   signInWithPassword,
 } from '../../services/firebase/signIn';
-import { solveRecaptcha } from '../../services/recaptcha';
 import { settleConfirmation } from '../../stores/confirmation';
 import { call } from '../../stores/connection';
 import { beginSession } from '../../stores/session';
@@ -42,11 +40,10 @@ async function prepareStep(typedLogin: string, method: Method) {
     return parsed;
   }
   const { login } = parsed;
-  const locale = setSignInLanguage(i18n.language);
-  const recaptchaToken =
-    method === 'code' && !emulators
-      ? await solveRecaptcha().catch(() => '')
-      : 'unneeded';
+  const { locale, recaptchaToken } =
+    method === 'code'
+      ? await prepareCodeRequest(i18n.language)
+      : { locale: null, recaptchaToken: 'unneeded' };
   if (!recaptchaToken) {
     return refuse('check_failed');
   }
