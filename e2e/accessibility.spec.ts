@@ -44,8 +44,10 @@ async function check(page) {
   await expectUnclipped(page);
 }
 
-async function checkRoutes(page, forVisitors: boolean, params) {
-  const chosen = routes.filter(route => route.forVisitors === forVisitors);
+const routesOf = (forVisitors: boolean) =>
+  routes.filter(route => route.forVisitors === forVisitors);
+
+async function checkRoutes(page, chosen, params) {
   expect(chosen.length).toBeGreaterThan(5);
   for (const route of chosen) {
     await test.step(route.name, async () => {
@@ -62,13 +64,19 @@ async function signInInSpanish(page, customer) {
   await page.getByRole('radio', { name: 'Español' }).click();
 }
 
-test("every customer's screen is accessible", async ({ page }) => {
-  test.slow();
-  const { customer, params } = await seedTour();
-  await signInInSpanish(page, customer);
-  await checkRoutes(page, false, params);
+const PARTS = 4;
+for (let part = 0; part < PARTS; part++) {
+  test(`every customer's screen is accessible, ${part + 1} of ${PARTS}`, async ({ page }) => {
+    test.slow();
+    const { customer, params } = await seedTour();
+    await signInInSpanish(page, customer);
+    const chosen = routesOf(false).filter((_, at) => at % PARTS === part);
+    await checkRoutes(page, chosen, params);
+  });
+}
 
-  await test.step('a send, from Review to its result', async () => {
+test('a send is accessible from Review to its result', async ({ page }) => {
+  await signInInSpanish(page, (await seedTour()).customer);
     await tab(page, /^Compartir/).click();
     await page.getByRole('radio', { name: 'María' }).click();
     await button(page, 'Continuar').click();
@@ -77,12 +85,11 @@ test("every customer's screen is accessible", async ({ page }) => {
     await button(page, 'Enviar 1 GB').click();
     await expect(button(page, 'Listo')).toBeVisible();
     await check(page);
-  });
 });
 
 test("every visitor's screen is accessible", async ({ newDevice }) => {
   const { params } = await seedTour();
-  await checkRoutes(await newDevice({ locale: 'es-AR' }), true, params);
+  await checkRoutes(await newDevice({ locale: 'es-AR' }), routesOf(true), params);
 });
 
 test("every screen of the agents' console is accessible", async ({

@@ -77,7 +77,8 @@ test('a send and its undo are seen live, and the next takes 4 taps from Home', a
 
   await spendData(tomas.number, 512);
   await button(page, /^Undo/).click();
-  await expect(page.getByRole('alert')).toContainText('no longer be undone');
+  await expect(text(page, 'no longer be undone: they used')).toBeVisible();
+  await expect(button(page, 'Ask for it back')).toBeVisible();
   expect(await heldGB(lucia, tomas)).toEqual([14, 0.5]);
 });
 
@@ -133,7 +134,7 @@ test("the owner's limits show before they are hit", async ({ page }) => {
     ),
   ).toBeVisible();
   await compose(page, 'Send', tomas, 5);
-  await expect(page.getByRole('alert')).toContainText('a limit you set');
+  await expect(page.getByRole('alert')).toContainText('has a cap of 4 GB a cycle');
 });
 
 test('changing line in Limits asks about what is not saved', async ({

@@ -115,7 +115,8 @@ test('a deletion whose reply is cut off says "deleted" once the network is back,
     order,
   );
   await page.goto('/menu/delete-account');
-  await button(page, /^Request/).click();
+  await button(page, 'Delete my account').click();
+  let arrived = false;
   await page.route(/requestAccountDeletion/, async route => {
     await context.route(/Listen/, listen => listen.abort());
     await page.evaluate(() => window.stop());
@@ -125,13 +126,16 @@ test('a deletion whose reply is cut off says "deleted" once the network is back,
       body: route.request().postData(),
     });
     await route.abort().catch(() => {});
+    arrived = true;
   });
-  await page.getByRole('dialog').getByRole('button').first().click();
+  await button(page, 'Yes, delete it').click();
   await expect(text(page, "We couldn't connect")).toBeVisible();
 
+  await expect.poll(() => arrived).toBe(true);
+  await page.goto('about:blank');
   await context.unrouteAll();
-  await page.reload();
-  await expect(page.getByText(/deleted/)).toBeVisible();
+  await page.goto('/');
+  await expect(text(page, 'Your app account is deleted')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
     'K7M2',
   );

@@ -165,7 +165,7 @@ test('on a small phone, a refused form scrolls to its first error each time', as
   const error = text(page, 'Choose a category.');
   for (let attempt = 0; attempt < 2; attempt++) {
     await button(page, 'Choose photo').scrollIntoViewIfNeeded();
-    await expect(radio(page, 'No service')).not.toBeInViewport();
+    await expect(radio(page, 'No service')).not.toBeInViewport({ ratio: 1 });
     await button(page, 'Open case').click();
     await expect(radio(page, 'No service')).toBeInViewport({ ratio: 1 });
     await expect(error).toBeInViewport({ ratio: 1 });

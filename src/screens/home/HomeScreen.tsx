@@ -12,6 +12,7 @@ import { go } from '../../navigation/go';
 import { MoneyCard } from '../billing/MoneyCard';
 import { FamilyCard } from '../family/FamilyCard';
 import { InboxCard } from '../share/inbox/InboxCard';
+import { UnreadThreads } from '../support/UnreadThreads';
 import { Alerts } from './Alerts';
 import { PlanCard } from './PlanCard';
 import { Shortcuts } from './Shortcuts';
@@ -44,6 +45,7 @@ export function HomeScreen() {
       )}
       <Alerts product={product} />
       <InboxCard />
+      <UnreadThreads most={1} />
       {!product && <NoProduct live={live} />}
       {product && (
         <>

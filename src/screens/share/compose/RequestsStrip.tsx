@@ -52,7 +52,7 @@ export function RequestsStrip() {
 
 const styles = StyleSheet.create({
   strip: {
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     paddingLeft: space.md,
     paddingRight: space.sm,
     gap: space.sm,
