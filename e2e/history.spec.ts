@@ -124,7 +124,7 @@ test('History finds a person, a number or a reference, narrows to a line or a mo
 
   await search.fill(oldest.id.slice(0, 8).toUpperCase());
   await expect(rows).toHaveText([/−7\sGB/]);
-  await button(page, 'Clear the search').click();
+  await button(page, 'Clear search').click();
 
   await button(page, 'Go to a month').click();
   await choose(wallClock(nowMs).format('MMMM'));
