@@ -55,6 +55,7 @@ export function QuickPeople({ from, chosen, onChoose }: Props) {
     choices.length > 0 && (
       <ScrollView
         horizontal
+        style={styles.strip}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
@@ -84,5 +85,6 @@ export function QuickPeople({ from, chosen, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
+  strip: { flexGrow: 0 },
   choice: { alignItems: 'center', gap: space.xs, maxWidth: 180 },
 });

@@ -38,7 +38,7 @@ export function ShareableCard({ line, lines }: Props) {
       <Text variant="small" color="onGradient">
         {t('canShare')}
       </Text>
-      <Row wrap gap="none" align="baseline" style={styles.amount}>
+      <Row wrap gap="sm" align="baseline">
         <Text variant="display" color="onGradient">
           {shareable(line)}
         </Text>
@@ -106,6 +106,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   figure: { flexGrow: 1, flexBasis: '60%' },
-  amount: { columnGap: space.sm },
   history: { alignItems: 'center', gap: space.xs },
 });
