@@ -54,12 +54,19 @@ export const optional = <T>(cell: Cell<T>): Cell<T | null> => ({
   isOptional: true,
 });
 
-/** A spreadsheet saves a long number as it shows it, rounded: "5,49116E+12". */
+/** Reads "1.280E+03", but not "5,49116E+12": a spreadsheet saves a long number as it shows it, rounded. */
 export const inFull = <T>(read: Cell<T>['read']): Cell<T> => ({
-  read: (text, dialect) =>
-    /^\d([.,]\d+)?E\+\d+$/i.test(text)
+  read(text, dialect) {
+    const [, decimals = '', power] =
+      /^\d(?:[.,](\d+))?E\+(\d+)$/i.exec(text) ?? [];
+    if (!power) {
+      return read(text, dialect);
+    }
+    const value = Number(text.replace(',', '.'));
+    return decimals.length < Number(power)
       ? refuse('was shortened by a spreadsheet: format the column as text')
-      : read(text, dialect),
+      : read(value.toFixed(Number.isInteger(value) ? 0 : 6), dialect);
+  },
 });
 
 /** Reads a command's argument or option as a cell: pass it to commander as the parser. */

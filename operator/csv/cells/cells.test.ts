@@ -25,6 +25,8 @@ test.each([
   ['dataCell', '1.280,37', 1280],
   ['dataCell', '1,5 GB', 1536],
   ['dataCell', '500MB', 500],
+  ['dataCell', '1.280E+03', 1280],
+  ['pesosCell', '2,499050E+04', 2_499_050],
   ['pesosCell', '18450.5000', 1_845_050],
   ['signedPesos', '-1.250', -125_000],
   ['signedPesos', '$ −1.250,50', -125_050],
