@@ -66,7 +66,9 @@ async function signInInSpanish(page, customer) {
 
 const PARTS = 4;
 for (let part = 0; part < PARTS; part++) {
-  test(`every customer's screen is accessible, ${part + 1} of ${PARTS}`, async ({ page }) => {
+  test(`every customer's screen is accessible, ${part + 1} of ${PARTS}`, async ({
+    page,
+  }) => {
     test.slow();
     const { customer, params } = await seedTour();
     await signInInSpanish(page, customer);
@@ -77,19 +79,23 @@ for (let part = 0; part < PARTS; part++) {
 
 test('a send is accessible from Review to its result', async ({ page }) => {
   await signInInSpanish(page, (await seedTour()).customer);
-    await tab(page, /^Compartir/).click();
-    await page.getByRole('radio', { name: 'María' }).click();
-    await button(page, 'Continuar').click();
-    await expect(button(page, 'Enviar 1 GB')).toBeVisible();
-    await check(page);
-    await button(page, 'Enviar 1 GB').click();
-    await expect(button(page, 'Listo')).toBeVisible();
-    await check(page);
+  await tab(page, /^Compartir/).click();
+  await page.getByRole('radio', { name: 'María' }).click();
+  await button(page, 'Continuar').click();
+  await expect(button(page, 'Enviar 1 GB')).toBeVisible();
+  await check(page);
+  await button(page, 'Enviar 1 GB').click();
+  await expect(button(page, 'Listo')).toBeVisible();
+  await check(page);
 });
 
 test("every visitor's screen is accessible", async ({ newDevice }) => {
   const { params } = await seedTour();
-  await checkRoutes(await newDevice({ locale: 'es-AR' }), routesOf(true), params);
+  await checkRoutes(
+    await newDevice({ locale: 'es-AR' }),
+    routesOf(true),
+    params,
+  );
 });
 
 test("every screen of the agents' console is accessible", async ({

@@ -8,7 +8,8 @@ import { visitor } from '../test/prospects';
 // Auth's emulator sends codes only in its default project, which is the browser tests' own.
 
 async function codeFor(sessionInfo: string) {
-  const { FIREBASE_AUTH_EMULATOR_HOST: host, GCLOUD_PROJECT: project } = process.env;
+  const { FIREBASE_AUTH_EMULATOR_HOST: host, GCLOUD_PROJECT: project } =
+    process.env;
   const response = await fetch(
     `http://${host}/emulator/v1/projects/${project}/verificationCodes`,
   );

@@ -134,7 +134,9 @@ test("the owner's limits show before they are hit", async ({ page }) => {
     ),
   ).toBeVisible();
   await compose(page, 'Send', tomas, 5);
-  await expect(page.getByRole('alert')).toContainText('has a cap of 4 GB a cycle');
+  await expect(page.getByRole('alert')).toContainText(
+    'has a cap of 4 GB a cycle',
+  );
 });
 
 test('changing line in Limits asks about what is not saved', async ({

@@ -28,14 +28,24 @@ export const ask = (
     asker.at(atMs),
   );
 
-export const answer = (by: Customer, { id }: { id: string }, { atMs, ...input }: any = {}) =>
+export const answer = (
+  by: Customer,
+  { id }: { id: string },
+  { atMs, ...input }: any = {},
+) =>
   share.answerGbRequest.invoke({ id, answer: 'accept', ...input }, by.at(atMs));
 
-export const cancel = (by: Customer, { id }: { id: string }, { atMs }: any = {}) =>
-  share.cancelGbRequest.invoke({ id }, by.at(atMs));
+export const cancel = (
+  by: Customer,
+  { id }: { id: string },
+  { atMs }: any = {},
+) => share.cancelGbRequest.invoke({ id }, by.at(atMs));
 
-export const undo = (by: Customer, { id }: { id: string }, { atMs }: any = {}) =>
-  share.undoGbSend.invoke({ id }, by.at(atMs));
+export const undo = (
+  by: Customer,
+  { id }: { id: string },
+  { atMs }: any = {},
+) => share.undoGbSend.invoke({ id }, by.at(atMs));
 
 export const heldGB = (...lines: Someone[]) =>
   Promise.all(

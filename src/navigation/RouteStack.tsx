@@ -18,7 +18,11 @@ interface Props {
 
 export function RouteStack({ routes, first }: Props) {
   return (
-    <Stack.Navigator initialRouteName={first} screenOptions={OPTIONS} detachInactiveScreens={DETACH}>
+    <Stack.Navigator
+      initialRouteName={first}
+      screenOptions={OPTIONS}
+      detachInactiveScreens={DETACH}
+    >
       {routes.map(({ name, screen }) => (
         <Stack.Screen
           key={name}
