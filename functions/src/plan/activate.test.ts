@@ -8,7 +8,6 @@ import { DAY_MS, startOfDayMs } from '@domain/time';
 import { MB_PER_GB } from '@domain/units';
 import { seedPackage } from '../../../test/catalogue';
 import {
-  editLine,
   newId,
   readAll,
   readDoc,

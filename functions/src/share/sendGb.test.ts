@@ -1,7 +1,6 @@
 import { lines, products } from '@domain/line/collections';
 import { DAY_MS } from '@domain/time';
 import {
-  editLine,
   newId,
   newNumber,
   readAll,

@@ -23,7 +23,14 @@ export function LineFunds({ line }: { line: Product }) {
   return (
     <Card compact>
       <Row wrap>
-        <Figure label={t('dataLeft')} value={isUnlimited(line, 'dataMB') ? t('usage.unlimited') : formatData(totalMB(line.parts))} />
+        <Figure
+          label={t('dataLeft')}
+          value={
+            isUnlimited(line, 'dataMB')
+              ? t('usage.unlimited')
+              : formatData(totalMB(line.parts))
+          }
+        />
         {(isPrepaid(line) || line.balanceCents !== 0) && (
           <Figure label={t('balance')} value={formatMoney(line.balanceCents)} />
         )}
