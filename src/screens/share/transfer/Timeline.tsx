@@ -42,7 +42,7 @@ export function Timeline({ transfer, person, nowMs }: Props) {
           const shown = returned && index === length - 1 ? transfer : given;
           return (
             <Step
-              key={event}
+              key={index}
               icon={index === 0 ? 'check' : iconOf(shown)}
               tone={index === 0 ? 'good' : badgeOf(shown).tone}
               what={t(`events.${event}`, {
