@@ -50,13 +50,20 @@ export const expiring = <T>(
   doc: id => ({ ...all.doc(id), keptUntilMs }),
 });
 
+const withoutExpiry = ({
+  deleteAt: _,
+  ...fields
+}: {
+  format?: number;
+  deleteAt?: unknown;
+}) => fields;
+
 /** The one place where stored documents are upgraded. A later release's format only adds to the last one known. */
 export function fromStored<T>(
   { format }: Pick<Doc<T>, 'format'>,
   stored: object,
 ): T {
-  const kept: { format?: number; deleteAt?: unknown } = { ...stored };
-  delete kept.deleteAt;
+  const kept = withoutExpiry(stored);
   if (!format) {
     return kept as T;
   }
@@ -68,11 +75,11 @@ export function fromStored<T>(
 export function toStored<T extends object>(doc: Doc<T>, value: T): object {
   const { format } = doc;
   const fields = format
-    ? { ...(format.write?.(value) ?? value), format: format.readers.length }
+    ? { format: format.readers.length, ...(format.write?.(value) ?? value) }
     : value;
   if (!doc.keptUntilMs) {
     return fields;
   }
   const untilMs = doc.keptUntilMs(value);
-  return { ...fields, deleteAt: untilMs === null ? null : new Date(untilMs) };
+  return { deleteAt: untilMs === null ? null : new Date(untilMs), ...fields };
 }

@@ -23,8 +23,18 @@ export const wallClock = (atMs: number) =>
 export const isoMoment = (atMs: number) =>
   `${new Date(atMs + BUENOS_AIRES_OFFSET_MS).toISOString().slice(0, 19)}-03:00`;
 
-export const dayOf = (atMs: number): Day =>
-  new Date(atMs + BUENOS_AIRES_OFFSET_MS).toISOString().slice(0, 10);
+/** By their count from 1970. An import asks for the same few millions of times. */
+const spelledDays = new Map<number, Day>();
+
+export function dayOf(atMs: number): Day {
+  const count = Math.floor((atMs + BUENOS_AIRES_OFFSET_MS) / DAY_MS);
+  let day = spelledDays.get(count);
+  if (!day) {
+    day = new Date(count * DAY_MS).toISOString().slice(0, 10);
+    spelledDays.set(count, day);
+  }
+  return day;
+}
 
 export const startOfDayMs = (day: Day) =>
   Date.parse(day) - BUENOS_AIRES_OFFSET_MS;

@@ -73,24 +73,38 @@ export type Cause = Pick<BookChange, 'kind'> &
 
 type Offset = Cause & Pick<BookChange, 'dataMB'>;
 
+const rise = (
+  total: keyof Period & `${string}MB`,
+  was: Period | undefined,
+  now: Period,
+) => now[total] - (was?.[total] ?? 0);
+
 function offsetsBetween(before: Standing, after: Standing): Offset[] {
-  return [
+  const offsets: Offset[] = [
     { kind: 'expiry', dataMB: before.expiredMB - after.expiredMB },
-    ...after.periods.flatMap((period, index): Offset[] => {
-      const rise = (total: keyof Period & `${string}MB`) =>
-        period[total] - (before.periods[index]?.[total] ?? 0);
-      return [
-        { kind: 'adjustment', dataMB: rise('lapsedMB') },
-        { kind: 'owed', dataMB: rise('incurredMB'), debt: 'incurred' },
-        {
-          kind: 'overage',
-          dataMB: rise('overageMB'),
-          cycleStartsOn: dayOf(period.fromMs),
-        },
-        { kind: 'owed', dataMB: -rise('settledMB'), debt: 'settled' },
-      ];
-    }),
   ];
+  after.periods.forEach((period, index) => {
+    const was = before.periods[index];
+    offsets.push(
+      { kind: 'adjustment', dataMB: rise('lapsedMB', was, period) },
+      {
+        kind: 'owed',
+        dataMB: rise('incurredMB', was, period),
+        debt: 'incurred',
+      },
+      {
+        kind: 'overage',
+        dataMB: rise('overageMB', was, period),
+        cycleStartsOn: dayOf(period.fromMs),
+      },
+      {
+        kind: 'owed',
+        dataMB: -rise('settledMB', was, period),
+        debt: 'settled',
+      },
+    );
+  });
+  return offsets;
 }
 
 /** Nothing is said of these unless they moved something. */
@@ -110,7 +124,7 @@ export function changesBetween(
   const own =
     dataMB === 0 && QUIET_KINDS.includes(cause.kind)
       ? []
-      : [{ ...cause, dataMB }];
+      : [{ dataMB, ...cause }];
   const { atMs, ref = null } = cause;
   return [...own, ...offsets].map(change => ({
     atMs,

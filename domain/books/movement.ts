@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { fieldsOf } from '../fieldsOf';
 import { groupBy } from '../groupBy';
 import { dayOf } from '../time';
 import { changeSchema, type Entry } from './entry';
@@ -30,17 +31,23 @@ const isForCarrier = ({ kind, ref, balanceCents, unpaid, goodwill }: Entry) =>
   (kind === 'closing' && balanceCents > 0) ||
   goodwill;
 
+const changeIn = fieldsOf(changeSchema);
+
 export function movementOf(entry: Entry): Movement {
   const { number, seq, atMs, recordedAtMs, kind, cycleStartsOn = '' } = entry;
-  return movementSchema.parse({
-    ...entry,
-    ...(isSummedByDay(entry)
-      ? { id: `${number}-${dayOf(atMs)}-${kind}${cycleStartsOn}`, ref: null }
-      : { id: `${number}_${seqId(seq)}` }),
+  const isSum = isSummedByDay(entry);
+  return {
+    id: isSum
+      ? `${number}-${dayOf(atMs)}-${kind}${cycleStartsOn}`
+      : `${number}_${seqId(seq)}`,
+    number,
+    seq,
+    ...changeIn(entry),
+    ref: isSum ? null : entry.ref,
     ...(isForCarrier(entry) && {
       forCarrier: { day: dayOf(recordedAtMs), atMs: recordedAtMs },
     }),
-  });
+  };
 }
 
 /** A list for each day, the latest first, with a cause before what offsets it. A sum that came to nothing is left out. */

@@ -102,9 +102,15 @@ function replay(ledger: Ledger, untilMs: number): Ledger {
   };
 }
 
+/** A ledger never changes, and each posting asks again for the one that the last posting made. */
+const replayed = new WeakMap<Ledger, Ledger>();
+
 /** What the facts come to at `atMs`. */
 export function standingOf(ledger: Ledger, atMs: number) {
-  const { grants, periods } = replay(ledger, Infinity);
+  if (!replayed.has(ledger)) {
+    replayed.set(ledger, replay(ledger, Infinity));
+  }
+  const { grants, periods } = replayed.get(ledger)!;
   const left = ledger.grants
     .map((grant, index) => ({ grant, remainingMB: unsharedMB(grants[index]!) }))
     .filter(({ remainingMB }) => remainingMB > 0);

@@ -97,17 +97,17 @@ function lineFrom2(stored: Line2): Line {
   const books: Books = JSON.parse(stored.books);
   const { held } = standingOf(books.ledgers.at(-1)!, stored.asOfMs);
   return {
+    parts: partsOf(held),
     ...newSharing(stored.cycle.startsOn),
     ...stored,
     books,
-    parts: partsOf(held),
   };
 }
 
 export const lineFormat: Format<Line> = {
   readers: [lineFrom1, lineFrom2],
   write: ({ parts: _, books, ...line }): Line2 => ({
-    ...line,
     books: JSON.stringify(books),
+    ...line,
   }),
 };

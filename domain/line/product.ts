@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Entry } from '../books/entry';
 import type { Ledger } from '../books/ledger';
+import { fieldsOf } from '../fieldsOf';
 import { partSchema } from './allowance';
 import { sharingSchema, sharingSecretsSchema } from './sharing';
 
@@ -119,6 +120,9 @@ export const lineSchema = productSchema.merge(sharingSecretsSchema).extend({
   dueAtMs: z.number().nullable(),
 });
 export type Line = z.infer<typeof lineSchema>;
+
+/** A line without the server's fields. */
+export const productOf = fieldsOf(productSchema);
 
 type Typed = Pick<Product, 'type'>;
 

@@ -141,7 +141,9 @@ function withDayTotal(opened: UsageBook, total: DayTotal): Recorded {
     return { ...span, fromMs: lastMs < span.toMs ? lastMs : span.fromMs };
   };
   const book = stretches.reduceRight((current, stretch) => {
-    const used: UsageDay = { ...(usedOn(current, stretch) ?? NO_USAGE) };
+    const was: UsageDay = usedOn(current, stretch) ?? NO_USAGE;
+    const totalToMs = Object.assign({}, was.totalToMs);
+    const used: UsageDay = Object.assign({}, was, { totalToMs });
     for (const change of changes) {
       const { measure, amount } = change;
       const excess = since(measure);
@@ -151,7 +153,7 @@ function withDayTotal(opened: UsageBook, total: DayTotal): Recorded {
         change.amount = Math.min(0, amount + used[measure]);
         used[measure] = Math.max(0, amount + used[measure]);
       }
-      used.totalToMs = { ...used.totalToMs, [measure]: span.toMs };
+      totalToMs[measure] = span.toMs;
       if (measure === 'dataMB') {
         delete used.bytes;
       }

@@ -12,6 +12,7 @@ export function transfers(uid: string) {
   };
 }
 
+const giftRunSchema = z.object({ dueAtMs: z.number() });
+
 /** By number: when the line may next set a standing gift off. Server only. */
-export const giftRuns = () =>
-  collection('giftRuns', z.object({ dueAtMs: z.number() }));
+export const giftRuns = () => collection('giftRuns', giftRunSchema);

@@ -17,7 +17,7 @@ import { firestore } from '../core/admin';
 import { parentOf, streamOf } from '../core/streamOf';
 import { Tx } from '../core/transact';
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 500;
 
 function open(doc: QueryDocumentSnapshot) {
   try {

@@ -1,10 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentSnapshot,
+  type Firestore,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 import { SETTINGS_DOC } from '@domain/carrier/collections';
-import type { CarrierSettings } from '@domain/carrier/settings';
 import { fromStored, toStored, type Doc } from '@domain/collection';
 import { firestore } from './admin';
 import { judgeSession, sessionChecks } from './sessionCheck';
+import { settingsIn } from './settingsIn';
+import { updateFrom } from './updateFrom';
 
 const MOST_ATTEMPTS = 14;
 const FIRST_BACKOFF_MS = 15;
@@ -42,7 +48,10 @@ export class Tx {
   private readonly patches = new Map<string, object>();
   private readEarlier: DocumentSnapshot[] = [];
   private readonly mustBeNew = new Set<string>();
-  private parsedSettings?: CarrierSettings;
+
+  constructor(
+    private readonly source: Pick<Firestore, 'getAll'> = firestore(),
+  ) {}
 
   /** The carrier's. They join the first read, so a change takes effect at once and costs no round trip. */
   get settings() {
@@ -50,7 +59,7 @@ export class Tx {
     if (!read) {
       throw new Error('Settings are known only after a read');
     }
-    return (this.parsedSettings ??= SETTINGS_DOC.schema.parse(read.data()));
+    return settingsIn(read);
   }
 
   /** One round trip for whatever has not been read yet. Sees this attempt's own writes. */
@@ -65,7 +74,8 @@ export class Tx {
       const paths = new Set([SETTINGS_DOC, ...wanted].map(doc => doc.path));
       const unseen = [...paths].filter(isNew);
       this.readEarlier = [...this.seen.values()];
-      for (const snapshot of await db.getAll(...unseen.map(p => db.doc(p)))) {
+      const refs = unseen.map(path => db.doc(path));
+      for (const snapshot of await this.source.getAll(...refs)) {
         // A read that ran beside this one may have brought it first.
         if (isNew(snapshot.ref.path)) {
           this.seen.set(snapshot.ref.path, snapshot);
@@ -142,7 +152,7 @@ export class Tx {
     // An attempt that has read nothing has yet to check the session.
     await this.read();
     try {
-      await this.toBatch().commit();
+      await this.writeInto(firestore().batch()).commit();
       const session = sessionChecks.getStore();
       if (session) {
         session.committed = true;
@@ -156,9 +166,8 @@ export class Tx {
     }
   }
 
-  private toBatch() {
+  writeInto(batch: WriteBatch) {
     const db = firestore();
-    const batch = db.batch();
     for (const [path, { value, field, amount }] of this.sums) {
       const fields = { ...value, [field]: FieldValue.increment(amount) };
       batch.set(db.doc(path), fields, { merge: true });
@@ -176,13 +185,10 @@ export class Tx {
       } else if (!lastUpdateTime) {
         batch.create(ref, value);
       } else {
-        // Only `update` takes a precondition, and it keeps fields it is not given.
-        const dropped = Object.keys(before?.data() ?? {}).map(field => [
-          field,
-          FieldValue.delete(),
-        ]);
-        const fields = { ...Object.fromEntries(dropped), ...value };
-        batch.update(ref, fields, { lastUpdateTime });
+        // Only `update` takes a precondition.
+        batch.update(ref, updateFrom(before!.data()!, value), {
+          lastUpdateTime,
+        });
       }
     }
     for (const [path, fields] of this.patches) {

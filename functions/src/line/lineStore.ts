@@ -87,7 +87,7 @@ export function putLine(
     putEntry(
       tx,
       changed,
-      { ...unwritten, recordedAtMs: changed.asOfMs },
+      { recordedAtMs: changed.asOfMs, ...unwritten },
       waiting,
     );
   }

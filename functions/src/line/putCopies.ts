@@ -11,7 +11,7 @@ import { products } from '@domain/line/collections';
 import {
   inService,
   isMobile,
-  productSchema,
+  productOf,
   type Line,
 } from '@domain/line/product';
 import type { Tx } from '../core/transact';
@@ -23,10 +23,8 @@ export function putMovement(
   entry: Entry,
   awaitsCarrier: boolean,
 ) {
-  const movement = {
-    ...movementOf(entry),
-    ...(awaitsCarrier && { usableAtMs: null }),
-  };
+  const row = movementOf(entry);
+  const movement = awaitsCarrier ? { usableAtMs: null, ...row } : row;
   const member = entry.uid === line.owner.uid && memberAt(line, entry.atMs);
   const uids = member ? [entry.uid, member.uid] : [entry.uid];
   const docs = uids.map(uid => movements(uid).doc(movement.id));
@@ -70,8 +68,7 @@ function followMember(tx: Tx, line: Line, before: Line | undefined) {
 /** Keeps what the holder and the members read in step with a line. */
 export function putCopies(tx: Tx, line: Line, before: Line | undefined) {
   const copyFor = (uid: string) => products(uid).doc(line.number);
-  // Parsing drops the server's fields.
-  const product = productSchema.parse(line);
+  const product = productOf(line);
   const member = memberOf(line);
   if (inService(line)) {
     tx.put(copyFor(line.owner.uid), product);

@@ -6,7 +6,7 @@ import { totalMB } from '@domain/line/allowance';
 import { lines } from '@domain/line/collections';
 import { planStateOf } from '@domain/line/cycle';
 import { lineAt } from '@domain/line/lineAt';
-import { isUnlimited, MEASURES, productSchema } from '@domain/line/product';
+import { isUnlimited, MEASURES, productOf } from '@domain/line/product';
 import type { ShownLine } from '@domain/link/api';
 import { firestore } from '../core/admin';
 import { Tx } from '../core/transact';
@@ -42,7 +42,7 @@ export async function showLine(
     unlimited: MEASURES.filter(measure => isUnlimited(line, measure)),
     planState: planStateOf(line),
     seq: line.books.seq,
-    ...productSchema.parse(line),
+    ...productOf(line),
     bills: ownBills
       .sort((a, b) => b.periodStart.localeCompare(a.periodStart))
       .map(bill => ({

@@ -27,10 +27,11 @@ export function commitChange(tx: Tx, { giver, receiver }: Change): Change {
     return { line: putLine(tx, side.line, waiting), transfer };
   };
   return {
-    giver: write(giver),
+    // First, since somebody waits for this side's event, and the emulator fires a commit's triggers in turn.
     receiver: write(
       receiver,
       awaitsCarrier ? [giver, receiver].flatMap(copyDocsOf) : [],
     ),
+    giver: write(giver),
   };
 }

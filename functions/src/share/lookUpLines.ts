@@ -1,3 +1,4 @@
+import { parsePhone } from '@domain/identity/phone';
 import { lines } from '@domain/line/collections';
 import { inService, type Line } from '@domain/line/product';
 import type { TransferRole } from '@domain/line/sharing';
@@ -51,4 +52,22 @@ export async function lookUpLines<Reason extends string>(
   return other
     ? succeed({ pair: pairAt(pairOf(role, own, other), context.nowMs) })
     : refuse('not_a_customer');
+}
+
+/** The same, for the other number as the caller typed it. */
+export async function lookUpTyped<Reason extends string>(
+  tx: Tx,
+  { role, line, typed }: Omit<Parties, 'otherNumber'> & { typed: string },
+  context: Context,
+  checkOwn: (own: Line, other: Other) => Reason | null,
+) {
+  const phone = parsePhone(typed);
+  return phone.ok
+    ? lookUpLines(
+        tx,
+        { role, line, otherNumber: phone.number },
+        context,
+        checkOwn,
+      )
+    : phone;
 }

@@ -1,5 +1,4 @@
 import { initialsOfLine } from '@domain/account/access';
-import { parsePhone } from '@domain/identity/phone';
 import { succeed } from '@domain/result';
 import * as calls from '@domain/share/calls';
 import { previewGiving } from '@domain/share/gift';
@@ -8,7 +7,7 @@ import { request } from '@domain/share/request';
 import { send } from '@domain/share/send';
 import { handle } from '../core/handle';
 import { transact } from '../core/transact';
-import { lookUpLines } from './lookUpLines';
+import { lookUpTyped } from './lookUpLines';
 
 // Each rehearses its call, so that it refuses whatever that would.
 const id = 'preview';
@@ -17,13 +16,9 @@ export const previewGbSend = handle(
   calls.previewGbSend,
   ({ line, to, gb }, context) =>
     transact(async tx => {
-      const phone = parsePhone(to);
-      if (!phone.ok) {
-        return phone;
-      }
-      const found = await lookUpLines(
+      const found = await lookUpTyped(
         tx,
-        { role: 'giver', line, otherNumber: phone.number },
+        { role: 'giver', line, typed: to },
         context,
         (own, other) => checkGiving(own, other, gb, tx.settings.sharing),
       );
@@ -46,13 +41,9 @@ export const previewGbRequest = handle(
   calls.previewGbRequest,
   ({ line, from, gb }, context) =>
     transact(async tx => {
-      const phone = parsePhone(from);
-      if (!phone.ok) {
-        return phone;
-      }
-      const found = await lookUpLines(
+      const found = await lookUpTyped(
         tx,
-        { role: 'receiver', line, otherNumber: phone.number },
+        { role: 'receiver', line, typed: from },
         context,
         (own, other) => checkAsking(own, other, gb, tx.settings.sharing),
       );

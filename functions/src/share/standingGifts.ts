@@ -1,4 +1,3 @@
-import { parsePhone } from '@domain/identity/phone';
 import { succeed } from '@domain/result';
 import * as calls from '@domain/share/calls';
 import { checkOwnSide } from '@domain/share/limits';
@@ -7,19 +6,15 @@ import { handle } from '../core/handle';
 import { transact } from '../core/transact';
 import { putLine, readOwnedLines } from '../line/lineStore';
 import { endStandingGifts } from './cutTies';
-import { lookUpLines } from './lookUpLines';
+import { lookUpTyped } from './lookUpLines';
 
 export const setStandingGift = handle(
   calls.setStandingGift,
   ({ line, to, timesACycle, ...terms }, context) =>
     transact(async tx => {
-      const phone = parsePhone(to);
-      if (!phone.ok) {
-        return phone;
-      }
-      const found = await lookUpLines(
+      const found = await lookUpTyped(
         tx,
-        { role: 'giver', line, otherNumber: phone.number },
+        { role: 'giver', line, typed: to },
         context,
         (own, other) => checkOwnSide(own, other, tx.settings.sharing),
       );

@@ -28,6 +28,7 @@ async function startTransfer<
   Reason extends string,
   Decision extends Result<{ change: Change }, string>,
 >(
+  transact: typeof transactTogether,
   { id, line, role, other, gb }: Start,
   context: Context,
   checkOwn: (
@@ -55,7 +56,7 @@ async function startTransfer<
   );
   const reads = [call.doc, ...lineDocsOf(parties)] as const;
 
-  return transactTogether(phone.number, reads, async tx => {
+  return transact(phone.number, reads, async tx => {
     const [earlier] = await tx.read(...reads);
     if (earlier) {
       const transfer = await call.replay(tx, earlier);
@@ -80,18 +81,24 @@ async function startTransfer<
   });
 }
 
-export const sendGb = handle(calls.sendGb, (input, context) =>
-  startTransfer(
-    { ...input, role: 'giver', other: input.to },
-    context,
-    checkGiving,
-    send,
-  ),
-);
+/** `sendGb` on some way of committing. The benchmark compares ours with Firestore's. */
+export const sendingBy = (transact: typeof transactTogether) =>
+  handle(calls.sendGb, (input, context) =>
+    startTransfer(
+      transact,
+      { role: 'giver', other: input.to, ...input },
+      context,
+      checkGiving,
+      send,
+    ),
+  );
+
+export const sendGb = sendingBy(transactTogether);
 
 export const requestGb = handle(calls.requestGb, (input, context) =>
   startTransfer(
-    { ...input, role: 'receiver', other: input.from },
+    transactTogether,
+    { role: 'receiver', other: input.from, ...input },
     context,
     checkAsking,
     request,
