@@ -23,7 +23,7 @@ function resolveRequest(context, name, platform) {
 module.exports = withSentryConfig(
   mergeConfig(getDefaultConfig(__dirname), {
     // The emulators' working folders hold copies of the functions' package.json.
-    resolver: { blockList: [/\/\.run\//], resolveRequest },
+    resolver: { blockList: [/\/(\.run|dist\/emulated)\//], resolveRequest },
   }),
   { includeWebReplay: false, includeWebFeedback: false, optionsFile: false },
 );

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { basename, relative } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { watchFunctions } from './bundleFunctions';
 import { DEMO_PROJECT, emulatorEnv } from '../../operator/emulatorEnv';
@@ -24,11 +25,11 @@ interface Options {
   functionsEntry?: string;
 }
 
-function firebaseConfig(ports: Ports) {
+function firebaseConfig(ports: Ports, source: string) {
   const at = (name: keyof Ports) => ({ host: HOST, port: ports[name] });
   return {
     firestore: { rules: 'firestore.rules' },
-    functions: { source: 'functions' },
+    functions: { source },
     emulators: {
       auth: at('auth'),
       firestore: { ...at('firestore'), websocketPort: ports.websocket },
@@ -44,15 +45,16 @@ function firebaseConfig(ports: Ports) {
 }
 
 async function layOut({ folder, ports, functionsEntry }: Options) {
-  mkdirSync(`${folder}/functions`, { recursive: true });
-  for (const file of ['firestore.rules', 'functions/package.json']) {
-    copyFileSync(file, `${folder}/${file}`);
-  }
+  // The emulator sees no edit in a folder whose name starts with a dot.
+  const source = `dist/emulated/${basename(folder)}`;
+  [folder, source].forEach(one => mkdirSync(one, { recursive: true }));
+  copyFileSync('firestore.rules', `${folder}/firestore.rules`);
+  copyFileSync('functions/package.json', `${source}/package.json`);
   writeFileSync(
     `${folder}/firebase.json`,
-    JSON.stringify(firebaseConfig(ports)),
+    JSON.stringify(firebaseConfig(ports, relative(folder, source))),
   );
-  await watchFunctions(`${folder}/functions`, functionsEntry);
+  await watchFunctions(source, functionsEntry);
 }
 
 /** Undefined until the hub answers and has started Firestore's emulator. */
