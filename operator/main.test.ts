@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { DAY_MS } from '@domain/time';
+import manifest from '../package.json';
 import { claimPorts, HOST } from '../scripts/lib/ports';
 import { importedAccount } from '../test/importFiles';
 
@@ -8,9 +9,7 @@ const operator = (args: string[], env = {}) =>
     execFile(
       process.execPath,
       [
-        '--import',
-        'tsx',
-        'operator/main.ts',
+        ...manifest.scripts.operator.split(' ').slice(1),
         '--project',
         process.env.GCLOUD_PROJECT!,
         ...args,

@@ -1,9 +1,11 @@
 import { memberOf } from '@domain/account/access';
 import { totalCents } from '@domain/billing/bill';
 import { bills, charges } from '@domain/billing/collections';
-import { journal } from '@domain/books/collections';
+import { journal, movements } from '@domain/books/collections';
+import { movementSchema } from '@domain/books/movement';
+import { products } from '@domain/line/collections';
 import { lineAt } from '@domain/line/lineAt';
-import { isPrepaid } from '@domain/line/product';
+import { isPrepaid, productSchema } from '@domain/line/product';
 import { refuse, succeed } from '@domain/result';
 import * as functions from '../../functions/src';
 import { rollOverCycles } from '../../functions/src/billing/rollOverCycles';
@@ -16,7 +18,7 @@ import { applyUsage } from '../../functions/src/imports/applyUsage';
 import { runStandingGifts } from '../../functions/src/share/runStandingGifts';
 import { card, topUpOrder } from '../bills';
 import { seedPackage } from '../catalogue';
-import { readAll, readLine } from '../customers';
+import { readAll, readDoc, readLine } from '../customers';
 import { dniOf, isBillFor, newsOf, productRecordOf } from './productRecordOf';
 
 const MEMBERS_CALLS = [
@@ -163,6 +165,14 @@ export function serverWorld() {
         readAll(journal(number)),
         ...holders.get(number).map(async uid => [uid, await debtOf(uid)]),
       ]);
+      // The server copies these by their fields, without parsing them.
+      const { uid } = stored.owner;
+      const [copy, rows] = await Promise.all([
+        readDoc(products(uid).doc(number)),
+        readAll(movements(uid)),
+      ]);
+      expect(copy).toEqual(productSchema.parse(stored));
+      expect(rows).toEqual(rows.map(row => movementSchema.parse(row)));
       const line = lineAt(stored, nowMs);
       return {
         line,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { collection } from '@domain/collection';
 import { refuse, succeed } from '@domain/result';
 import { newId, readDoc } from '../../../test/customers';
-import { transact } from './transact';
+import { transact, Tx } from './transact';
 
 const newDoc = () => collection('things', z.any()).doc(newId());
 const write = (value, ...docs) =>
@@ -41,4 +41,24 @@ test('a refusal is never based on reads from both sides of another commit', asyn
     return a.version === b.version ? succeed(a) : refuse('torn');
   });
   expect(reply).toEqual({ ok: true, version: 2 });
+});
+
+test('a put that changes nothing still fails if the document has changed', async () => {
+  const doc = newDoc();
+  await write({ version: 1 }, doc);
+  const tx = new Tx();
+  tx.put(doc, ...(await tx.read(doc)));
+  await write({ version: 2 }, doc);
+  expect(await tx.commit()).toBe(false);
+});
+
+test('a put stores a change that was made in place, however deep', async () => {
+  const doc = newDoc();
+  await write({ kept: [1], map: { list: [1] } }, doc);
+  await transact(async tx => {
+    const [stored] = await tx.read(doc);
+    stored.map.list.push(2);
+    tx.put(doc, stored);
+  });
+  expect(await readDoc(doc)).toEqual({ kept: [1], map: { list: [1, 2] } });
 });
