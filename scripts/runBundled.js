@@ -10,6 +10,7 @@ esbuild
     entryPoints: [entry],
     bundle: true,
     platform: 'node',
+    format: 'iife',
     packages: 'external',
     supported: { 'dynamic-import': false },
     write: false,
