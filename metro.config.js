@@ -22,7 +22,7 @@ function resolveRequest(context, name, platform) {
 
 module.exports = withSentryConfig(
   mergeConfig(getDefaultConfig(__dirname), {
-    // The emulators' working folders hold copies of the functions' package.json.
+    // These hold copies of the functions' package.json.
     resolver: { blockList: [/\/(\.run|dist\/emulated)\//], resolveRequest },
   }),
   { includeWebReplay: false, includeWebFeedback: false, optionsFile: false },

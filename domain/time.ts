@@ -23,7 +23,7 @@ export const wallClock = (atMs: number) =>
 export const isoMoment = (atMs: number) =>
   `${new Date(atMs + BUENOS_AIRES_OFFSET_MS).toISOString().slice(0, 19)}-03:00`;
 
-/** By their count from 1970. An import asks for the same few millions of times. */
+/** By their count from 1970. Spelling is slow, and an import asks for the same few days again and again. */
 const spelledDays = new Map<number, Day>();
 
 export function dayOf(atMs: number): Day {

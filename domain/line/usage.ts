@@ -142,6 +142,7 @@ function withDayTotal(opened: UsageBook, total: DayTotal): Recorded {
   };
   const book = stretches.reduceRight((current, stretch) => {
     const was: UsageDay = usedOn(current, stretch) ?? NO_USAGE;
+    // Fields are added to both, which is slow after a spread.
     const totalToMs = Object.assign({}, was.totalToMs);
     const used: UsageDay = Object.assign({}, was, { totalToMs });
     for (const change of changes) {
