@@ -55,7 +55,12 @@ test('an app below the minimum version says to update, until the minimum is lowe
   await expect(page.getByRole('tab')).toHaveCount(0);
   await expectAccessible(page);
 
+  // While it is still cut off: once Firestore reconnects, the button goes by itself.
+  await Promise.all([
+    page.waitForEvent('load'),
+    button(page, 'Update').click(),
+  ]);
   await page.unroute(firestore);
-  await button(page, 'Update').click();
+  await page.reload();
   await expect(text(page, 'Hello,')).toBeVisible();
 });
